@@ -1,0 +1,50 @@
+import { lowerEnvelope } from './filters';
+
+/** Anything up to twice this many bins wide counts as narrow. */
+const NARROW_REACH = 5;
+const GROUND_REACH = 12;
+/** Noise lies within these many sigmas below and above its lower envelope. */
+const GROUND_BELOW = 1.5;
+const GROUND_ABOVE = 4;
+
+/** Tells how far each bin stands above the ground it is on: the floor, a slope or a TV channel. */
+export class Relief {
+  readonly envelope: Float32Array;
+
+  /** `wasSignal` flags bins that held a signal a frame ago: a weak one can lie as low as noise. */
+  constructor(
+    private readonly levels: Float32Array,
+    private readonly wasSignal: Uint8Array,
+  ) {
+    this.envelope = lowerEnvelope(levels, NARROW_REACH);
+  }
+
+  /**
+   * The bin's height over the mean of the nearby bins that lie on its own stretch of envelope.
+   * Other carriers and the far side of a step lie off that stretch, and so have no say.
+   */
+  height(bin: number, sigmaDb: number): number {
+    const { levels, wasSignal } = this;
+    const base = this.envelope[bin];
+    const lowest = base - GROUND_BELOW * sigmaDb;
+    const highest = base + GROUND_ABOVE * sigmaDb;
+    const last = Math.min(levels.length - 1, bin + GROUND_REACH);
+    let sum = 0;
+    let count = 0;
+    for (let other = bin > GROUND_REACH ? bin - GROUND_REACH : 0; other <= last; other++) {
+      const level = levels[other];
+      if (level <= highest && level >= lowest && other !== bin && wasSignal[other] === 0) {
+        sum += level;
+        count++;
+      }
+    }
+    return levels[bin] - (count > 0 && sum > base * count ? sum / count : base);
+  }
+
+  /** The envelope settles most bins without a look at their neighbours. */
+  exceeds(bin: number, heightDb: number, sigmaDb: number): boolean {
+    const overEnvelope = this.levels[bin] - this.envelope[bin];
+    if (overEnvelope < heightDb) return false;
+    return overEnvelope >= heightDb + GROUND_ABOVE * sigmaDb || this.height(bin, sigmaDb) >= heightDb;
+  }
+}

@@ -25,7 +25,12 @@ export class NoiseSpread {
     this.sigmaDb = this.perBinDb.slice();
   }
 
-  learn(before: Float32Array, now: Float32Array, wasSignal: Uint8Array, isSignal: Uint8Array): void {
+  learn(
+    before: Float32Array,
+    now: Float32Array,
+    wasSignal: Uint8Array,
+    isSignal: Uint8Array,
+  ): void {
     const { perBinDb, sigmaDb } = this;
     const bins = now.length;
     this.frames = Math.min(this.frames + 1, MEMORY_FRAMES);

@@ -45,6 +45,8 @@ export class Relief {
   exceeds(bin: number, heightDb: number, sigmaDb: number): boolean {
     const overEnvelope = this.levels[bin] - this.envelope[bin];
     if (overEnvelope < heightDb) return false;
-    return overEnvelope >= heightDb + GROUND_ABOVE * sigmaDb || this.height(bin, sigmaDb) >= heightDb;
+    return (
+      overEnvelope >= heightDb + GROUND_ABOVE * sigmaDb || this.height(bin, sigmaDb) >= heightDb
+    );
   }
 }

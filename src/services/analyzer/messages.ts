@@ -1,0 +1,132 @@
+import { KHZ } from '../units';
+
+export type ModuleSlot = 'main' | 'expansion';
+
+/** The configuration line. Every sweep after it has these bins. */
+export interface Configuration {
+  startHz: number;
+  stepHz: number;
+  topDbm: number;
+  bottomDbm: number;
+  points: number;
+  module: ModuleSlot;
+  mode: number;
+  minFreqHz: number;
+  maxFreqHz: number;
+  maxSpanHz: number;
+  offsetDb: number;
+  /** Older firmware does not report it. */
+  calculator?: number;
+}
+
+export interface Identity {
+  models: Record<ModuleSlot, number>;
+  firmware: string;
+}
+
+export type Message =
+  | { kind: 'sweep'; samples: Uint8Array }
+  | { kind: 'configuration'; configuration: Configuration }
+  | { kind: 'identity'; identity: Identity }
+  | { kind: 'calibration'; isCalibrated: Record<ModuleSlot, boolean> }
+  | { kind: 'inputStage' | 'calculator' | 'dsp'; value: number }
+  | { kind: 'restart' | 'generator' | 'sniffer' | 'harmless' | 'malformed' };
+
+export const STANDARD_POINTS = 112;
+export const MODE = { analyzer: 0, wifi: 2 };
+export const CALCULATOR_NORMAL = 0;
+export const DSP_FILTER = 1;
+
+export const SWEEP_MARK = 0x24;
+export const TEXT_MARK = 0x23;
+export const LINE_END = [0x0d, 0x0a];
+/** Sent in place of the rest of a sweep that a command cut short. */
+export const EARLY_END = [0xff, 0xfe, 0xff, 0xfe, 0x00];
+export const MAX_TEXT_BYTES = 128;
+
+const LEVEL = '[-+\\d]\\d{3}';
+// Fixed widths, so that a line that lost a digit is refused and not misread.
+const CONFIGURATION = new RegExp(
+  `^#C2-[Ff]:\\d{7},\\d{7,8},${LEVEL},${LEVEL},\\d{4,5},[01],\\d{3},\\d{7},\\d{7},\\d{7}` +
+    `(,\\d{5}(,${LEVEL}(,\\d{3})?)?)?$`,
+);
+const IDENTITY = /^#C2-M:(\d{3}),(\d{3}),(\d\d\.\d\d\w*)$/;
+const HARMLESS = /^(RF Explorer|#(Sn|Se|QA:|ACK|K[01]|G:|C1-F:|\t)|$)/;
+
+/** Whether the bytes just before `end` are `ending`. */
+export function endsWith(bytes: Uint8Array, end: number, ending: number[]): boolean {
+  return ending.every((byte, index) => bytes[end - ending.length + index] === byte);
+}
+
+/** The length of a sweep's header, from the byte after its mark. Zero for any other byte. */
+export function sweepHeaderLength(type: number): number {
+  if (type === 0x7a) return 4;
+  return type === 0x53 || type === 0x73 ? 3 : 0;
+}
+
+/** Whether the sweep header at `at` announces this many points. */
+export function announces(bytes: Uint8Array, at: number, points: number): boolean {
+  const [type, count] = [bytes[at + 1], bytes[at + 2]];
+  if (type === 0x53) return count === points;
+  if (type === 0x7a) return count * 256 + bytes[at + 3] === points;
+  // The vendor's code and its wiki read a `$s` count differently, and no capture settles it.
+  return (count || 256) * 16 === points || (count + 1) * 16 === points;
+}
+
+/** Reads one whole message, its ending included. */
+export function parseMessage(line: Uint8Array): Message {
+  if (endsWith(line, line.length, EARLY_END)) return { kind: 'harmless' };
+  if (!endsWith(line, line.length, LINE_END)) return { kind: 'malformed' };
+  const body = line.subarray(0, -LINE_END.length);
+  const header = body[0] === SWEEP_MARK ? sweepHeaderLength(body[1]) : 0;
+  if (header > 0 && announces(body, 0, body.length - header)) {
+    return { kind: 'sweep', samples: body.subarray(header) };
+  }
+  return body.length > MAX_TEXT_BYTES
+    ? { kind: 'malformed' }
+    : parseText(String.fromCharCode(...body));
+}
+
+function parseText(text: string): Message {
+  if (CONFIGURATION.test(text)) return parseConfiguration(text);
+  const identity = IDENTITY.exec(text);
+  if (identity) {
+    const models = { main: Number(identity[1]), expansion: Number(identity[2]) };
+    return { kind: 'identity', identity: { models, firmware: identity[3] } };
+  }
+  if (/^#CAL:\d\d/.test(text)) {
+    const isCalibrated = { main: text[5] === '1', expansion: text[6] === '1' };
+    return { kind: 'calibration', isCalibrated };
+  }
+  if (/^#a[0-3]$/.test(text)) return { kind: 'inputStage', value: Number(text[2]) };
+  if (/^#C\+.$/.test(text)) return { kind: 'calculator', value: text.charCodeAt(3) };
+  if (/^DSP:\d$/.test(text)) return { kind: 'dsp', value: Number(text[4]) };
+  if (/^#C[35]-/.test(text)) return { kind: 'generator' };
+  if (text.startsWith('#C4-F:')) return { kind: 'sniffer' };
+  if (text.startsWith('(C) Ariel Rocholl')) return { kind: 'restart' };
+  return { kind: HARMLESS.test(text) ? 'harmless' : 'malformed' };
+}
+
+function parseConfiguration(text: string): Message {
+  const fields = text.slice('#C2-F:'.length).split(',').map(Number);
+  const [startKhz, stepHz, topDbm, bottomDbm, points, expansion, mode, ...rest] = fields;
+  const [minKhz, maxKhz, maxSpanKhz, , offsetDb = 0, calculator] = rest;
+  if (stepHz === 0 || points < 2 || minKhz >= maxKhz || maxSpanKhz === 0) {
+    return { kind: 'malformed' };
+  }
+  const configuration: Configuration = {
+    startHz: startKhz * KHZ,
+    stepHz,
+    topDbm,
+    bottomDbm,
+    points,
+    module: expansion ? 'expansion' : 'main',
+    mode,
+    minFreqHz: minKhz * KHZ,
+    maxFreqHz: maxKhz * KHZ,
+    maxSpanHz: maxSpanKhz * KHZ,
+    offsetDb,
+    calculator,
+  };
+  return { kind: 'configuration', configuration };
+}

@@ -1,0 +1,78 @@
+import { Framer } from '../analyzer/framer';
+import { Emitter } from './emitter';
+import type { Transport, Unsubscribe } from './transport.types';
+
+/** A serial device in whole messages. A line is bytes, since sweeps are binary. */
+export interface SerialPort {
+  list(mayPrompt?: boolean): Promise<string[]>;
+  /** Also chooses the device that `open` opens. */
+  requestPermission(id: string): Promise<boolean>;
+  open(baud: number): Promise<void>;
+  write(line: Uint8Array): Promise<void>;
+  onLine(listener: (line: Uint8Array) => void): Unsubscribe;
+  onAttach(listener: () => void): Unsubscribe;
+  onDetach(listener: () => void): Unsubscribe;
+  close(): Promise<void>;
+}
+
+export class FramedPort extends Emitter<{ line: Uint8Array }> implements SerialPort {
+  private id?: string;
+  private stopReading?: Unsubscribe;
+  /** Opens and closes run in order, however quickly the cable goes in and out. */
+  private lastStep: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly transport: Transport) {
+    super();
+  }
+
+  async list(mayPrompt = false): Promise<string[]> {
+    this.id = undefined;
+    return this.transport.list(mayPrompt);
+  }
+
+  requestPermission(id: string): Promise<boolean> {
+    this.id = id;
+    return this.transport.requestPermission(id);
+  }
+
+  open(baud: number): Promise<void> {
+    const { id } = this;
+    return this.inTurn(() => {
+      if (id === undefined) throw new Error('No device was chosen');
+      const framer = new Framer((line) => this.emit('line', line));
+      this.stopReading = this.transport.on('data', (chunk) => framer.push(chunk));
+      return this.transport.open(id, baud);
+    });
+  }
+
+  write(line: Uint8Array): Promise<void> {
+    return this.transport.write(line);
+  }
+
+  onLine(listener: (line: Uint8Array) => void): Unsubscribe {
+    return this.on('line', listener);
+  }
+
+  onAttach(listener: () => void): Unsubscribe {
+    return this.transport.on('attach', listener);
+  }
+
+  onDetach(listener: () => void): Unsubscribe {
+    return this.transport.on('detach', (id) => {
+      if (id === (this.id ?? id)) listener();
+    });
+  }
+
+  close(): Promise<void> {
+    return this.inTurn(() => {
+      this.stopReading?.();
+      return this.transport.close();
+    });
+  }
+
+  private inTurn(step: () => Promise<void>): Promise<void> {
+    const done = this.lastStep.then(step);
+    this.lastStep = done.catch(() => undefined);
+    return done;
+  }
+}

@@ -1,0 +1,20 @@
+export const KHZ = 1e3;
+export const MHZ = 1e6;
+
+export interface Span {
+  startHz: number;
+  stopHz: number;
+}
+
+/** With no trailing zeros: 87.5, 108. */
+export function formatMhz(hz: number): string {
+  return String(Number((hz / MHZ).toFixed(6)));
+}
+
+export function formatRange(fromHz: number, toHz: number): string {
+  return `${formatMhz(fromHz)}–${formatMhz(toHz)} MHz`;
+}
+
+export function clamp(value: number, lowest: number, highest: number): number {
+  return value < lowest ? lowest : value > highest ? highest : value;
+}

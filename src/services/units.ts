@@ -18,3 +18,14 @@ export function formatRange(fromHz: number, toHz: number): string {
 export function clamp(value: number, lowest: number, highest: number): number {
   return value < lowest ? lowest : value > highest ? highest : value;
 }
+
+/** To one decimal, and never "-0.0". */
+export function formatLevel(db: number): string {
+  const text = db.toFixed(1);
+  return text === '-0.0' ? '0.0' : text;
+}
+
+/** To the kHz, as frequencies are read out. */
+export function formatFrequency(hz: number): string {
+  return `${(hz / MHZ).toFixed(3)} MHz`;
+}

@@ -1,0 +1,9 @@
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import type { Folder } from './folder.types';
+
+/** False where sharing is unavailable. A cancelled share counts as done. */
+export async function shareCsv(folder: Folder, name: string): Promise<boolean> {
+  if (!(await isAvailableAsync())) return false;
+  await shareAsync(folder.uri(name), { mimeType: 'text/csv', dialogTitle: name });
+  return true;
+}

@@ -1,0 +1,125 @@
+import { FAMILY_LIMITS, reaches, tunersOf } from '../services/analyzer/device';
+import type { DeviceInfo, Tuner } from '../services/analyzer/device';
+import { TOO_MANY_BINS_ADVICE } from '../services/analyzer/linkErrors';
+import { planRefusal, planScan, type ScanPlan } from '../services/analyzer/scanPlan';
+import { parseQuantity, type Quantity } from '../services/input/quantity';
+import type { Smoothing } from '../services/spectrum/traceSmoother';
+import { formatMhz, formatRange, KHZ, MHZ, type Span } from '../services/units';
+import { readNumber, type NumberField } from './numberSettings';
+import { MIN_AMPLITUDE_RANGE_DB } from './savedState';
+import type { SavedState, ScanConfig } from './savedState';
+import { selectSpan } from './savedStore';
+
+export type TextField = NumberField | keyof Span;
+export type FieldErrors = Partial<Record<TextField, string>>;
+
+/** The settings while they are being edited, with numbers as typed. */
+export type Draft = Omit<ScanConfig, NumberField | 'span'> & Record<TextField, string>;
+
+export interface Review {
+  errors: FieldErrors;
+  /** Each of these is present once its own fields are sound. */
+  plan?: ScanPlan;
+  smoothing?: Smoothing;
+  config?: ScanConfig & { span: Span };
+}
+
+const MIN_SPAN_HZ = 100 * KHZ;
+const FREQUENCY: Quantity = {
+  units: { '': MHZ, mhz: MHZ, m: MHZ, ghz: 1e9, g: 1e9, khz: KHZ, k: KHZ, hz: 1 },
+  example: '470.5',
+  largest: FAMILY_LIMITS.maxFreqHz,
+};
+
+const PRESETS = [
+  { name: 'FM broadcast', startHz: 87.5 * MHZ, stopHz: 108 * MHZ },
+  { name: 'UHF TV/mics', startHz: 470 * MHZ, stopHz: 698 * MHZ },
+  { name: 'Wi-Fi 2.4 GHz', startHz: 2400 * MHZ, stopHz: 2500 * MHZ },
+];
+
+export function spanFields({ startHz, stopHz }: Span): Pick<Draft, keyof Span> {
+  return { startHz: formatMhz(startHz), stopHz: formatMhz(stopHz) };
+}
+
+export function draftOf(saved: SavedState): Draft {
+  const { span: _span, ...config } = saved.lastConfig;
+  return {
+    ...config,
+    ...spanFields(selectSpan(saved)),
+    smoothWindow: String(config.smoothWindow),
+    biasConstant: String(config.biasConstant),
+    ampTopDbm: String(config.ampTopDbm),
+    ampBottomDbm: String(config.ampBottomDbm),
+    waterfallRows: String(config.waterfallRows),
+  };
+}
+
+export function chosenTuner({ module }: Draft, device?: DeviceInfo): Tuner | undefined {
+  return module && device?.otherModule?.module === module ? device.otherModule : device;
+}
+
+export function presetsFor(tuner?: Tuner): typeof PRESETS {
+  return PRESETS.filter((preset) => reaches(tuner ?? FAMILY_LIMITS, preset));
+}
+
+/** `device` is the connected analyzer or else the last one, if there has been one. */
+export function reviewDraft(draft: Draft, device?: DeviceInfo): Review {
+  const errors: FieldErrors = {};
+  const read = (field: NumberField): number => {
+    const { value = NaN, error } = readNumber(field, draft[field]);
+    if (error) errors[field] = error;
+    return value;
+  };
+  const { startHz: _start, stopHz: _stop, ...choices } = draft;
+  const { span, plan } = reviewRange(draft, device, errors);
+  const settings = {
+    ...choices,
+    smoothWindow: read('smoothWindow'),
+    biasConstant: read('biasConstant'),
+    ampTopDbm: read('ampTopDbm'),
+    ampBottomDbm: read('ampBottomDbm'),
+    waterfallRows: read('waterfallRows'),
+  };
+  if (settings.ampTopDbm - settings.ampBottomDbm < MIN_AMPLITUDE_RANGE_DB) {
+    errors.ampTopDbm = `Must be at least ${MIN_AMPLITUDE_RANGE_DB} dB above the bottom`;
+  }
+  return {
+    errors,
+    plan,
+    smoothing: errors.smoothWindow || errors.biasConstant ? undefined : settings,
+    config: span && Object.keys(errors).length === 0 ? { ...settings, span } : undefined,
+  };
+}
+
+function reviewRange(
+  draft: Draft,
+  device: DeviceInfo | undefined,
+  errors: FieldErrors,
+): { span?: Span; plan?: ScanPlan } {
+  const start = parseQuantity(draft.startHz, FREQUENCY);
+  const stop = parseQuantity(draft.stopHz, FREQUENCY);
+  const span = { startHz: Math.round(start.value ?? NaN), stopHz: Math.round(stop.value ?? NaN) };
+  const tuner = chosenTuner(draft, device);
+  const { minFreqHz, maxFreqHz } = tuner ?? FAMILY_LIMITS;
+  const able = device && tunersOf(device).find((it) => it !== tuner && reaches(it, span));
+  const outOfRange =
+    `Must be within ${formatRange(minFreqHz, maxFreqHz)}` +
+    (able ? `. Only the ${able.model} module reaches this range` : '');
+
+  for (const [field, { error }] of [['startHz', start] as const, ['stopHz', stop] as const]) {
+    if (error) errors[field] = error;
+    else if (span[field] < minFreqHz || span[field] > maxFreqHz) errors[field] = outOfRange;
+  }
+  if (errors.startHz || errors.stopHz) return {};
+
+  const spanHz = span.stopHz - span.startHz;
+  if (spanHz < MIN_SPAN_HZ) {
+    errors.stopHz = spanHz <= 0 ? 'Must be above the start' : 'The span must be at least 0.1 MHz';
+    return {};
+  }
+  const plan = tuner && planScan(span, tuner, draft.fineResolution);
+  const refusal = plan && planRefusal(plan);
+  if (!refusal) return { span, plan };
+  errors.stopHz = `${refusal}. ${TOO_MANY_BINS_ADVICE}`;
+  return {};
+}

@@ -105,7 +105,7 @@ export class Conversation {
     const now = this.advance();
     if (!now) return;
     this.resetCounts();
-    this.agenda.onSweep(unit.toLevels(samples, now), now);
+    this.agenda.onSweep(unit.toLevels(samples), now);
   }
 
   /** Sends the next command if one is due. Gives the configuration if sweeps are now wanted. */

@@ -44,21 +44,25 @@ export class UnitState {
     return this.inputStage === undefined && INPUT_STAGE_MODELS.includes(this.activeModel);
   }
 
-  toLevels(samples: Uint8Array, configuration: Configuration): Float32Array {
-    const offsetDb = configuration.offsetDb + this.inputStageDb(configuration.module);
+  toLevels(samples: Uint8Array): Float32Array {
+    const offsetDb = (this.configuration?.offsetDb ?? 0) + this.inputStageDb;
     const levelsDbm = new Float32Array(samples.length);
     for (let i = 0; i < samples.length; i++) levelsDbm[i] = offsetDb - samples[i] / 2;
     return levelsDbm;
   }
 
-  private get activeModel(): number {
-    return this.identity?.models[this.configuration?.module ?? 'main'] ?? NaN;
+  private get module(): ModuleSlot {
+    return this.configuration?.module ?? 'main';
   }
 
-  private inputStageDb(module: ModuleSlot): number {
+  private get activeModel(): number {
+    return this.identity?.models[this.module] ?? NaN;
+  }
+
+  private get inputStageDb(): number {
     const compensatesItself =
       this.activeModel === SELF_COMPENSATING_MODEL ||
-      this.isCalibrated?.[module] === false ||
+      this.isCalibrated?.[this.module] === false ||
       (this.identity !== undefined && isLone3gBoard(this.identity));
     return compensatesItself ? 0 : INPUT_STAGE_DB[this.inputStage ?? 0];
   }

@@ -1,0 +1,69 @@
+import Constants from 'expo-constants';
+import { openURL } from 'expo-linking';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Colors } from '../../constants/Colors';
+import { FontSizes, Layout } from '../../constants/Layout';
+import { closeSheet } from '../../store/sheetStore';
+import { showToast } from '../../store/toastStore';
+import { Sheet } from '../Sheet';
+import { Action } from '../Sheet/Action';
+import { Question } from '../Sheet/Question';
+import { Row, Section } from '../Sheet/Section';
+
+const LINKS = [
+  { label: 'RF Explorer website', url: 'https://rf-explorer.com' },
+  { label: 'USB serial library', url: 'https://github.com/mik3y/usb-serial-for-android' },
+];
+
+export function AboutSheet(): ReactElement {
+  const [askedUrl, setAskedUrl] = useState<string>();
+  const follow = (url: string): void => {
+    setAskedUrl(undefined);
+    openURL(url).catch(() => showToast('No browser could open the link'));
+  };
+  const question = askedUrl !== undefined && (
+    <Question
+      title="Leave the app?"
+      text={`This opens ${askedUrl} in your browser.`}
+      noLabel="Cancel"
+      yesLabel="Open"
+      onNo={() => setAskedUrl(undefined)}
+      onYes={() => follow(askedUrl)}
+    />
+  );
+  return (
+    <Sheet
+      title={`About ${Constants.expoConfig?.name}`}
+      actions={<Action label="Close" onPress={closeSheet} />}
+      onDismiss={closeSheet}
+      dialog={question}
+    >
+      <ScrollView>
+        <Section title="Privacy">
+          <Text style={styles.paragraph}>
+            This app has no accounts and no ads. It collects no personal data and sends nothing to
+            any third party. Settings and exports stay on this device until you share them.
+          </Text>
+        </Section>
+        <Section title="Links">
+          <Text style={styles.paragraph}>
+            An independent app for RF Explorer analyzers, not made or endorsed by their maker.
+          </Text>
+          <Row>
+            {LINKS.map(({ label, url }) => (
+              <Action key={url} label={label} onPress={() => setAskedUrl(url)} />
+            ))}
+          </Row>
+        </Section>
+        <Text style={styles.version}>Version {Constants.expoConfig?.version}</Text>
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  paragraph: { fontSize: FontSizes.body, lineHeight: 22 },
+  version: { textAlign: 'center', color: Colors.secondaryText, paddingBottom: Layout.padding },
+});

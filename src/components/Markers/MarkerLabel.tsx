@@ -1,0 +1,97 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Colors } from '../../constants/Colors';
+import { Layout } from '../../constants/Layout';
+import { moveMarker, removeMarker, useMarkerStore, type Marker } from '../../store/markerStore';
+import { formatFrequency, levelText, nearestBin } from '../../store/readouts';
+import { useSavedStore } from '../../store/savedStore';
+import { useScanStore } from '../../store/scanStore';
+import { frequencyAt, xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
+
+interface Props {
+  marker: Marker;
+  axis: FrequencyAxis;
+  left: number;
+  width: number;
+}
+
+const LONG_PRESS_MS = 350;
+
+function labelGesture(
+  id: string,
+  axis: FrequencyAxis,
+  onHold: (isHeld: boolean) => void,
+): ReturnType<typeof Gesture.Exclusive> {
+  let startX = 0;
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .withTestId(`${id} drag`)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .onStart(() => {
+      startX = xOf(axis, useMarkerStore.getState().markers.find((it) => it.id === id)?.freqHz ?? 0);
+      onHold(true);
+    })
+    .onUpdate(({ translationX }) => moveMarker(id, frequencyAt(axis, startX + translationX)))
+    .onFinalize(() => onHold(false));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .withTestId(`${id} tap`)
+    .maxDistance(10)
+    .onStart(() => removeMarker(id));
+  return Gesture.Exclusive(drag, tap);
+}
+
+export function MarkerLabel({ marker: { id, freqHz }, axis, left, width }: Props): ReactElement {
+  const [isHeld, setIsHeld] = useState(false);
+  const gesture = useMemo(() => labelGesture(id, axis, setIsHeld), [id, axis]);
+  const mode = useSavedStore((state) => state.lastConfig.mode);
+  const level = useScanStore(({ frame }) => {
+    if (!frame) return '…';
+    const { freqsHz, smoothDbm, noiseFloorDbm } = frame;
+    const bin = nearestBin(freqsHz, freqHz);
+    // A frame that is still filling in may not have reached the marker.
+    const isReached = Math.abs(freqsHz[bin] - freqHz) <= freqsHz[1] - freqsHz[0];
+    return isReached ? levelText(smoothDbm[bin], noiseFloorDbm, mode) : '…';
+  });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        role="button"
+        accessible
+        accessibilityLabel={`Marker ${id}, ${formatFrequency(freqHz)}`}
+        accessibilityHint="Tap to remove, hold to drag"
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => removeMarker(id)}
+        collapsable={false}
+        style={[styles.target, { left, width }]}
+        testID="marker-label"
+      >
+        <View style={[styles.label, isHeld && styles.held]}>
+          <Text numberOfLines={1} allowFontScaling={false} style={[styles.text, styles.frequency]}>
+            {formatFrequency(freqHz)}
+          </Text>
+          <Text numberOfLines={1} allowFontScaling={false} style={styles.text}>
+            {`${id}  ${level}`}
+          </Text>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { position: 'absolute', bottom: 0, height: Layout.touchTarget, padding: 2 },
+  label: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    borderWidth: 1.5,
+    borderColor: Colors.marker,
+    backgroundColor: Colors.card,
+  },
+  held: { backgroundColor: Colors.actionTint },
+  text: { fontSize: 12, color: Colors.text, fontVariant: ['tabular-nums'] },
+  frequency: { fontWeight: 'bold' },
+});

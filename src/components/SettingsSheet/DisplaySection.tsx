@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { PALETTES } from '../../store/savedState';
+import { resetDensity, resetMaxHold } from '../../store/scanResults';
+import { showToast } from '../../store/toastStore';
+import { Action } from '../Sheet/Action';
+import { Choice } from '../Sheet/Choice';
+import { Field } from '../Sheet/Field';
+import { Row, Section } from '../Sheet/Section';
+import { bind, type Form } from './form';
+
+interface Props {
+  form: Form;
+}
+
+const PALETTE_OPTIONS = PALETTES.map((value) => ({
+  value,
+  label: value[0].toUpperCase() + value.slice(1),
+}));
+
+/** The sheet hides the plot, so a toast says that the reset happened. */
+function confirming(reset: () => void, text: string): () => void {
+  return () => {
+    reset();
+    showToast(text, { isProblem: false });
+  };
+}
+
+export function DisplaySection({ form }: Props): ReactElement {
+  return (
+    <Section title="Display">
+      <Row>
+        <Field {...bind(form, 'ampTopDbm')} />
+        <Field {...bind(form, 'ampBottomDbm')} />
+        <Field {...bind(form, 'waterfallRows')} />
+      </Row>
+      <Row>
+        <Choice
+          label="Colour palette"
+          options={PALETTE_OPTIONS}
+          value={form.draft.palette}
+          onChange={(palette) => form.edit({ palette })}
+        />
+        <Action label="Reset max hold" onPress={confirming(resetMaxHold, 'Max hold was reset')} />
+        <Action label="Reset density" onPress={confirming(resetDensity, 'Density was reset')} />
+      </Row>
+    </Section>
+  );
+}

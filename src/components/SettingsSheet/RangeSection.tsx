@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import type { DeviceInfo } from '../../services/analyzer/device';
+import type { ScanPlan } from '../../services/analyzer/scanPlan';
+import { formatRange, KHZ, tunersOf } from '../../store/readouts';
+import { chosenTuner, presetsFor, spanFields } from '../../store/settingsForm';
+import { Action } from '../Sheet/Action';
+import { Choice } from '../Sheet/Choice';
+import { Field } from '../Sheet/Field';
+import { Note } from '../Sheet/Note';
+import { Row, Section } from '../Sheet/Section';
+import { SwitchRow } from '../Sheet/SwitchRow';
+import { bind, type Form } from './form';
+
+interface Props {
+  form: Form;
+  device?: DeviceInfo;
+}
+
+function describePlan({ binWidthHz, subBands }: ScanPlan): string {
+  const count = subBands.length;
+  return `${(binWidthHz / KHZ).toFixed(1)} kHz bins in ${count} sub-band${count === 1 ? '' : 's'}`;
+}
+
+export function RangeSection({ form, device }: Props): ReactElement {
+  const { draft, review, edit } = form;
+  const tuner = chosenTuner(draft, device);
+  const modules = (device?.otherModule ? tunersOf(device) : [])
+    .sort((a, b) => b.module.localeCompare(a.module))
+    .map((it) => ({
+      value: it.module,
+      label: `${it.model} ${formatRange(it.minFreqHz, it.maxFreqHz)}`,
+    }));
+  return (
+    <Section title="Range">
+      <Row>
+        <Field {...bind(form, 'startHz')} />
+        <Field {...bind(form, 'stopHz')} />
+      </Row>
+      {review.plan && <Note>{describePlan(review.plan)}</Note>}
+      <Row>
+        {presetsFor(tuner).map(({ name, ...span }) => (
+          <Action key={name} label={name} mode="outlined" onPress={() => edit(spanFields(span))} />
+        ))}
+      </Row>
+      {modules.length > 0 && (
+        <Choice
+          label="Module"
+          options={modules}
+          value={tuner?.module}
+          onChange={(module) => edit({ module })}
+        />
+      )}
+      <Row>
+        <SwitchRow
+          label="Fine resolution"
+          help="Splits a wide span so that close carriers stay apart. Off is faster and coarser."
+          value={draft.fineResolution}
+          onChange={(fineResolution) => edit({ fineResolution })}
+        />
+      </Row>
+    </Section>
+  );
+}

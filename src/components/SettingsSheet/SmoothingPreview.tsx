@@ -1,0 +1,69 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Colors } from '../../constants/Colors';
+import type { Smoothing } from '../../services/spectrum/traceSmoother';
+import { previewSmoothing } from '../../store/readouts';
+import { useScanStore } from '../../store/scanStore';
+import { evenColumns } from '../Chart/columns';
+import { Note } from '../Sheet/Note';
+import { tracePath } from '../TracePlot/tracePath';
+
+interface Props {
+  smoothing?: Smoothing;
+}
+
+const WIDTH = 600;
+const HEIGHT = 72;
+
+export function SmoothingPreview({ smoothing }: Props): ReactElement {
+  const readings = useScanStore((state) => state.readings);
+  const preview = useMemo(
+    () => (smoothing && readings.length > 0 ? previewSmoothing(readings, smoothing) : undefined),
+    [readings, smoothing],
+  );
+  if (!preview) {
+    return (
+      <View style={[styles.box, styles.empty]}>
+        <Note>The preview needs a frame and sound settings.</Note>
+      </View>
+    );
+  }
+
+  const { rawDbm, smoothDbm, ripple } = preview;
+  const top = rawDbm.reduce((a, b) => Math.max(a, b)) + 3;
+  const bottom = rawDbm.reduce((a, b) => Math.min(a, b)) - 1;
+  const toY = (level: number): number => (HEIGHT * (top - level)) / (top - bottom);
+  const columns = evenColumns(rawDbm.length, WIDTH);
+  return (
+    <>
+      <View style={styles.box} role="img" accessibilityLabel="Preview: raw against smoothed">
+        <Svg
+          width="100%"
+          height={HEIGHT}
+          viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+          preserveAspectRatio="none"
+        >
+          <Path d={tracePath(rawDbm, columns, toY)} stroke={Colors.rawTrace} fill="none" />
+          <Path
+            d={tracePath(smoothDbm, columns, toY)}
+            stroke={Colors.trace}
+            strokeWidth={1.5}
+            fill="none"
+            testID="preview-trace"
+          />
+        </Svg>
+      </View>
+      <Note>
+        {ripple
+          ? `Ripple: ${ripple.rawDb.toFixed(1)} dB raw (grey), ${ripple.smoothDb.toFixed(1)} dB smoothed (blue)`
+          : 'Raw in grey, smoothed in blue. There is too little noise here to give a ripple.'}
+      </Note>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { height: HEIGHT + 2, borderWidth: 1, borderColor: Colors.rule, borderRadius: 4 },
+  empty: { alignItems: 'center', justifyContent: 'center' },
+});

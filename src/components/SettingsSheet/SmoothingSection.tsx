@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { biasDb, MAX_BIAS_DB } from '../../store/readouts';
+import { Field } from '../Sheet/Field';
+import { Row, Section } from '../Sheet/Section';
+import { SwitchRow } from '../Sheet/SwitchRow';
+import { bind, type Form } from './form';
+import { MeasureBias } from './MeasureBias';
+import { SmoothingPreview } from './SmoothingPreview';
+
+interface Props {
+  form: Form;
+}
+
+export function SmoothingSection({ form }: Props): ReactElement {
+  const { draft, review, edit } = form;
+  const { smoothing } = review;
+  const addedDb = smoothing && biasDb(smoothing.smoothWindow, smoothing.biasConstant);
+  const biasHelp = `Adds ${addedDb?.toFixed(2) ?? '…'} dB to the median (${MAX_BIAS_DB} dB at most).`;
+  return (
+    <Section title="Smoothing">
+      <Row>
+        <Field {...bind(form, 'smoothWindow')} help="Bins in each median: odd, 1 to 15." />
+        <Field {...bind(form, 'biasConstant')} help={biasHelp} />
+      </Row>
+      <SmoothingPreview smoothing={smoothing} />
+      <Row>
+        <SwitchRow
+          label="Keep narrow signals"
+          help="Carriers keep their measured level. Off, the median can erase them."
+          value={draft.keepNarrowSignals}
+          onChange={(keepNarrowSignals) => edit({ keepNarrowSignals })}
+        />
+        <SwitchRow
+          label="Steady the floor"
+          help="Calms the noise over 5 frames. Signals still come and go at once."
+          value={draft.steadyFloor}
+          onChange={(steadyFloor) => edit({ steadyFloor })}
+        />
+      </Row>
+      <MeasureBias
+        // A measurement holds for one window only.
+        key={smoothing?.smoothWindow}
+        window={smoothing?.smoothWindow}
+        constant={draft.biasConstant}
+        onChange={(biasConstant) => edit({ biasConstant })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Dialog, Text } from 'react-native-paper';
+import { Layout } from '../../constants/Layout';
+import { Action } from './Action';
+
+interface Props {
+  title: string;
+  text: string;
+  noLabel: string;
+  yesLabel: string;
+  onNo: () => void;
+  onYes: () => void;
+}
+
+export function Question({ title, text, noLabel, yesLabel, onNo, onYes }: Props): ReactElement {
+  return (
+    <Dialog visible onDismiss={onNo} style={styles.dialog}>
+      <Dialog.Title>{title}</Dialog.Title>
+      <Dialog.Content>
+        <Text>{text}</Text>
+      </Dialog.Content>
+      <Dialog.Actions>
+        <Action label={noLabel} onPress={onNo} />
+        <Action label={yesLabel} onPress={onYes} />
+      </Dialog.Actions>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: 'center', width: '85%', maxWidth: 420, borderRadius: Layout.radius },
+});

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Colors } from '../../constants/Colors';
+import { FontSizes, Layout } from '../../constants/Layout';
+import { Toast } from '../Toast';
+
+interface Props {
+  title: string;
+  /** They share the title's row, where a keyboard cannot cover them. */
+  actions: ReactNode;
+  /** A tap on the scrim, or the Back button. */
+  onDismiss: () => void;
+  dialog?: ReactNode;
+  children: ReactNode;
+}
+
+// react-native-modal listens for the Back button, which react-native-web answers with an error.
+if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () => undefined });
+
+export function Sheet({ title, actions, onDismiss, dialog, children }: Props): ReactElement {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const clearance = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
+  return (
+    <Modal
+      isVisible
+      animationIn="fadeIn"
+      animationInTiming={120}
+      backdropTransitionInTiming={120}
+      backdropColor={Colors.scrim}
+      backdropOpacity={0.5}
+      useNativeDriver={Platform.OS !== 'web'}
+      statusBarTranslucent
+      onBackdropPress={onDismiss}
+      onBackButtonPress={onDismiss}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.frame, clearance]}>
+        <View style={styles.card}>
+          <View style={styles.header}>
+            <Text role="heading" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            {actions}
+          </View>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+      {dialog}
+      <Toast />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  card: {
+    flexShrink: 1,
+    width: '94%',
+    maxWidth: 800,
+    marginVertical: Layout.gap,
+    borderRadius: Layout.radius,
+    backgroundColor: Colors.card,
+    overflow: 'hidden',
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Layout.gap,
+    minHeight: Layout.barHeight,
+    paddingLeft: Layout.padding,
+    paddingRight: Layout.gap,
+    backgroundColor: Colors.page,
+  },
+  title: { flex: 1, fontSize: FontSizes.title, fontWeight: 'bold' },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Icon, TouchableRipple } from 'react-native-paper';
+import { Colors } from '../../constants/Colors';
+import { FontSizes, Layout } from '../../constants/Layout';
+import type { Control } from './controls';
+
+type Props = Omit<Control, 'priority'>;
+
+export function BarButton({
+  label,
+  caption,
+  icon,
+  onPress,
+  isOn,
+  isDisabled,
+}: Props): ReactElement {
+  return (
+    <TouchableRipple
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-checked={isOn}
+      accessibilityLabel={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      rippleColor={Colors.headerActive}
+      style={[styles.button, isDisabled && styles.disabled]}
+    >
+      <>
+        <View style={[styles.icon, isOn && styles.iconOn]}>
+          <Icon source={icon} color={isOn ? Colors.header : Colors.onHeader} size={22} />
+        </View>
+        <Text numberOfLines={1} allowFontScaling={false} style={styles.caption}>
+          {caption ?? label}
+        </Text>
+      </>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: Layout.barButtonWidth,
+    height: Layout.barHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  disabled: { opacity: 0.5 },
+  icon: { width: 42, height: 26, borderRadius: 13, alignItems: 'center', justifyContent: 'center' },
+  iconOn: { backgroundColor: Colors.onHeader },
+  caption: { fontSize: FontSizes.caption, color: Colors.onHeader },
+});

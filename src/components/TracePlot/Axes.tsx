@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { Colors } from '../../constants/Colors';
+import { Layout } from '../../constants/Layout';
+import { formatMhz, UNITS } from '../../store/readouts';
+import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
+import { Label, labelWidth } from '../Chart/Label';
+import { yOf, type LevelAxis } from './levelAxis';
+import { roundTicks } from './ticks';
+
+interface Props {
+  axis: FrequencyAxis;
+  levels: LevelAxis;
+  height: number;
+}
+
+const LEFT = Layout.chartGutter;
+const LEVEL_LABEL_X = LEFT - 5;
+
+export function Axes({ axis, levels, height }: Props): ReactElement {
+  const { startHz, stopHz, width } = axis;
+  const { mode, top, bottom, topY, bottomY } = levels;
+  const frequencies = roundTicks(startHz, stopHz, width, 64);
+  const steps = roundTicks(mode === 'SNR' ? 0 : bottom, top, bottomY - topY, 22);
+  const grid = [
+    ...frequencies.map((hz) => `M${LEFT + xOf(axis, hz)} ${topY}V${bottomY}`),
+    ...steps.map((level) => `M${LEFT} ${yOf(levels, level)}h${width}`),
+  ];
+
+  const [start, stop] = [formatMhz(startHz), `${formatMhz(stopHz)} MHz`];
+  const isClearOfEnds = (hz: number): boolean => {
+    const reach = labelWidth(formatMhz(hz)) / 2 + 6;
+    const x = xOf(axis, hz);
+    return x - reach > labelWidth(start) && x + reach < width - labelWidth(stop);
+  };
+  const baseline = bottomY + 13;
+  return (
+    <Svg width={LEFT + width + 1} height={height} testID="axes">
+      <Path d={grid.join('')} stroke={Colors.grid} />
+      <Path d={`M${LEFT} ${topY}h${width}V${bottomY}H${LEFT}z`} stroke={Colors.rule} fill="none" />
+      <Label x={LEVEL_LABEL_X} y={topY - 6} anchor="end" color={Colors.text}>
+        {UNITS[mode]}
+      </Label>
+      {steps.map((level) => (
+        <Label
+          key={level}
+          x={LEVEL_LABEL_X}
+          y={Math.max(topY + 7, yOf(levels, level) + 4)}
+          anchor="end"
+        >
+          {String(level)}
+        </Label>
+      ))}
+      <Label x={LEFT} y={baseline} anchor="start" color={Colors.text}>
+        {start}
+      </Label>
+      {frequencies.filter(isClearOfEnds).map((hz) => (
+        <Label key={hz} x={LEFT + xOf(axis, hz)} y={baseline} anchor="middle">
+          {formatMhz(hz)}
+        </Label>
+      ))}
+      <Label x={LEFT + width} y={baseline} anchor="end" color={Colors.text}>
+        {stop}
+      </Label>
+    </Svg>
+  );
+}

@@ -1,0 +1,62 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Colors } from '../../constants/Colors';
+import { STALE_OPACITY } from '../../constants/Layout';
+import { LEVEL_BUCKETS } from '../../store/readouts';
+import { useSavedStore } from '../../store/savedStore';
+import { selectIsGreyed, useScanStore } from '../../store/scanStore';
+import { columnsOf } from '../Chart/columns';
+import type { FrequencyAxis } from '../Chart/frequencyAxis';
+import { densityPaths } from './densityPaths';
+import { yOf, type LevelAxis } from './levelAxis';
+
+interface Props {
+  axis: FrequencyAxis;
+  levels: LevelAxis;
+}
+
+const CELL_WIDTH = 3;
+
+export function DensityLayer({ axis, levels }: Props): ReactElement {
+  const { mode, top, bottom, topY, bottomY } = levels;
+  const density = useScanStore((state) => state.density);
+  const freqsHz = useScanStore((state) => state.frame?.freqsHz);
+  const isGreyed = useScanStore(selectIsGreyed);
+  const ampTopDbm = useSavedStore((state) => state.lastConfig.ampTopDbm);
+  const floorDbm = useScanStore((state) => (mode === 'SNR' && state.frame?.noiseFloorDbm) || 0);
+  const height = bottomY - topY;
+
+  const columns = useMemo(() => freqsHz && columnsOf(freqsHz, axis, CELL_WIDTH), [freqsHz, axis]);
+  const picture = useMemo(() => {
+    if (!density || !columns) return null;
+    const viewBox = `0 0 ${axis.width} ${LEVEL_BUCKETS}`;
+    return (
+      <Svg
+        width={axis.width}
+        height={height}
+        viewBox={viewBox}
+        preserveAspectRatio="none"
+        testID="density"
+      >
+        {densityPaths(density.layer, columns).map(({ colour, d }) => (
+          <Path key={colour} d={d} fill={Colors.density[colour]} />
+        ))}
+      </Svg>
+    );
+  }, [density, columns, axis, height]);
+
+  // The counts are in dBm. In SNR mode the picture slides with the floor and is cut off at 0 dB.
+  const translateY = (height * (top - (ampTopDbm - floorDbm))) / (top - bottom);
+  const window = { top: topY, height: yOf(levels, mode === 'SNR' ? 0 : bottom) - topY };
+  return (
+    <View style={[styles.window, window, isGreyed && styles.greyed]}>
+      <View style={{ transform: [{ translateY }] }}>{picture}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { position: 'absolute', overflow: 'hidden' },
+  greyed: { opacity: STALE_OPACITY },
+});

@@ -1,0 +1,51 @@
+import { useMemo, type ReactElement } from 'react';
+import { PixelRatio, View } from 'react-native';
+import { STALE_OPACITY } from '../../constants/Layout';
+import { selectIsGreyed, useScanStore } from '../../store/scanStore';
+import type { FrequencyAxis } from '../Chart/frequencyAxis';
+import { geometryOf, LINES_PER_STRIP, pixelsOf } from './geometry';
+import { OWN_LAYER, Strip } from './Strip';
+
+interface Props {
+  axis: FrequencyAxis;
+  height: number;
+  palette: string[];
+}
+
+/** Offsets start again this often, so that a day's scrolling never outgrows a float. */
+const LINES_PER_ORIGIN = 16_384;
+
+/** Only the newest strip is ever redrawn. One transform scrolls the rest. */
+export function Strips({ axis, height, palette }: Props): ReactElement | null {
+  const waterfall = useScanStore((state) => state.waterfall);
+  const freqsHz = useScanStore((state) => state.frame?.freqsHz);
+  const isGreyed = useScanStore(selectIsGreyed);
+  const depth = waterfall?.history.depth;
+  const geometry = useMemo(
+    () =>
+      freqsHz && depth ? geometryOf(freqsHz, axis, height, depth, PixelRatio.get()) : undefined,
+    [freqsHz, axis, height, depth],
+  );
+  if (!waterfall || !geometry) return null;
+
+  const { history, rows } = waterfall;
+  const lines = Math.ceil(rows / geometry.rowsPerLine);
+  const oldest = Math.floor(Math.max(0, lines - geometry.visibleLines) / LINES_PER_STRIP);
+  const count = Math.ceil(lines / LINES_PER_STRIP) - oldest;
+  const origin = pixelsOf(geometry, lines - (lines % LINES_PER_ORIGIN));
+  const translateY = (pixelsOf(geometry, lines) - origin) / geometry.pixelsPerDp;
+  const rowsPerStrip = LINES_PER_STRIP * geometry.rowsPerLine;
+  return (
+    <View style={{ height, opacity: isGreyed ? STALE_OPACITY : 1 }}>
+      <View style={[OWN_LAYER, { height, transform: [{ translateY }] }]} testID="strips">
+        {Array.from({ length: count }, (_, index) => oldest + index).map((strip) => (
+          <Strip
+            key={strip}
+            {...{ history, geometry, palette, strip, origin }}
+            rows={Math.min(rows, (strip + 1) * rowsPerStrip)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import { PALETTE_SIZE } from '../../constants/Palettes';
+import type { WaterfallHistory } from '../../services/spectrum/waterfallHistory';
+import { LEVEL_STEPS } from '../../store/readouts';
+import { CellPaths, type CellPath } from '../Chart/cellPaths';
+import { columnsOf, type Columns } from '../Chart/columns';
+import type { FrequencyAxis } from '../Chart/frequencyAxis';
+
+export const LINES_PER_STRIP = 8;
+const STEPS_PER_COLOUR = LEVEL_STEPS / PALETTE_SIZE;
+
+/**
+ * The waterfall in physical pixels. Anything thinner than one fades or leaves seams, so rows are
+ * pooled into lines, and bins into columns, by their maximum, and every edge is a whole pixel.
+ */
+export interface Geometry {
+  columns: Columns;
+  pixelsPerDp: number;
+  widthPixels: number;
+  rowsPerLine: number;
+  visibleLines: number;
+  pixelsPerLine: number;
+}
+
+export function geometryOf(
+  freqsHz: Float64Array,
+  axis: FrequencyAxis,
+  height: number,
+  depth: number,
+  pixelsPerDp: number,
+): Geometry {
+  const heightPixels = Math.max(1, Math.floor(height * pixelsPerDp));
+  const rowsPerLine = Math.ceil(depth / heightPixels);
+  const visibleLines = Math.ceil(depth / rowsPerLine);
+  const widthPixels = Math.round(axis.width * pixelsPerDp);
+  const columns = columnsOf(freqsHz, { ...axis, width: widthPixels }, Math.ceil(pixelsPerDp));
+  const pixelsPerLine = heightPixels / visibleLines;
+  return { columns, pixelsPerDp, widthPixels, rowsPerLine, visibleLines, pixelsPerLine };
+}
+
+/** How far the first `lines` lines of the scan reach. */
+export function pixelsOf({ pixelsPerLine }: Geometry, lines: number): number {
+  return Math.round(lines * pixelsPerLine);
+}
+
+/** One strip's cells, newest line on top. */
+export function stripPaths(
+  history: WaterfallHistory,
+  geometry: Geometry,
+  strip: number,
+): CellPath[] {
+  const { columns, rowsPerLine } = geometry;
+  const { firstBins } = columns;
+  const endLine = (strip + 1) * LINES_PER_STRIP;
+  const paths = new CellPaths(columns.edges);
+  for (let line = strip * LINES_PER_STRIP; line < endLine; line++) {
+    let colours: Uint8Array | undefined;
+    for (let number = line * rowsPerLine; number < (line + 1) * rowsPerLine; number++) {
+      const levels = history.row(number)?.levels;
+      if (!levels) continue;
+      colours ??= new Uint8Array(firstBins.length - 1);
+      for (let column = 0; column < colours.length; column++) {
+        for (let bin = firstBins[column]; bin < firstBins[column + 1]; bin++) {
+          const colour = (levels[bin] / STEPS_PER_COLOUR) | 0;
+          if (colour > colours[column]) colours[column] = colour;
+        }
+      }
+    }
+    if (!colours) continue;
+    const [bottom, top] = [pixelsOf(geometry, line), pixelsOf(geometry, line + 1)];
+    paths.addRow(colours, pixelsOf(geometry, endLine) - top, top - bottom, -1);
+  }
+  return paths.paths;
+}

@@ -1,0 +1,23 @@
+export const Layout = {
+  touchTarget: 44,
+  barHeight: 52,
+  barButtonWidth: 50,
+  rowHeight: 55,
+  radius: 10,
+  gap: 8,
+  padding: 16,
+  /** Beside the plot and the waterfall, whose x axes must match. */
+  chartGutter: 40,
+  chartRightMargin: 10,
+  plotShare: 0.6,
+};
+
+export const FontSizes = { axis: 11, caption: 10, small: 13, body: 15, title: 18 };
+
+export const Shadows = { card: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.2)' } };
+
+/** The bar and the chart have fixed room, so their text follows the system size only this far. */
+export const COMPACT_FONT_SCALE = 1.15;
+
+/** How colour layers fade when they are no longer live. */
+export const STALE_OPACITY = 0.4;

@@ -1,0 +1,16 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { useScanStore } from '../store/scanStore';
+
+export function useAwakeWhileScanning(): void {
+  const isScanning = useScanStore(
+    ({ connection }) => connection === 'scanning' || connection === 'configuring',
+  );
+  useEffect(() => {
+    if (!isScanning) return;
+    // A browser may refuse the wake lock, which costs the scan nothing.
+    const activated = activateKeepAwakeAsync();
+    activated.catch(() => undefined);
+    return () => void activated.then(() => deactivateKeepAwake()).catch(() => undefined);
+  }, [isScanning]);
+}

@@ -1,0 +1,47 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const STAND_IN = { regex: '/standIn/', message: 'The stand-in belongs in no release bundle.' };
+const FRAMEWORKS = {
+  regex: '^(react|expo|@expo|@react|zustand)|/(store|components|hooks|files)/|/serial/',
+  allowTypeImports: true,
+  message: 'The analyzer and spectrum folders are plain TypeScript, given their clock and port.',
+};
+const SERVICES = {
+  regex: '/services/',
+  allowTypeImports: true,
+  message: 'Views know only the store.',
+};
+
+const border = (files, patterns, ignores = []) => ({
+  files,
+  ignores,
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+});
+
+const NOT_IN_HERMES = ['toSorted', 'toReversed', 'toSpliced', 'groupBy'];
+
+module.exports = defineConfig([
+  { ignores: ['android/', 'dist/', '.expo/', 'test-results/'] },
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['src/__tests__/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES.map((property) => ({ property }))],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/__tests__/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'TextDecoder'],
+    },
+  },
+  border(['src/**/*.{ts,tsx}'], [STAND_IN], ['src/__tests__/**', '**/*.demo.ts']),
+  border(['src/services/{analyzer,spectrum}/**'], [FRAMEWORKS]),
+  border(['App.tsx', 'src/{components,screens,navigation,hooks,constants}/**'], [SERVICES]),
+  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

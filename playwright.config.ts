@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+import { LAUNCH_OPTIONS } from './scripts/browser/chromium';
+
+export default defineConfig({
+  testDir: 'src/__tests__/browser',
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: { viewport: { width: 915, height: 412 }, launchOptions: LAUNCH_OPTIONS },
+});

@@ -1,0 +1,73 @@
+import type { Locator, Page } from '@playwright/test';
+import { buildSync } from 'esbuild';
+import type { Plug } from './fakeWebSerial';
+
+const [{ text: FAKE_WEB_SERIAL }] = buildSync({
+  entryPoints: ['scripts/browser/fakeWebSerial.ts'],
+  bundle: true,
+  write: false,
+}).outputFiles;
+
+/** The web build in a page, driven as a user drives it, with the stand-in on its serial port. */
+export class AppPage {
+  /** Console errors, uncaught errors and requests to other hosts. */
+  readonly problems: string[] = [];
+
+  constructor(readonly page: Page) {}
+
+  async open(url: string): Promise<void> {
+    const { page, problems } = this;
+    page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+    page.on('pageerror', (error) => problems.push(error.message));
+    await page.context().route(
+      (address) => !address.href.startsWith(url),
+      (route) => {
+        problems.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await page.addInitScript(FAKE_WEB_SERIAL);
+    await page.goto(url);
+    await this.control('Spectrum').waitFor();
+  }
+
+  control(label: string): Locator {
+    return this.page.getByLabel(label, { exact: true });
+  }
+
+  /** Plugs an analyzer in, and waits for its first whole frame. */
+  async plug(plug: Plug, speed = 1): Promise<void> {
+    await this.page.evaluate(
+      ([what, factor]) => {
+        window.socket.speed = factor;
+        window.socket.plug(what);
+      },
+      [plug, speed] as const,
+    );
+    await this.wholeFrame();
+  }
+
+  async wholeFrame(): Promise<void> {
+    await this.page.getByTestId('strip').first().waitFor({ state: 'attached' });
+  }
+
+  /** Types into Scan settings, by label, taps any controls, and applies. */
+  async apply(typed: Record<string, string>, ...taps: string[]): Promise<void> {
+    await this.control('Settings').click();
+    for (const [label, text] of Object.entries(typed)) await this.control(label).fill(text);
+    for (const label of taps) await this.control(label).click();
+    await this.control('Apply').click();
+  }
+
+  async scan(startMhz: number, stopMhz: number): Promise<void> {
+    await this.apply({ 'Start (MHz)': String(startMhz), 'Stop (MHz)': String(stopMhz) });
+    await this.wholeFrame();
+  }
+
+  /** Taps the plot or the waterfall, at a share of its width. */
+  async tap(view: 'Spectrum' | 'Waterfall', share: number): Promise<void> {
+    const box = await this.control(view).boundingBox();
+    if (!box) throw new Error(`${view} is not on screen`);
+    await this.page.mouse.click(box.x + share * box.width, box.y + box.height / 3);
+  }
+}

@@ -1,0 +1,126 @@
+// Runs in the page before the app: a Web Serial API with the stand-in behind its one port.
+import { systemClock } from '../../src/services/clock';
+import { COMBO, PLUS } from '../../src/services/serial/standIn/personalities';
+import {
+  recordingPersonality,
+  recordingScene,
+  type Recording,
+} from '../../src/services/serial/standIn/recording';
+import {
+  flatScene,
+  noisyScene,
+  type Air,
+  type Bins,
+} from '../../src/services/serial/standIn/scenes';
+import { StandIn } from '../../src/services/serial/standIn/standIn';
+
+const PERSONALITIES = { combo: COMBO, plus: { ...PLUS, inputStage: 0 } };
+
+export interface Plug {
+  personality?: keyof typeof PERSONALITIES;
+  air?: Air;
+  flatDbm?: number;
+  /** Puts the first module on these bins. */
+  home?: Bins;
+}
+
+class FakePort {
+  readable: ReadableStream<Uint8Array> | null = null;
+  writable: WritableStream<Uint8Array> | null = null;
+  private source?: ReadableStreamDefaultController<Uint8Array>;
+
+  constructor(private readonly standIn: StandIn) {
+    standIn.on('data', (chunk) => this.source?.enqueue(chunk));
+  }
+
+  async open({ baudRate }: SerialOptions): Promise<void> {
+    const [id] = await this.standIn.list();
+    await this.standIn.open(id, baudRate);
+    this.writable = new WritableStream({ write: (bytes) => this.standIn.write(bytes) });
+    this.newStream();
+  }
+
+  async close(): Promise<void> {
+    if (this.readable?.locked || this.writable?.locked) throw new TypeError('A stream is locked');
+    this.readable = this.writable = null;
+    await this.standIn.close();
+  }
+
+  /** As in Chromium: an overrun leaves a fresh stream behind, and a lost device none. */
+  fail(name: 'BufferOverrunError' | 'NetworkError'): void {
+    this.source?.error(new DOMException(name, name));
+    this.source = undefined;
+    if (name === 'NetworkError') this.readable = this.writable = null;
+    else this.newStream();
+  }
+
+  private newStream(): void {
+    this.readable = new ReadableStream({
+      start: (source) => void (this.source = source),
+      cancel: () => (this.source = undefined),
+    });
+  }
+}
+
+export class Socket extends EventTarget {
+  /** How many times faster than life the analyzer runs. */
+  speed = 1;
+  /** Replaces the personality's own sweep time. */
+  sweepMs?: number;
+  sweeps = 0;
+  isGranted = true;
+  readonly standIn = new StandIn({
+    now: systemClock.now,
+    after: (ms, action) => systemClock.after(ms / this.speed, action),
+  });
+  readonly port = new FakePort(this.standIn);
+
+  constructor() {
+    super();
+    this.standIn.on('attach', () => this.announce('connect'));
+    this.standIn.on('detach', () => {
+      this.port.fail('NetworkError');
+      this.announce('disconnect');
+    });
+  }
+
+  plug({ personality = 'plus', air, flatDbm, home }: Plug): void {
+    const usual = PERSONALITIES[personality];
+    const scene = flatDbm === undefined ? noisyScene(air) : flatScene(flatDbm);
+    const modules = home ? [{ ...usual.modules[0], home }] : usual.modules;
+    const sweepMs = (points: number): number => this.sweepMs ?? usual.sweepMs(points);
+    this.standIn.plugIn({ ...usual, modules, sweepMs }, (bins) => {
+      this.sweeps++;
+      return scene(bins);
+    });
+  }
+
+  play(recording: Recording): void {
+    this.standIn.plugIn(recordingPersonality(recording), recordingScene(recording));
+  }
+
+  async getPorts(): Promise<FakePort[]> {
+    return this.isGranted ? (await this.standIn.list()).map(() => this.port) : [];
+  }
+
+  async requestPort(): Promise<FakePort> {
+    const isOffered = navigator.userActivation.isActive && (await this.standIn.list()).length > 0;
+    if (!isOffered) throw new DOMException('No port selected', 'NotFoundError');
+    this.isGranted = true;
+    return this.port;
+  }
+
+  private announce(type: string): void {
+    const event = Object.defineProperty(new Event(type), 'target', { value: this.port });
+    if (this.isGranted) this.dispatchEvent(event);
+  }
+}
+
+declare global {
+  interface Window {
+    socket: Socket;
+  }
+}
+
+window.socket = new Socket();
+Object.defineProperty(navigator, 'serial', { value: window.socket });

@@ -1,0 +1,87 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { parseRecording, type Recording } from '../src/services/serial/standIn/recording';
+import { biasDb } from '../src/services/spectrum/bias';
+import { mean } from '../src/services/spectrum/statistics';
+import { formatFrequency, formatLevel, formatRange } from '../src/services/units';
+import { readNumber, type NumberField } from '../src/store/numberSettings';
+import { playRecording, type Playback, type Played } from './playRecording';
+import { recordingFromCapture } from './capture';
+
+const USAGE =
+  'Usage: npm run replay -- FILE [--window N] [--bias K|measure] [--plain-median] [--steady] [--json]';
+
+function setting(field: NumberField, flag: string, typed?: string): Playback {
+  if (typed === undefined) return {};
+  const { value, error } = readNumber(field, typed);
+  if (error) throw new Error(`${flag} ${typed}: ${error}`);
+  return { [field]: value };
+}
+
+function load(file: string): Recording {
+  // npm runs scripts in the project's root, and names the folder where it was called.
+  const path = resolve(process.env.INIT_CWD ?? '.', file);
+  if (/\.bin$/i.test(file)) return recordingFromCapture(path);
+  return parseRecording(new TextDecoder().decode(readFileSync(path)));
+}
+
+function summarise({ frames, smoothing, malformedLines }: Played): string {
+  const { freqsHz, peaks } = frames[frames.length - 1];
+  const { smoothWindow, biasConstant } = smoothing;
+  const floorDbm = mean(frames.map(({ noiseFloorDbm }) => noiseFloorDbm));
+  const isOnSignals = frames.filter((it) => it.floorOnSignals).length > frames.length / 2;
+  return [
+    `${frames.length} frames of ${freqsHz.length} bins, ${formatRange(freqsHz[0], freqsHz[freqsHz.length - 1])}`,
+    `Malformed lines: ${malformedLines}`,
+    `Window ${smoothWindow}, bias constant ${biasConstant} (+${biasDb(smoothWindow, biasConstant).toFixed(2)} dB)`,
+    `Mean floor: ${formatLevel(floorDbm)} dBm${isOnSignals ? ', on signals that fill the span' : ''}`,
+    `Peaks in the last frame: ${peaks.length}`,
+    ...peaks.map(
+      ({ freqHz, levelDbm, snrDb, confidence }) =>
+        `  ${formatFrequency(freqHz)}  ${formatLevel(levelDbm)} dBm  SNR ${formatLevel(snrDb)} dB  ${confidence}`,
+    ),
+  ].join('\n');
+}
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      window: { type: 'string' },
+      bias: { type: 'string' },
+      'plain-median': { type: 'boolean' },
+      steady: { type: 'boolean' },
+      json: { type: 'boolean' },
+    },
+  });
+  if (positionals.length !== 1) throw new Error(USAGE);
+  const [file] = positionals;
+  const measures = values.bias?.trim().toLowerCase() === 'measure';
+  const playback: Playback = {
+    ...setting('smoothWindow', '--window', values.window),
+    ...(measures ? { measures } : setting('biasConstant', '--bias', values.bias)),
+    keepNarrowSignals: !values['plain-median'],
+    steadyFloor: values.steady ?? false,
+  };
+
+  let played: Played;
+  try {
+    played = await playRecording(load(file), playback);
+  } catch (error) {
+    throw new Error(`Cannot play ${file}: ${(error as Error).message}`);
+  }
+  if (played.measurement && 'refusal' in played.measurement) {
+    console.error(`The bias was not measured. ${played.measurement.refusal}`);
+  }
+  if (!values.json) return console.log(summarise(played));
+  for (const { freqsHz, rawDbm, smoothDbm, noiseFloorDbm, peaks } of played.frames) {
+    const arrays = { freqsHz: [...freqsHz], rawDbm: [...rawDbm], smoothDbm: [...smoothDbm] };
+    console.log(JSON.stringify({ ...arrays, noiseFloorDbm, peaks }));
+  }
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -41,6 +41,11 @@ export function moveMarker(id: string, nearHz: number): void {
   change((markers) => markers.map((marker) => (marker.id === id ? { ...marker, freqHz } : marker)));
 }
 
+/** For when the bins have changed. */
+export function snapMarkers(): void {
+  for (const { id, freqHz } of useMarkerStore.getState().markers) moveMarker(id, freqHz);
+}
+
 export function removeMarker(id: string): void {
   change((markers) => markers.filter((marker) => marker.id !== id));
 }

@@ -1,6 +1,7 @@
 import type { StitchedFrame } from '../services/analyzer/scan';
 import { sameBins } from '../services/spectrum/bins';
 import { processPartialFrame, ScanProcessor } from '../services/spectrum/scanProcessor';
+import { snapMarkers } from './markerStore';
 import { useSavedStore } from './savedStore';
 import { NO_RESULTS, useScanStore } from './scanStore';
 
@@ -45,6 +46,7 @@ export function takeFrame({ progress, ...raw }: StitchedFrame): void {
       waterfall: { history: waterfall, rows: waterfall.total },
     };
   });
+  if (waterfall.total === 1) snapMarkers();
 }
 
 export function resetMaxHold(): void {

@@ -23,16 +23,20 @@ function labelGesture(
   axis: FrequencyAxis,
   onHold: (isHeld: boolean) => void,
 ): ReturnType<typeof Gesture.Exclusive> {
-  let startX = 0;
+  // The worklets compiler gives each callback its own copy of a variable, so they share an object.
+  const start = { x: 0 };
   const drag = Gesture.Pan()
     .runOnJS(true)
     .withTestId(`${id} drag`)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(() => {
-      startX = xOf(axis, useMarkerStore.getState().markers.find((it) => it.id === id)?.freqHz ?? 0);
+      start.x = xOf(
+        axis,
+        useMarkerStore.getState().markers.find((it) => it.id === id)?.freqHz ?? 0,
+      );
       onHold(true);
     })
-    .onUpdate(({ translationX }) => moveMarker(id, frequencyAt(axis, startX + translationX)))
+    .onUpdate(({ translationX }) => moveMarker(id, frequencyAt(axis, start.x + translationX)))
     .onFinalize(() => onHold(false));
   const tap = Gesture.Tap()
     .runOnJS(true)

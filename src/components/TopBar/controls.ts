@@ -31,6 +31,7 @@ export function useControls(onOpenPeakTable: () => void): Control[] {
   const hasFrame = useScanStore(selectHasWholeFrame);
   const mode = useSavedStore((state) => state.lastConfig.mode);
   const toggles = useSavedStore((state) => state.toggles);
+  const hasExports = useSavedStore((state) => state.exports.length > 0);
   const isPlaying = isConnected && !isPaused;
   return [
     {
@@ -60,7 +61,8 @@ export function useControls(onOpenPeakTable: () => void): Control[] {
       label: 'Export',
       icon: 'export-variant',
       onPress: () => openSheet('export'),
-      isDisabled: !hasFrame,
+      // Past exports must stay within reach with no analyzer.
+      isDisabled: !hasFrame && !hasExports,
       priority: 6,
     },
     { label: 'About', icon: 'information-outline', onPress: () => openSheet('about'), priority: 5 },

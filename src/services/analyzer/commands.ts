@@ -32,7 +32,7 @@ function encode(text: string, ...binary: number[]): Uint8Array {
 }
 
 /** A generous bound on one sweep. Narrow steps are slow, and wide ones take sub-steps. */
-function longestSweepMs({ points, stepHz }: Configuration): number {
+export function longestSweepMs({ points, stepHz }: Configuration): number {
   const msPerPoint = stepHz < 78 * KHZ ? 8 : 4;
   return points * msPerPoint * Math.max(1, stepHz / (500 * KHZ));
 }

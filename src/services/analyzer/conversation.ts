@@ -1,5 +1,12 @@
 import type { Clock } from '../clock';
-import { requestReport, sweepTimeoutMs, type Command, type Setting } from './commands';
+import { Cadence } from './cadence';
+import {
+  longestSweepMs,
+  requestReport,
+  sweepTimeoutMs,
+  type Command,
+  type Setting,
+} from './commands';
 import { Deadline } from './deadline';
 import { LINK_ERRORS, type LinkError } from './linkErrors';
 import type { Configuration, Identity, Message } from './messages';
@@ -18,10 +25,15 @@ export interface Agenda {
   onFailure(error: LinkError): void;
 }
 
+export interface SentCommand {
+  command: Command;
+  dueAt: number;
+}
+
 const TRIES = 3;
 /** Bounds a unit that answers everything and yet never settles. */
 const MAX_COMMANDS_PER_SWEEP = 40;
-/** Bounds the rechecks between two sweeps, so that a noisy line slows a scan but cannot stop it. */
+/** Bounds the rechecks that junk causes between two sweeps, so that a noisy line slows a scan but cannot stop it. */
 const MAX_DOUBTS = 2;
 
 /**
@@ -31,7 +43,8 @@ const MAX_DOUBTS = 2;
 export class Conversation {
   readonly unit = new UnitState();
   readonly deadline: Deadline;
-  private pending?: Command;
+  private readonly cadence = new Cadence();
+  private pending?: SentCommand;
   private isPaused = false;
   /** These count from the last good sweep. */
   private misses = new Map<Setting | 'sweep', number>();
@@ -43,16 +56,24 @@ export class Conversation {
 
   constructor(
     private readonly write: (bytes: Uint8Array) => Promise<void>,
-    clock: Clock,
+    private readonly clock: Clock,
     private readonly agenda: Agenda,
+    inherited?: SentCommand,
   ) {
     this.deadline = new Deadline(clock);
+    if (inherited && inherited.dueAt > clock.now()) this.awaitReply(inherited);
+  }
+
+  /** A retune fills half of the unit's buffer, and may still lie there after a quick replug. */
+  get unansweredRetune(): SentCommand | undefined {
+    return this.pending?.command.setting === 'range' ? this.pending : undefined;
   }
 
   /** Starts, resumes, or takes up a changed agenda once the command in flight is answered. */
   proceed(): void {
     if (this.isPaused) this.unit.isCurrent = false;
     this.isPaused = false;
+    this.cadence.forget();
     this.resetCounts();
     this.advance();
   }
@@ -63,32 +84,39 @@ export class Conversation {
   }
 
   end(): void {
-    this.pending = undefined;
-    this.pause();
+    this.isPaused = true;
+    this.deadline.clear();
   }
 
   hear(message: Message): void {
     this.unit.hear(message);
-    if (message.kind === 'malformed') return this.doubt();
+    if (message.kind === 'malformed') {
+      if (this.heard === 'nothing') this.heard = 'gibberish';
+      if (this.doubts < MAX_DOUBTS) this.doubt();
+      return;
+    }
     if (message.kind !== 'harmless') this.heard = 'analyzer';
+    if (message.kind === 'earlyEnd') return this.doubt();
     if (message.kind === 'sweep') return this.takeSweep(message.samples);
 
-    const answered = this.pending?.isReply(message) ? this.pending.setting : undefined;
+    const asked = this.pending?.command;
+    const answered = asked?.isReply(message) ? asked.setting : undefined;
     if (answered) {
       this.pending = undefined;
       this.deadline.clear();
       this.misses.delete('report');
     }
-    if (answered === 'range' && message.kind === 'configuration') {
-      this.agenda.onRangeEcho(message.configuration);
+    if (message.kind === 'configuration') {
+      if (answered === 'range') this.agenda.onRangeEcho(message.configuration);
+      // Any line but an echo may follow a restart, which resets the DSP mode without a word.
+      else if (answered !== 'points') this.unit.dsp = undefined;
     }
     if (answered || message.kind === 'configuration') this.advance();
   }
 
-  /** The damaged bytes may have been a configuration line. */
+  /** Something broke the stream unasked, and a configuration line may have been lost in it. */
   private doubt(): void {
-    if (this.heard === 'nothing') this.heard = 'gibberish';
-    if (this.pending || !this.unit.isCurrent || this.doubts >= MAX_DOUBTS) return;
+    if (this.pending || !this.unit.isCurrent) return;
     this.doubts++;
     this.unit.isCurrent = false;
     this.advance();
@@ -97,7 +125,10 @@ export class Conversation {
   private takeSweep(samples: Uint8Array): void {
     const { unit } = this;
     if (this.pending || this.isPaused) return;
-    if (unit.isCurrent && samples.length !== unit.configuration?.points) return;
+    if (unit.isCurrent && unit.configuration) {
+      if (samples.length !== unit.configuration.points) return;
+      if (this.cadence.isLate(this.clock.now(), longestSweepMs(unit.configuration))) this.doubt();
+    }
     if (unit.owesInputStage && !this.askedForInputStage) {
       this.askedForInputStage = true;
       unit.isCurrent = false;
@@ -120,19 +151,29 @@ export class Conversation {
     // The agenda may have ended the conversation.
     if (this.isPaused) return undefined;
     if (command) this.send(command);
-    else if (now) this.deadline.set(sweepTimeoutMs(now), () => this.miss('sweep'));
+    else if (now) this.awaitSweep(now);
     return command ? undefined : now;
+  }
+
+  private awaitSweep(now: Configuration): void {
+    this.cadence.mark(this.clock.now());
+    this.deadline.set(sweepTimeoutMs(now), () => this.miss('sweep'));
   }
 
   private send(command: Command): void {
     if (++this.commands > MAX_COMMANDS_PER_SWEEP) return this.agenda.onFailure(LINK_ERRORS.refused);
-    this.pending = command;
-    this.deadline.set(command.timeoutMs, () => this.miss(command.setting));
+    this.awaitReply({ command, dueAt: this.clock.now() + command.timeoutMs });
     // A failed write is a command that gets no reply, and is tried again as one.
     this.write(command.bytes).then(
       () => (this.lastWriteFailed = false),
       () => (this.lastWriteFailed = true),
     );
+  }
+
+  private awaitReply(sent: SentCommand): void {
+    const { setting, timeoutMs } = sent.command;
+    this.pending = sent;
+    this.deadline.set(Math.min(timeoutMs, sent.dueAt - this.clock.now()), () => this.miss(setting));
   }
 
   private miss(awaited: Setting | 'sweep'): void {

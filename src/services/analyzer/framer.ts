@@ -2,6 +2,7 @@ import {
   announces,
   EARLY_END,
   endsWith,
+  greetingStart,
   LINE_END,
   MAX_TEXT_BYTES,
   parseMessage,
@@ -10,6 +11,14 @@ import {
   sweepHeaderLength,
   TEXT_MARK,
 } from './messages';
+
+interface TextLine {
+  start: number;
+  /** The point count, on a configuration line. */
+  points?: number;
+  /** Too long and exact for samples to spell by chance. */
+  isUnmistakable: boolean;
+}
 
 const NEEDS_MORE = -1;
 const NOT_A_SWEEP = 0;
@@ -78,8 +87,8 @@ export class Framer {
       const last = buffer[cursor + length - 1];
       if (last === 0 && endsWith(buffer, cursor + length, EARLY_END)) return length;
       if (last === LINE_FEED && endsWith(buffer, cursor + length, LINE_END)) {
-        // A sweep that lost its tail must not swallow the line that relabels the next ones.
-        if (this.textEndingAt(cursor, cursor + length)?.points) return NOT_A_SWEEP;
+        // A sweep that lost its tail must not take the lines after it for samples.
+        if (this.textEndingAt(cursor, cursor + length)?.isUnmistakable) return NOT_A_SWEEP;
         if (length === whole) return length;
       }
     }
@@ -103,15 +112,17 @@ export class Framer {
     }
   }
 
-  /** The sound `#` message that ends at `end`, whatever came before it. */
-  private textEndingAt(from: number, end: number): { start: number; points?: number } | undefined {
+  /** The sound text message that ends at `end`, whatever came before it. */
+  private textEndingAt(from: number, end: number): TextLine | undefined {
     const tail = this.buffer.subarray(Math.max(from, end - MAX_TEXT_BYTES), end);
-    const mark = tail.lastIndexOf(TEXT_MARK);
+    const greeting = greetingStart(tail);
+    const mark = Math.max(greeting, tail.lastIndexOf(TEXT_MARK));
     if (mark < 0) return undefined;
     const message = parseMessage(tail.subarray(mark));
     if (message.kind === 'malformed') return undefined;
     const points = message.kind === 'configuration' ? message.configuration.points : undefined;
-    return { start: end - tail.length + mark, points };
+    const isUnmistakable = greeting >= 0 || points !== undefined;
+    return { start: end - tail.length + mark, points, isUnmistakable };
   }
 
   private emitUpTo(end: number): void {

@@ -1,10 +1,9 @@
 import type { Clock } from '../clock';
 import type { SerialPort } from '../serial/serialPort';
-import type { FoundSettings } from './foundSettings';
 import { LINK_ERRORS, type LinkError } from './linkErrors';
 import { MalformedCounter } from './malformedCounter';
 import { parseMessage } from './messages';
-import { Session, type ScanRequest, type SessionListener } from './session';
+import { Session, type Legacy, type ScanRequest, type SessionListener } from './session';
 
 export type ConnectionState =
   | 'disconnected'
@@ -28,7 +27,7 @@ export class AnalyzerLink {
   private state: ConnectionState = 'disconnected';
   private error?: LinkError;
   private session?: Session;
-  private found?: FoundSettings;
+  private legacy: Legacy = {};
   /** Raised whenever the connection is dropped, so that steps still under way give up. */
   private generation = 0;
   private isForeground = true;
@@ -149,7 +148,7 @@ export class AnalyzerLink {
       },
     };
     const write = (bytes: Uint8Array): Promise<void> => this.port.write(bytes);
-    return new Session(write, this.clock, listener, this.request, this.found);
+    return new Session(write, this.clock, listener, this.request, this.legacy);
   }
 
   private hear(line: Uint8Array): void {
@@ -178,9 +177,7 @@ export class AnalyzerLink {
   }
 
   private endSession(): void {
-    if (!this.session) return;
-    this.found = this.session.found;
-    this.session.end();
+    this.legacy = this.session?.end() ?? this.legacy;
     this.session = undefined;
   }
 

@@ -30,7 +30,7 @@ export type Message =
   | { kind: 'identity'; identity: Identity }
   | { kind: 'calibration'; isCalibrated: Record<ModuleSlot, boolean> }
   | { kind: 'inputStage' | 'calculator' | 'dsp'; value: number }
-  | { kind: 'restart' | 'generator' | 'sniffer' | 'harmless' | 'malformed' };
+  | { kind: 'restart' | 'generator' | 'sniffer' | 'earlyEnd' | 'harmless' | 'malformed' };
 
 export const STANDARD_POINTS = 112;
 export const MODE = { analyzer: 0, wifi: 2 };
@@ -52,6 +52,13 @@ const CONFIGURATION = new RegExp(
 );
 const IDENTITY = /^#C2-M:(\d{3}),(\d{3}),(\d\d\.\d\d\w*)$/;
 const HARMLESS = /^(RF Explorer|#(Sn|Se|QA:|ACK|K[01]|G:|C1-F:|\t)|$)/;
+
+const GREETING = /(\(C\) Ariel Rocholl|RF Explorer \d\d|#C2-M:\d{3},)[ -~]*\r\n$/;
+
+/** Where the line begins with which a unit introduces itself, if the bytes end in one. Else -1. */
+export function greetingStart(bytes: Uint8Array): number {
+  return String.fromCharCode(...bytes).search(GREETING);
+}
 
 /** Whether the bytes just before `end` are `ending`. */
 export function endsWith(bytes: Uint8Array, end: number, ending: number[]): boolean {
@@ -75,7 +82,7 @@ export function announces(bytes: Uint8Array, at: number, points: number): boolea
 
 /** Reads one whole message, its ending included. */
 export function parseMessage(line: Uint8Array): Message {
-  if (endsWith(line, line.length, EARLY_END)) return { kind: 'harmless' };
+  if (endsWith(line, line.length, EARLY_END)) return { kind: 'earlyEnd' };
   if (!endsWith(line, line.length, LINE_END)) return { kind: 'malformed' };
   const body = line.subarray(0, -LINE_END.length);
   const header = body[0] === SWEEP_MARK ? sweepHeaderLength(body[1]) : 0;

@@ -1,12 +1,19 @@
 import type { Clock } from '../clock';
 import type { Span } from '../units';
 import { HOLD, setMode, setModule, type Command, type Setting } from './commands';
-import { Conversation, type Agenda } from './conversation';
+import { Conversation, type Agenda, type SentCommand } from './conversation';
 import { catalogueTuner, describeDevice, reaches, sweptSpan, tunersOf } from './device';
 import type { DeviceInfo } from './device';
 import { FoundSettings } from './foundSettings';
 import { LINK_ERRORS, TOO_MANY_BINS_ADVICE, type LinkError } from './linkErrors';
-import { MODE, type Configuration, type Identity, type Message, type ModuleSlot } from './messages';
+import {
+  DSP_FILTER,
+  MODE,
+  type Configuration,
+  type Identity,
+  type Message,
+  type ModuleSlot,
+} from './messages';
 import { Scan, type StitchedFrame } from './scan';
 import { planRefusal } from './scanPlan';
 
@@ -26,27 +33,36 @@ export interface SessionListener {
   onFailure(error: LinkError): void;
 }
 
+/** What a session that was cut off leaves to the next one. */
+export interface Legacy {
+  found?: FoundSettings;
+  retune?: SentCommand;
+}
+
 /** One analyzer on one open port: scans it, and at the end hands it back as it was found. */
 export class Session implements Agenda {
   private readonly conversation: Conversation;
+  private found?: FoundSettings;
+  private usersDsp?: number;
   private scan?: Scan;
   private module?: ModuleSlot;
   private onHandedBack?: () => void;
 
-  /** `found` is what an earlier session knew, if it was cut off before it could hand back. */
   constructor(
     private readonly write: (bytes: Uint8Array) => Promise<void>,
     private readonly clock: Clock,
     private readonly listener: SessionListener,
     private request: ScanRequest,
-    public found?: FoundSettings,
+    legacy: Legacy,
   ) {
-    this.conversation = new Conversation(write, clock, this);
+    this.conversation = new Conversation(write, clock, this, legacy.retune);
+    this.found = legacy.found;
   }
 
   hear(message: Message): void {
     if (message.kind === 'generator') return this.onFailure(LINK_ERRORS.generator);
     if (message.kind === 'sniffer') return this.onFailure(LINK_ERRORS.wrongMode);
+    if (message.kind === 'dsp' && message.value !== DSP_FILTER) this.usersDsp = message.value;
     this.conversation.hear(message);
   }
 
@@ -77,9 +93,10 @@ export class Session implements Agenda {
     else this.finishHandBack();
   }
 
-  end(): void {
+  end(): Legacy {
     this.onHandedBack = undefined;
     this.conversation.end();
+    return { found: this.found, retune: this.conversation.unansweredRetune };
   }
 
   nextCommand(now: Configuration, identity: Identity): Command | undefined {
@@ -98,7 +115,7 @@ export class Session implements Agenda {
     if (now.mode === MODE.wifi) return setMode(now, { ...now, mode: MODE.analyzer });
     if (now.mode !== MODE.analyzer) return this.onFailure(LINK_ERRORS.wrongMode);
     const found = this.found.of(now);
-    if (!this.scan) this.found.dsp ??= dsp;
+    this.found.dsp = this.usersDsp ?? this.found.dsp;
     this.module ??= this.chooseModule(describeDevice(identity, found));
     if (now.module !== this.module) return setModule(now, this.module);
 

@@ -20,9 +20,12 @@ export class UnitState {
     switch (message.kind) {
       case 'identity':
         this.identity = message.identity;
-        return this.forgetSettings();
+        // A unit that introduces itself may have just restarted, on its own settings.
+        this.isCurrent = false;
+        return;
       case 'restart':
-        return this.forgetSettings();
+        this.isCurrent = false;
+        return;
       case 'configuration':
         return this.configure(message.configuration);
       case 'calculator':
@@ -74,13 +77,7 @@ export class UnitState {
     this.isCurrent = this.identity !== undefined && before.offsetDb === configuration.offsetDb;
     if (before.module !== configuration.module) {
       this.inputStage = undefined;
-      this.forgetSettings();
+      this.isCurrent = false;
     }
-  }
-
-  /** A unit that introduces itself may have just restarted, on its own settings. */
-  private forgetSettings(): void {
-    this.isCurrent = false;
-    this.dsp = undefined;
   }
 }

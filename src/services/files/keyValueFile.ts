@@ -27,6 +27,7 @@ export class KeyValueFile {
       value = load(next);
     } catch {
       // The very first write was cut short, so nothing had been saved.
+      folder.remove(next);
       return 'missing';
     }
     folder.move(next, current);
@@ -36,6 +37,8 @@ export class KeyValueFile {
   write(key: string, value: unknown): void {
     const { folder } = this;
     const [current, next] = namesOf(key);
+    // If the last write failed at its end, `next` is the only copy.
+    if (!folder.exists(current) && folder.exists(next)) folder.move(next, current);
     folder.write(next, JSON.stringify(value));
     folder.remove(current);
     folder.move(next, current);

@@ -1,0 +1,148 @@
+import * as quality from '../../../scripts/bench/quality';
+import { binRange } from '../../../scripts/bench/recordings';
+import { referenceTrace } from '../../../scripts/bench/reference';
+import { playRecording } from '../../../scripts/playRecording';
+import { BIAS_REFUSALS } from '../../services/spectrum/biasMeter';
+import { largestGap, noise, raise } from '../support/sweeps';
+
+const { play, keptShare } = quality;
+const ALL = binRange(0, 111);
+const tvChannel = (bin) => (bin >= 30 && bin < 90 ? -75 : -100);
+const GROUNDS = {
+  flat: () => -100,
+  sloping: (bin) => -110 + bin / 6,
+  stepped: (bin) => (bin < 56 ? -100 : -95),
+  'TV channel': tvChannel,
+};
+
+describe.each(Object.entries(GROUNDS))('on a %s ground', (_, ground) => {
+  test.each([1.7, 3.3])(
+    'noise with a sigma of %d dB is seldom taken for a signal',
+    async (sigma) => {
+      const frames = await play(noise({ sigma, ground, frames: 600 }));
+      expect(quality.takenForSignalShare(frames, ALL)).toBeLessThanOrEqual(0.0005);
+    },
+  );
+
+  test('a burst shows in its own frame, at the ends, on the edges and on top', async () => {
+    const bins = [0, 27, 30, 56, 70, 92, 111];
+    const isOn = (bin, frame) => bins.includes(bin) && frame % 7 === 0;
+    const quiet = noise({ ground, frames: 30 });
+    const frames = await play(
+      raise(quiet, (bin, at) => (isOn(bin, at) ? ground(bin) + 20 : undefined)),
+    );
+    frames.forEach(({ smoothDbm, rawDbm }, at) => {
+      for (const bin of bins) {
+        if (isOn(bin, at)) expect(smoothDbm[bin]).toBe(rawDbm[bin]);
+        else expect(smoothDbm[bin]).toBeLessThan(ground(bin) + 10);
+      }
+    });
+  });
+
+  test('weak steady carriers are found by their persistence', async () => {
+    const bins = [0, 20, 60, 100];
+    const sweeps = raise(noise({ ground, sigma: 3.3 }), (bin) =>
+      bins.includes(bin) ? ground(bin) + 8 : undefined,
+    );
+    const frames = await play(sweeps);
+    for (const bin of bins) expect(keptShare(frames, [bin])).toBeGreaterThanOrEqual(0.9);
+  });
+});
+
+test('a weak carrier goes when it stops', async () => {
+  const isOn = (frame) => frame % 40 < 20;
+  const sweeps = raise(noise({ frames: 400 }), (bin, at) =>
+    bin === 50 && isOn(at) ? -92 : undefined,
+  );
+  const off = (await play(sweeps)).filter((_, at) => !isOn(at));
+  expect(quality.takenForSignalShare(off, [50])).toBeLessThan(0.03);
+  expect(Math.max(...off.map(({ smoothDbm }) => smoothDbm[50]))).toBeLessThan(-93);
+});
+
+test.each([1, 2, 5, 10])('a signal %d bins wide keeps its measured level', async (width) => {
+  const bins = binRange(40, 39 + width);
+  const frames = await play(
+    noise({ ground: (bin) => (bins.includes(bin) ? -70 : -100), frames: 40 }),
+  );
+  expect(quality.takenForSignalShare(frames, bins)).toBe(1);
+});
+
+test('the top of a TV channel over a clamped floor is the median plus the bias', async () => {
+  const frames = await play(raise(noise({ ground: tvChannel, frames: 60 }), () => -97));
+  const exact = frames.filter(
+    ({ rawDbm, smoothDbm }) => largestGap(smoothDbm, referenceTrace([...rawDbm], 5)) < 0.01,
+  );
+  expect(exact.length).toBeGreaterThanOrEqual(58);
+});
+
+test('a clamped floor shows a weak carrier, and not the noise that pokes through', async () => {
+  const frames = await play(raise(noise({ sigma: 3 }), (bin) => (bin === 50 ? -92 : -97.5)));
+  expect(keptShare(frames, [50])).toBeGreaterThanOrEqual(0.9);
+  expect(quality.takenForSignalShare(frames, binRange(55, 111))).toBeLessThanOrEqual(0.0005);
+});
+
+test.each([
+  [4, 2, 30],
+  [2, 1, 30],
+  [3, 1, 30],
+  [3, 2, 30],
+  [2, 1, 8],
+])(
+  'a rack with period %d, width %d, %d dB up shows carriers and gaps',
+  async (period, width, aboveDb) => {
+    const { free, kept } = await quality.rack(noise({ sigma: 3 }), { period, width, aboveDb });
+    expect(free).toBeGreaterThanOrEqual(0.95);
+    expect(kept).toBeGreaterThanOrEqual(0.95);
+  },
+);
+
+describe('Steady the floor', () => {
+  test('calms the noise 3 times, where the median alone gives 1.8', async () => {
+    expect(quality.rippleGain(await play(noise()), ALL)).toBeGreaterThanOrEqual(1.8);
+    expect(
+      quality.rippleGain(await play(noise(), { steadyFloor: true }), ALL),
+    ).toBeGreaterThanOrEqual(3);
+  });
+
+  test.each([
+    [1, 20],
+    [40, 20],
+    [40, 7],
+  ])('lets a signal %d bins wide and %d dB up come and go at once', async (width, upDb) => {
+    const isOn = (frame) => frame === 12 || (frame >= 20 && frame < 30);
+    const ground = (bin, at) => (isOn(at) && Math.abs(bin - 50) < width / 2 ? upDb - 100 : -100);
+    const frames = await play(noise({ ground, frames: 40, sigma: 1.8 }), { steadyFloor: true });
+    const seen = frames.map(({ smoothDbm }) => smoothDbm[50] > upDb / 2 - 100);
+    expect(seen).toEqual(frames.map((_, at) => isOn(at)));
+  });
+});
+
+describe('Measure', () => {
+  const measure = async (sweepsDbm, settings = {}) => {
+    const recording = { startHz: 1e8, stepHz: 1e5, points: sweepsDbm[0].length, sweepsDbm };
+    return (await playRecording(recording, { measures: true, ...settings })).measurement;
+  };
+
+  test.each([3, 5, 15])('ignores carriers and channels at window %d', async (smoothWindow) => {
+    const sweeps = raise(noise({ ground: tvChannel, sigma: 3 }), (bin) =>
+      bin === 100 ? -60 : undefined,
+    );
+    const errorDb = await quality.biasErrorDb(sweeps, binRange(0, 20), { smoothWindow });
+    expect(Math.abs(errorDb)).toBeLessThanOrEqual(0.25);
+  });
+
+  test('needs only a few frames of a wide scan', async () => {
+    // Gaussian noise in dB has a mean power of sigma² × ln(10) / 20 above its median: 1.04 dB.
+    const { constant } = await measure(noise({ bins: 2400, frames: 5, sigma: 3 }), {
+      smoothWindow: 15,
+    });
+    expect(constant).toBeCloseTo(1.04, 1);
+  });
+
+  test('says why it cannot', async () => {
+    const filled = noise({ frames: 40, ground: (bin) => (bin % 60 < 4 ? -100 : -70) });
+    expect(await measure(noise(), { smoothWindow: 1 })).toEqual({ refusal: BIAS_REFUSALS.window });
+    expect(await measure(raise(noise(), () => -99))).toEqual({ refusal: BIAS_REFUSALS.clamped });
+    expect(await measure(filled)).toEqual({ refusal: BIAS_REFUSALS.noNoise });
+  });
+});

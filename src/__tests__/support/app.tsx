@@ -1,0 +1,150 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import App from '../../../App';
+import { usbSerial } from '../../../modules/usb-serial';
+import { systemClock } from '../../services/clock';
+import { COMBO } from '../../services/serial/standIn/personalities';
+import { noisyScene, TONE_SCENE } from '../../services/serial/standIn/scenes';
+import { StandIn } from '../../services/serial/standIn/standIn';
+import { useMarkerStore } from '../../store/markerStore';
+import { useSavedStore } from '../../store/savedStore';
+import { clearResults } from '../../store/scanResults';
+import { useScanStore } from '../../store/scanStore';
+import { useSheetStore } from '../../store/sheetStore';
+import { useToastStore } from '../../store/toastStore';
+import { disk } from './disk';
+
+/** The width of the frequency axis in a window 915 wide. */
+export const AXIS_WIDTH = 853;
+export const usb = () => usbSerial.standIn;
+
+// Reanimated does not run under jest, so an open drawer keeps the flag that hides it.
+configure({ defaultIncludeHiddenElements: true });
+
+let consoleError;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 6, 9, 5, 0) });
+  jest.clearAllMocks();
+  // react-native-modal still uses InteractionManager, which warns.
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  consoleError = jest.spyOn(console, 'error');
+  usbSerial.standIn = new StandIn(systemClock);
+  disk.reset();
+});
+
+afterEach(async () => {
+  await quit();
+  jest.clearAllTimers();
+  expect(consoleError).not.toHaveBeenCalled();
+});
+
+/** Lets time pass, drawing as it goes. */
+export async function wait(ms = 0) {
+  do await act(() => jest.advanceTimersByTimeAsync(Math.min(ms, 250)));
+  while ((ms -= 250) > 0);
+}
+
+/** Something happens outside the app. */
+export async function outside(event) {
+  act(() => void event());
+  await wait();
+}
+
+let app;
+
+/** Starts the app as a new process would: with nothing but the disk. */
+export async function launch(width = 915) {
+  const files = new Map(disk.files);
+  const stores = [useSavedStore, useScanStore, useMarkerStore, useSheetStore, useToastStore];
+  for (const store of stores) store.setState(store.getInitialState(), true);
+  clearResults();
+  disk.files = files;
+  useSavedStore.persist.rehydrate();
+
+  const window = { width, height: 412, scale: 2, fontScale: 1 };
+  Dimensions.set({ window, screen: window });
+  app = render(<App />);
+  await wait();
+  fireEvent(screen.getByTestId('chart'), 'layout', {
+    nativeEvent: { layout: { width: width - 12, height: 348 } },
+  });
+  await wait();
+}
+
+export async function quit() {
+  app?.unmount();
+  app = undefined;
+  await jest.advanceTimersByTimeAsync(10_000);
+}
+
+/** Launches, plugs in a 3G Combo that is on 95-105 MHz, and scans for a while. */
+export async function launchScanning(scene = noisyScene(TONE_SCENE), personality = COMBO) {
+  await launch();
+  const unit = usb().plugIn(personality, scene);
+  await wait(2000);
+  return unit;
+}
+
+/** Takes a label or an element. */
+export async function press(target) {
+  fireEvent.press(typeof target === 'string' ? screen.getByLabelText(target) : target);
+  await wait();
+}
+
+export async function type(fields) {
+  for (const [label, text] of Object.entries(fields))
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait();
+}
+
+export async function apply(fields, ...taps) {
+  await press('Settings');
+  await type(fields);
+  for (const label of [...taps, 'Apply']) await press(label);
+}
+
+export const range = (start, stop) => ({ 'Start (MHz)': start, 'Stop (MHz)': stop });
+
+export async function gesture(testId, ...events) {
+  const steps = [
+    { state: State.BEGAN },
+    ...events.map((it) => ({ state: State.ACTIVE, ...it })),
+    { state: State.END, ...events.at(-1) },
+  ];
+  await outside(() => fireGestureHandler(getByGestureTestId(testId), steps));
+}
+
+export const tap = (view, share) => gesture(`${view} tap`, { x: share * AXIS_WIDTH });
+
+export async function setAppState(state) {
+  const { calls } = AppState.addEventListener.mock;
+  await outside(() => calls.forEach(([name, listener]) => name === 'change' && listener(state)));
+}
+
+export const chipText = () => screen.getByTestId('connection-chip').props.accessibilityLabel;
+
+/** The texts drawn in an Svg, or in all of them. */
+export function svgTexts(testId) {
+  const root = testId ? screen.getByTestId(testId) : screen.root;
+  return root.findAll((node) => node.type === 'RNSVGTSpan').map((node) => node.props.content);
+}
+
+/** A drawn line's points, with y turned back into dBm in the default amplitude window. */
+export function drawn(testId) {
+  let x;
+  return [...screen.getByTestId(testId).props.d.matchAll(/[ML]([\d.]+) ([\d.]+)|V([\d.]+)/g)].map(
+    (it) => {
+      x = Number(it[1] ?? x);
+      return { x, dbm: -20 - (100 * (Number(it[2] ?? it[3]) - 16)) / 171 };
+    },
+  );
+}
+
+export const highest = (testId) => Math.max(...drawn(testId).map(({ dbm }) => dbm));
+
+export function colourOf(testId, part) {
+  return `#${(screen.getByTestId(testId).props[part].payload & 0xffffff).toString(16).padStart(6, '0')}`;
+}

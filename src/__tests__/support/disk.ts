@@ -1,0 +1,63 @@
+/** expo-file-system in memory, with the semantics of its Android source. */
+export const disk = {
+  files: new Map(),
+  changes: 0,
+  /** After this many more changes the disk fails, and a write is left half done. */
+  failsAfter: Infinity,
+  /** A killed app gets no further, where a full disk can still delete. */
+  isKilled: false,
+  reset() {
+    Object.assign(disk, { files: new Map(), changes: 0, failsAfter: Infinity, isKilled: false });
+  },
+  namesIn: (folder) =>
+    [...disk.files.keys()]
+      .filter((it) => it.includes(`/${folder}/`))
+      .map((it) => it.split('/').at(-1)),
+};
+
+function change(isAllowed = false) {
+  disk.changes++;
+  if (disk.failsAfter-- <= 0 && !isAllowed) throw new Error('No space left on device');
+}
+
+class Path {
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
+  }
+}
+
+export class Directory extends Path {
+  create() {}
+}
+
+export class File extends Path {
+  get exists() {
+    return disk.files.has(this.uri);
+  }
+
+  textSync() {
+    if (!this.exists) throw new Error('No such file');
+    return disk.files.get(this.uri);
+  }
+
+  write(text) {
+    disk.files.set(this.uri, text.slice(0, text.length / 2));
+    change();
+    disk.files.set(this.uri, text);
+  }
+
+  moveSync(target) {
+    if (target.exists) throw new Error('Destination already exists');
+    change();
+    disk.files.set(target.uri, this.textSync());
+    disk.files.delete(this.uri);
+  }
+
+  delete() {
+    this.textSync();
+    change(!disk.isKilled);
+    disk.files.delete(this.uri);
+  }
+}
+
+export const Paths = { document: 'file:///documents' };

@@ -66,8 +66,26 @@ export class AppPage {
 
   /** Taps the plot or the waterfall, at a share of its width. */
   async tap(view: 'Spectrum' | 'Waterfall', share: number): Promise<void> {
-    const box = await this.control(view).boundingBox();
-    if (!box) throw new Error(`${view} is not on screen`);
-    await this.page.mouse.click(box.x + share * box.width, box.y + box.height / 3);
+    const { x, y, width, height } = await boxOf(this.control(view));
+    await this.page.mouse.click(x + share * width, y + height / 3);
   }
+
+  /** Holds the first marker's label, and drags it by a share of the axis. */
+  async dragMarker(share: number): Promise<void> {
+    const { mouse } = this.page;
+    const { width } = await boxOf(this.control('Spectrum'));
+    const label = await boxOf(this.page.getByTestId('marker-label').first());
+    const [x, y] = [label.x + label.width / 2, label.y + label.height / 2];
+    await mouse.move(x, y);
+    await mouse.down();
+    await this.page.waitForTimeout(700);
+    await mouse.move(x + share * width, y, { steps: 10 });
+    await mouse.up();
+  }
+}
+
+async function boxOf(element: Locator): Promise<Record<'x' | 'y' | 'width' | 'height', number>> {
+  const box = await element.boundingBox();
+  if (!box) throw new Error(`${element} is not on screen`);
+  return box;
 }

@@ -1,6 +1,6 @@
 // Runs in the page before the app: a Web Serial API with the stand-in behind its one port.
 import { systemClock } from '../../src/services/clock';
-import { COMBO, PLUS } from '../../src/services/serial/standIn/personalities';
+import { COMBO, OLD_STANDARD, PLUS } from '../../src/services/serial/standIn/personalities';
 import {
   recordingPersonality,
   recordingScene,
@@ -14,7 +14,7 @@ import {
 } from '../../src/services/serial/standIn/scenes';
 import { StandIn } from '../../src/services/serial/standIn/standIn';
 
-const PERSONALITIES = { combo: COMBO, plus: { ...PLUS, inputStage: 0 } };
+const PERSONALITIES = { old: OLD_STANDARD, combo: COMBO, plus: { ...PLUS, inputStage: 0 } };
 
 export interface Plug {
   personality?: keyof typeof PERSONALITIES;

@@ -140,6 +140,14 @@ test('bins are 500 kHz above 1 GHz, and a huge span stays at 112 points a sweep'
   expect([bins, subBands[0].points]).toEqual([2443, 112]);
 });
 
+test('a unit that sweeps far slower than most is scanned at its own pace', async () => {
+  const { rig, unit } = plugged({ ...COMBO, sweepMs: () => 1200 }, {});
+  await rig.nextFrame();
+  const sent = unit.commands.length;
+  const [first, second] = [await rig.nextFrame(), await rig.nextFrame()];
+  expect([second.completedAt - first.completedAt, unit.commands.length]).toEqual([1200, sent]);
+});
+
 test('a seam is averaged as power', () => {
   const sweep = (startHz, ...levels) => ({
     startHz,

@@ -1,4 +1,5 @@
 import { KHZ } from '../units';
+import { typicalSweepMs } from './cadence';
 import {
   MODE,
   STANDARD_POINTS,
@@ -31,14 +32,9 @@ function encode(text: string, ...binary: number[]): Uint8Array {
   return Uint8Array.from([TEXT_MARK, body.length + 2, ...body]);
 }
 
-/** A generous bound on one sweep. Narrow steps are slow, and wide ones take sub-steps. */
-export function longestSweepMs({ points, stepHz }: Configuration): number {
-  const msPerPoint = stepHz < 78 * KHZ ? 8 : 4;
-  return points * msPerPoint * Math.max(1, stepHz / (500 * KHZ));
-}
-
+/** Generous, and more so for narrow steps, which take up to three times as long. */
 export function sweepTimeoutMs(now: Configuration): number {
-  return REPLY_TIMEOUT_MS + longestSweepMs(now);
+  return REPLY_TIMEOUT_MS + typicalSweepMs(now) * (now.stepHz < 78 * KHZ ? 3.2 : 1.6);
 }
 
 /** Standard units finish the running sweep before they read a command. */

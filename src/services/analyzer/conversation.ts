@@ -1,12 +1,6 @@
 import type { Clock } from '../clock';
 import { Cadence } from './cadence';
-import {
-  longestSweepMs,
-  requestReport,
-  sweepTimeoutMs,
-  type Command,
-  type Setting,
-} from './commands';
+import { requestReport, sweepTimeoutMs, type Command, type Setting } from './commands';
 import { Deadline } from './deadline';
 import { LINK_ERRORS, type LinkError } from './linkErrors';
 import type { Configuration, Identity, Message } from './messages';
@@ -127,7 +121,7 @@ export class Conversation {
     if (this.pending || this.isPaused) return;
     if (unit.isCurrent && unit.configuration) {
       if (samples.length !== unit.configuration.points) return;
-      if (this.cadence.isLate(this.clock.now(), longestSweepMs(unit.configuration))) this.doubt();
+      if (this.cadence.isLate(this.clock.now(), unit.configuration)) this.doubt();
     }
     if (unit.owesInputStage && !this.askedForInputStage) {
       this.askedForInputStage = true;

@@ -40,7 +40,7 @@ class WebSerialTransport extends Emitter<TransportEvents> implements Transport {
     const port = this.ports.get(id);
     if (!port) throw new Error('The device is gone');
     await port.open({ baudRate, bufferSize: 65536 });
-    this.opened = { port, reading: this.read(port) };
+    this.opened = { port, reading: this.read(id, port) };
   }
 
   async write(bytes: Uint8Array): Promise<void> {
@@ -61,7 +61,7 @@ class WebSerialTransport extends Emitter<TransportEvents> implements Transport {
   }
 
   /** After a framing error or an overrun the port offers a new stream; after a loss, none. */
-  private async read(port: SerialPort): Promise<void> {
+  private async read(id: string, port: SerialPort): Promise<void> {
     let failed: ReadableStream<Uint8Array> | undefined;
     while (port.readable && port.readable !== failed) {
       const stream = port.readable;
@@ -77,7 +77,8 @@ class WebSerialTransport extends Emitter<TransportEvents> implements Transport {
         reader.releaseLock();
       }
     }
-    this.forget(port);
+    // The disconnect event may have come first, and the port be back under a new id.
+    if (this.ports.has(id)) this.forget(port);
   }
 
   private forget(port: SerialPort): void {

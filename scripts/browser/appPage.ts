@@ -71,7 +71,10 @@ export class AppPage {
   }
 
   /** Holds the first marker's label, and drags it by a share of the axis. */
-  async dragMarker(share: number): Promise<void> {
+  async dragMarker(
+    share: number,
+    during = (move: () => Promise<void>): Promise<unknown> => move(),
+  ): Promise<void> {
     const { mouse } = this.page;
     const { width } = await boxOf(this.control('Spectrum'));
     const label = await boxOf(this.page.getByTestId('marker-label').first());
@@ -79,7 +82,7 @@ export class AppPage {
     await mouse.move(x, y);
     await mouse.down();
     await this.page.waitForTimeout(700);
-    await mouse.move(x + share * width, y, { steps: 10 });
+    await during(() => mouse.move(x + share * width, y));
     await mouse.up();
   }
 }

@@ -1,0 +1,16 @@
+import { soak } from '../../../scripts/bench/soak';
+
+test('half an hour of faults and replugs keeps the layers right, and leaves nothing behind', async () => {
+  const result = await soak(0.5, 100, 1);
+  expect(result).toMatchObject({
+    faults: 50,
+    errors: 0,
+    overflows: 0,
+    wrongMaxHoldBins: 0,
+    wrongDensityCounts: 0,
+    // Data, attach and detach.
+    listeners: 3,
+  });
+  expect(result.timers).toBeLessThanOrEqual(3);
+  expect(result.frames).toBeGreaterThan(15_000);
+});

@@ -12,6 +12,7 @@ import {
   type Air,
   type Bins,
 } from '../../src/services/serial/standIn/scenes';
+import { lineBytes } from '../../src/services/serial/standIn/simulatedAnalyzer';
 import { StandIn } from '../../src/services/serial/standIn/standIn';
 
 const PERSONALITIES = { old: OLD_STANDARD, combo: COMBO, plus: { ...PLUS, inputStage: 0 } };
@@ -30,7 +31,11 @@ class FakePort {
   private source?: ReadableStreamDefaultController<Uint8Array>;
 
   constructor(private readonly standIn: StandIn) {
-    standIn.on('data', (chunk) => this.source?.enqueue(chunk));
+    standIn.on('data', (chunk) => this.receive(chunk));
+  }
+
+  receive(chunk: Uint8Array): void {
+    this.source?.enqueue(chunk);
   }
 
   async open({ baudRate }: SerialOptions): Promise<void> {
@@ -97,6 +102,32 @@ export class Socket extends EventTarget {
 
   play(recording: Recording): void {
     this.standIn.plugIn(recordingPersonality(recording), recordingScene(recording));
+  }
+
+  /**
+   * Records sweeps, and then sends them round and round in place of the analyzer, so that a
+   * measurement of the page is not one of the simulation.
+   */
+  async loop(count: number, sweepMs: number): Promise<void> {
+    const { standIn } = this;
+    const recorded: number[][] = [];
+    await new Promise<void>((resolve) => {
+      let sweep: number[] = [];
+      standIn.tamper = (bytes): number[] => {
+        if (recorded.length === count) return [];
+        if (bytes[0] === 0x24) sweep = [];
+        sweep.push(...bytes);
+        const isWhole = sweep[0] === 0x24 && bytes.at(-1) === 0x0a;
+        if (isWhole && recorded.push(sweep) === count) resolve();
+        return bytes;
+      };
+    });
+    standIn.analyzer?.switchOff();
+    // A stall of the page makes the app ask for a report.
+    const report = [...(standIn.analyzer?.settings.report() ?? []), 'DSP:1'].flatMap(lineBytes);
+    standIn.write = async (): Promise<void> => this.port.receive(Uint8Array.from(report));
+    const sweeps = recorded.map((bytes) => Uint8Array.from(bytes));
+    setInterval(() => this.port.receive(sweeps[this.sweeps++ % count]), sweepMs);
   }
 
   async getPorts(): Promise<FakePort[]> {

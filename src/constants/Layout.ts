@@ -1,3 +1,5 @@
+import { Platform, type ViewStyle } from 'react-native';
+
 export const Layout = {
   touchTarget: 44,
   barHeight: 52,
@@ -21,3 +23,6 @@ export const COMPACT_FONT_SCALE = 1.15;
 
 /** How colour layers fade when they are no longer live. */
 export const STALE_OPACITY = 0.4;
+
+/** Lets a browser paint or move a view without touching the rest of the page. */
+export const OWN_LAYER = (Platform.OS === 'web' ? { willChange: 'transform' } : {}) as ViewStyle;

@@ -12,7 +12,6 @@ import {
   launchScanning,
   press,
   range,
-  svgTexts,
   tap,
   wait,
 } from '../support/app';
@@ -77,10 +76,12 @@ test('a level outside the amplitude window is drawn at its edge', async () => {
 
 test('the floor line carries its level, and says when it lies on signals', async () => {
   const unit = await launchScanning(flatScene(-100));
-  expect(svgTexts()).toContain('Floor -99.8 dBm');
+  expect(screen.getByText('Floor -99.8 dBm')).toBeOnTheScreen();
   unit.scene = ({ points }) => Array.from({ length: points }, (_, bin) => (bin < 4 ? -100 : -70));
   await wait(300);
-  expect(svgTexts()).toContain('Floor -69.8 dBm: signals fill the span, and it lies on them');
+  expect(
+    screen.getByText('Floor -69.8 dBm: signals fill the span, and it lies on them'),
+  ).toBeOnTheScreen();
 });
 
 test('the reset buttons clear max hold and density, and nothing else', async () => {
@@ -96,8 +97,8 @@ test('the reset buttons clear max hold and density, and nothing else', async () 
   for (const label of ['Reset max hold', 'Reset density', 'Cancel']) await press(label);
   await wait(250);
   expect(Math.round(highest('max-hold'))).toBe(-90);
-  // -89.8 dBm is in bucket 19 of 64, which is row 44 from the top.
-  expect(densityRows().map((path) => path.props.d)).toEqual([`M0 44H${AXIS_WIDTH}v1H0z`]);
+  // -89.8 dBm is in bucket 19 of 64, whose middle lies 119 dp down the plot's 171.
+  expect(densityRows().map((path) => path.props.d)).toEqual([`M0 119m0 0h${AXIS_WIDTH}`]);
   expect(screen.getAllByTestId('strip').length).toBeGreaterThan(1);
 });
 

@@ -126,10 +126,9 @@ export async function setAppState(state) {
 
 export const chipText = () => screen.getByTestId('connection-chip').props.accessibilityLabel;
 
-/** The texts drawn in an Svg, or in all of them. */
 export function svgTexts(testId) {
-  const root = testId ? screen.getByTestId(testId) : screen.root;
-  return root.findAll((node) => node.type === 'RNSVGTSpan').map((node) => node.props.content);
+  const spans = screen.getByTestId(testId).findAll((node) => node.type === 'RNSVGTSpan');
+  return spans.map((node) => node.props.content);
 }
 
 /** A drawn line's points, with y turned back into dBm in the default amplitude window. */

@@ -46,9 +46,8 @@ function labelGesture(
   return Gesture.Exclusive(drag, tap);
 }
 
-export function MarkerLabel({ marker: { id, freqHz }, axis, left, width }: Props): ReactElement {
-  const [isHeld, setIsHeld] = useState(false);
-  const gesture = useMemo(() => labelGesture(id, axis, setIsHeld), [id, axis]);
+/** On its own, so that a frame does not render the gesture around it. */
+function LiveLevel({ id, freqHz }: Pick<Marker, 'id' | 'freqHz'>): ReactElement {
   const mode = useSavedStore((state) => state.lastConfig.mode);
   const level = useScanStore(({ frame }) => {
     if (!frame) return '…';
@@ -58,6 +57,16 @@ export function MarkerLabel({ marker: { id, freqHz }, axis, left, width }: Props
     const isReached = Math.abs(freqsHz[bin] - freqHz) <= freqsHz[1] - freqsHz[0];
     return isReached ? levelText(smoothDbm[bin], noiseFloorDbm, mode) : '…';
   });
+  return (
+    <Text numberOfLines={1} allowFontScaling={false} style={styles.text}>
+      {`${id}  ${level}`}
+    </Text>
+  );
+}
+
+export function MarkerLabel({ marker: { id, freqHz }, axis, left, width }: Props): ReactElement {
+  const [isHeld, setIsHeld] = useState(false);
+  const gesture = useMemo(() => labelGesture(id, axis, setIsHeld), [id, axis]);
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -75,9 +84,7 @@ export function MarkerLabel({ marker: { id, freqHz }, axis, left, width }: Props
           <Text numberOfLines={1} allowFontScaling={false} style={[styles.text, styles.frequency]}>
             {formatFrequency(freqHz)}
           </Text>
-          <Text numberOfLines={1} allowFontScaling={false} style={styles.text}>
-            {`${id}  ${level}`}
-          </Text>
+          <LiveLevel id={id} freqHz={freqHz} />
         </View>
       </View>
     </GestureDetector>

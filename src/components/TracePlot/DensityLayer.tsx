@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
-import { STALE_OPACITY } from '../../constants/Layout';
-import { LEVEL_BUCKETS } from '../../store/readouts';
+import { OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
 import { useSavedStore } from '../../store/savedStore';
 import { selectIsGreyed, useScanStore } from '../../store/scanStore';
+import { Cells } from '../Chart/Cells';
 import { columnsOf } from '../Chart/columns';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
 import { densityPaths } from './densityPaths';
@@ -16,7 +16,7 @@ interface Props {
   levels: LevelAxis;
 }
 
-const CELL_WIDTH = 3;
+const CELL_WIDTH = 4;
 
 export function DensityLayer({ axis, levels }: Props): ReactElement {
   const { mode, top, bottom, topY, bottomY } = levels;
@@ -30,18 +30,9 @@ export function DensityLayer({ axis, levels }: Props): ReactElement {
   const columns = useMemo(() => freqsHz && columnsOf(freqsHz, axis, CELL_WIDTH), [freqsHz, axis]);
   const picture = useMemo(() => {
     if (!density || !columns) return null;
-    const viewBox = `0 0 ${axis.width} ${LEVEL_BUCKETS}`;
     return (
-      <Svg
-        width={axis.width}
-        height={height}
-        viewBox={viewBox}
-        preserveAspectRatio="none"
-        testID="density"
-      >
-        {densityPaths(density.layer, columns).map(({ colour, d }) => (
-          <Path key={colour} d={d} fill={Colors.density[colour]} />
-        ))}
+      <Svg width={axis.width} height={height} testID="density">
+        <Cells paths={densityPaths(density.layer, columns, height)} palette={Colors.density} />
       </Svg>
     );
   }, [density, columns, axis, height]);
@@ -57,6 +48,6 @@ export function DensityLayer({ axis, levels }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  window: { position: 'absolute', overflow: 'hidden' },
+  window: { position: 'absolute', overflow: 'hidden', ...OWN_LAYER },
   greyed: { opacity: STALE_OPACITY },
 });

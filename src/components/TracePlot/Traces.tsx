@@ -2,14 +2,15 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
-import { formatLevel, shownLevel } from '../../store/readouts';
+import type { Confidence } from '../../services/spectrum/peaks';
+import { shownLevel } from '../../store/readouts';
 import { useSavedStore } from '../../store/savedStore';
 import { selectIsGreyed, useScanStore } from '../../store/scanStore';
 import { columnsOf } from '../Chart/columns';
-import type { FrequencyAxis } from '../Chart/frequencyAxis';
-import { Label } from '../Chart/Label';
+import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
+import { FloorLabel } from './FloorLabel';
 import { yOf, type LevelAxis } from './levelAxis';
-import { PeakFlags } from './PeakFlags';
+import { PeakNames } from './PeakNames';
 import { tracePath } from './tracePath';
 
 interface Props {
@@ -17,7 +18,7 @@ interface Props {
   levels: LevelAxis;
 }
 
-const LABEL_ROOM = 14;
+const CONFIDENCES: Confidence[] = ['low', 'medium', 'high'];
 
 export function Traces({ axis, levels }: Props): ReactElement | null {
   const frame = useScanStore((state) => state.frame);
@@ -28,47 +29,52 @@ export function Traces({ axis, levels }: Props): ReactElement | null {
   const columns = useMemo(() => freqsHz && columnsOf(freqsHz, axis), [freqsHz, axis]);
   if (!frame || !columns) return null;
 
-  const { smoothDbm, noiseFloorDbm, floorOnSignals, peaks } = frame;
+  const { smoothDbm, noiseFloorDbm, peaks } = frame;
   const toY = (levelDbm: number): number =>
     yOf(levels, shownLevel(levelDbm, noiseFloorDbm, levels.mode));
+  const ink = (colour: string): string => (isGreyed ? Colors.stale : colour);
   const line = (levelsDbm: Float32Array, colour: string, testID: string): ReactElement => (
     <Path
       d={tracePath(levelsDbm, columns, toY)}
-      stroke={isGreyed ? Colors.stale : colour}
+      stroke={ink(colour)}
       strokeWidth={1.25}
       strokeLinejoin="bevel"
       fill="none"
       testID={testID}
     />
   );
+  const flags = (confidence: Confidence): ReactElement => (
+    <Path
+      key={confidence}
+      d={peaks
+        .filter((peak) => peak.confidence === confidence)
+        .map(
+          (peak) =>
+            `M${xOf(axis, peak.freqHz).toFixed(1)} ${Math.round(toY(peak.levelDbm)) - 3}l-5 -8h10z`,
+        )
+        .join('')}
+      fill={ink(Colors.confidence[confidence])}
+      testID={`flags-${confidence}`}
+    />
+  );
   const floorY = toY(noiseFloorDbm);
-  const floorText = `Floor ${formatLevel(noiseFloorDbm)} dBm`;
   return (
-    <Svg width={axis.width} height={levels.bottomY + 1} style={StyleSheet.absoluteFill}>
-      {toggles.maxHold && maxHold && line(maxHold.levelsDbm, Colors.maxHold, 'max-hold')}
-      {line(smoothDbm, Colors.trace, 'trace')}
-      {toggles.noiseLine && (
-        <>
+    <>
+      <Svg width={axis.width} height={levels.bottomY + 1} style={StyleSheet.absoluteFill}>
+        {toggles.maxHold && maxHold && line(maxHold.levelsDbm, Colors.maxHold, 'max-hold')}
+        {line(smoothDbm, Colors.trace, 'trace')}
+        {toggles.noiseLine && (
           <Path
             d={`M0 ${floorY}H${axis.width}`}
-            stroke={isGreyed ? Colors.stale : Colors.floor}
+            stroke={ink(Colors.floor)}
             strokeDasharray="5 4"
             testID="floor-line"
           />
-          <Label
-            x={4}
-            // Under its line, or above the plot where there is no room: never on a carrier.
-            y={levels.bottomY - floorY >= LABEL_ROOM ? levels.bottomY - 2 : levels.topY - 5}
-            anchor="start"
-            color={floorOnSignals ? Colors.warning : Colors.floor}
-          >
-            {floorOnSignals
-              ? `${floorText}: signals fill the span, and it lies on them`
-              : floorText}
-          </Label>
-        </>
-      )}
-      {toggles.peaks && <PeakFlags peaks={peaks} axis={axis} toY={toY} isGreyed={isGreyed} />}
-    </Svg>
+        )}
+        {toggles.peaks && CONFIDENCES.map(flags)}
+      </Svg>
+      {toggles.noiseLine && <FloorLabel trace={frame} levels={levels} lineY={floorY} />}
+      {toggles.peaks && <PeakNames peaks={peaks} axis={axis} toY={toY} />}
+    </>
   );
 }

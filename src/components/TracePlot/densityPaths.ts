@@ -6,8 +6,12 @@ import type { Columns } from '../Chart/columns';
 /** The share of frames at which each colour begins. Any hit at all shows. */
 const SHARES = [0, 0.03, 0.08, 0.16, 0.3, 0.55];
 
-/** Rows are buckets, from the top down, one unit high. A column shows its busiest bin. */
-export function densityPaths(density: Density, { firstBins, edges }: Columns): CellPath[] {
+/** Rows are buckets, from the top down. A column shows its busiest bin. */
+export function densityPaths(
+  density: Density,
+  { firstBins, edges }: Columns,
+  height: number,
+): CellPath[] {
   const { counts, lowestBucket, highestBucket, frames } = density;
   const width = firstBins.length - 1;
   const least = SHARES.map((share) => Math.max(1, Math.ceil(share * frames)));
@@ -24,7 +28,8 @@ export function densityPaths(density: Density, { firstBins, edges }: Columns): C
   }
   const paths = new CellPaths(edges);
   for (let row = 0; row < LEVEL_BUCKETS; row++) {
-    paths.addRow(cells.subarray(row * width, (row + 1) * width), row, 1, 0);
+    const [top, bottom] = [row, row + 1].map((edge) => Math.round((edge * height) / LEVEL_BUCKETS));
+    paths.addRow(cells.subarray(row * width, (row + 1) * width), top, bottom - top, 0);
   }
-  return paths.paths.map(({ colour, d }) => ({ colour: colour - 1, d }));
+  return paths.paths.map((path) => ({ ...path, colour: path.colour - 1 }));
 }

@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { OWN_LAYER } from '../../constants/Layout';
 import type { WaterfallHistory } from '../../services/spectrum/waterfallHistory';
+import { Cells } from '../Chart/Cells';
 import { LINES_PER_STRIP, pixelsOf, stripPaths, type Geometry } from './geometry';
 
 interface Props {
@@ -14,9 +16,6 @@ interface Props {
   /** The history grows in place. This changes while the strip fills, and never after. */
   rows: number;
 }
-
-/** A layer of its own lets a browser scroll a view without painting it again. */
-export const OWN_LAYER = (Platform.OS === 'web' ? { willChange: 'transform' } : {}) as ViewStyle;
 
 export const Strip = memo(function Strip(props: Props): ReactElement {
   const { history, geometry, palette, strip, origin } = props;
@@ -31,11 +30,11 @@ export const Strip = memo(function Strip(props: Props): ReactElement {
         width={Math.ceil(widthPixels / pixelsPerDp)}
         height={Math.ceil(heightPixels / pixelsPerDp)}
       >
-        <G transform={`scale(${1 / pixelsPerDp})`}>
-          {stripPaths(history, geometry, strip).map(({ colour, d }) => (
-            <Path key={colour} d={d} fill={palette[colour]} />
-          ))}
-        </G>
+        <Cells
+          paths={stripPaths(history, geometry, strip)}
+          palette={palette}
+          scale={1 / pixelsPerDp}
+        />
       </Svg>
     </View>
   );

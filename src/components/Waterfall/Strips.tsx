@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
-import { STALE_OPACITY } from '../../constants/Layout';
+import { OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
 import { selectIsGreyed, useScanStore } from '../../store/scanStore';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
 import { geometryOf, LINES_PER_STRIP, pixelsOf } from './geometry';
-import { OWN_LAYER, Strip } from './Strip';
+import { Strip } from './Strip';
 
 interface Props {
   axis: FrequencyAxis;

@@ -6,6 +6,8 @@ import { columnsOf, type Columns } from '../Chart/columns';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
 
 export const LINES_PER_STRIP = 8;
+/** The narrowest column, so that a one-bin carrier can be seen at arm's length. */
+const CELL_DP = 2;
 const STEPS_PER_COLOUR = LEVEL_STEPS / PALETTE_SIZE;
 
 /**
@@ -32,7 +34,8 @@ export function geometryOf(
   const rowsPerLine = Math.ceil(depth / heightPixels);
   const visibleLines = Math.ceil(depth / rowsPerLine);
   const widthPixels = Math.round(axis.width * pixelsPerDp);
-  const columns = columnsOf(freqsHz, { ...axis, width: widthPixels }, Math.ceil(pixelsPerDp));
+  const cellPixels = Math.ceil(CELL_DP * pixelsPerDp);
+  const columns = columnsOf(freqsHz, { ...axis, width: widthPixels }, cellPixels);
   const pixelsPerLine = heightPixels / visibleLines;
   return { columns, pixelsPerDp, widthPixels, rowsPerLine, visibleLines, pixelsPerLine };
 }

@@ -1,0 +1,23 @@
+import { memo, type ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+import type { CellPath } from './cellPaths';
+
+interface Props {
+  paths: CellPath[];
+  palette: string[];
+  /** From the paths' units to dp. */
+  scale?: number;
+}
+
+/** A new row leaves most of a strip's paths as they were. */
+const MemoPath = memo(Path);
+
+export function Cells({ paths, palette, scale = 1 }: Props): ReactElement {
+  return (
+    <G transform={`scale(${scale})`} fill="none">
+      {paths.map(({ colour, height, d }) => (
+        <MemoPath key={`${colour} ${height}`} d={d} stroke={palette[colour]} strokeWidth={height} />
+      ))}
+    </G>
+  );
+}

@@ -1,0 +1,59 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { Colors } from '../../constants/Colors';
+import { FontSizes } from '../../constants/Layout';
+import type { Peak } from '../../services/spectrum/peaks';
+import { clamp, MHZ } from '../../store/readouts';
+import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
+
+interface Props {
+  peaks: Peak[];
+  axis: FrequencyAxis;
+  toY: (levelDbm: number) => number;
+}
+
+interface Name {
+  text: string;
+  left: number;
+  top: number;
+}
+
+const WIDTH = 52;
+const RISE = 25;
+const MAX_NAMES = 8;
+
+const PeakName = memo(function PeakName({ text, left, top }: Name): ReactElement {
+  return (
+    <Text allowFontScaling={false} style={[styles.name, { left, top }]}>
+      {text}
+    </Text>
+  );
+});
+
+/** The strongest peaks' frequencies. Plain text, which is laid out far faster than SVG text. */
+export function PeakNames({ peaks, axis, toY }: Props): ReactElement[] {
+  const names: Name[] = [];
+  const rank = ({ snrDb, confidence }: Peak): number => snrDb + (confidence === 'high' ? 1000 : 0);
+  for (const { freqHz, levelDbm, confidence } of [...peaks].sort((a, b) => rank(b) - rank(a))) {
+    const left = clamp(Math.round(xOf(axis, freqHz) - WIDTH / 2), 0, axis.width - WIDTH);
+    const isFree = names.every((other) => Math.abs(other.left - left) > WIDTH);
+    if (confidence === 'low' || !isFree || names.length === MAX_NAMES) continue;
+    const top = Math.max(0, Math.round(toY(levelDbm)) - RISE);
+    names.push({ text: (freqHz / MHZ).toFixed(3), left, top });
+  }
+  return names
+    .sort((a, b) => a.left - b.left)
+    .map((name) => <PeakName key={name.text} {...name} />);
+}
+
+const styles = StyleSheet.create({
+  name: {
+    position: 'absolute',
+    width: WIDTH,
+    textAlign: 'center',
+    fontSize: FontSizes.axis,
+    lineHeight: 14,
+    color: Colors.secondaryText,
+    userSelect: 'none',
+  },
+});

@@ -58,7 +58,7 @@ export function applyConfig(config: ScanConfig & { span: Span }): void {
 }
 
 function onState(connection: ConnectionState, error?: LinkError): void {
-  const isLost = connection === 'disconnected' || connection === 'error';
+  const isLost = ['disconnected', 'permissionPending', 'error'].includes(connection);
   useScanStore.setState({ connection, error, ...(isLost && { isStale: true }) });
   if (error === LINK_ERRORS.denied) {
     showToast(error.text, { action: { label: 'Retry', onPress: retryConnection } });

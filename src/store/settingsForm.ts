@@ -72,10 +72,15 @@ export function reviewDraft(draft: Draft, device?: DeviceInfo): Review {
   };
   const { startHz: _start, stopHz: _stop, ...choices } = draft;
   const { span, plan } = reviewRange(draft, device, errors);
-  const settings = {
-    ...choices,
+  const smoothing = {
     smoothWindow: read('smoothWindow'),
     biasConstant: read('biasConstant'),
+    keepNarrowSignals: draft.keepNarrowSignals,
+    steadyFloor: draft.steadyFloor,
+  };
+  const settings = {
+    ...choices,
+    ...smoothing,
     ampTopDbm: read('ampTopDbm'),
     ampBottomDbm: read('ampBottomDbm'),
     waterfallRows: read('waterfallRows'),
@@ -86,7 +91,7 @@ export function reviewDraft(draft: Draft, device?: DeviceInfo): Review {
   return {
     errors,
     plan,
-    smoothing: errors.smoothWindow || errors.biasConstant ? undefined : settings,
+    smoothing: errors.smoothWindow || errors.biasConstant ? undefined : smoothing,
     config: span && Object.keys(errors).length === 0 ? { ...settings, span } : undefined,
   };
 }

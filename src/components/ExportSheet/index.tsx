@@ -70,7 +70,7 @@ export function ExportSheet(): ReactElement {
         data={records}
         renderItem={({ item }) => <PastExport record={item} />}
         ListHeaderComponent={form}
-        initialNumToRender={4}
+        initialNumToRender={3}
         maxToRenderPerBatch={4}
         windowSize={3}
         keyboardShouldPersistTaps="handled"

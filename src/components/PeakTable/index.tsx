@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
@@ -14,6 +14,7 @@ interface Props {
   onClose: () => void;
 }
 
+const FIRST_ROWS = 5;
 const ORDERS = [
   { value: 'frequency', label: 'Frequency' },
   { value: 'level', label: 'Level' },
@@ -24,6 +25,8 @@ export function PeakTable({ onClose }: Props): ReactElement {
   const [order, setOrder] = useState('frequency');
   const peaks = useScanStore((state) => state.frame?.peaks) ?? [];
   const rows = order === 'level' ? [...peaks].sort((a, b) => b.levelDbm - a.levelDbm) : peaks;
+  // What lies under the fold follows a moment after the drawer opens.
+  const rowLimit = useDeferredValue<number>(Infinity, FIRST_ROWS);
   const mark = (freqHz: number): void => {
     placeMarker(freqHz);
     onClose();
@@ -46,7 +49,7 @@ export function PeakTable({ onClose }: Props): ReactElement {
             <Note>No peaks. A signal 6 dB or more above the floor is listed here.</Note>
           </View>
         )}
-        {rows.map((peak, index) => (
+        {rows.slice(0, rowLimit).map((peak, index) => (
           <PeakRow key={index} peak={peak} onPress={mark} />
         ))}
       </ScrollView>

@@ -4,9 +4,9 @@ import { resetDensity, resetMaxHold } from '../../store/scanResults';
 import { showToast } from '../../store/toastStore';
 import { Action } from '../Sheet/Action';
 import { Choice } from '../Sheet/Choice';
-import { Field } from '../Sheet/Field';
 import { Row, Section } from '../Sheet/Section';
-import { bind, type Form } from './form';
+import type { Form } from './form';
+import { NumberField } from './NumberField';
 
 interface Props {
   form: Form;
@@ -29,9 +29,9 @@ export function DisplaySection({ form }: Props): ReactElement {
   return (
     <Section title="Display">
       <Row>
-        <Field {...bind(form, 'ampTopDbm')} />
-        <Field {...bind(form, 'ampBottomDbm')} />
-        <Field {...bind(form, 'waterfallRows')} />
+        <NumberField form={form} name="ampTopDbm" />
+        <NumberField form={form} name="ampBottomDbm" />
+        <NumberField form={form} name="waterfallRows" />
       </Row>
       <Row>
         <Choice

@@ -5,11 +5,11 @@ import { formatRange, KHZ, tunersOf } from '../../store/readouts';
 import { chosenTuner, presetsFor, spanFields } from '../../store/settingsForm';
 import { Action } from '../Sheet/Action';
 import { Choice } from '../Sheet/Choice';
-import { Field } from '../Sheet/Field';
 import { Note } from '../Sheet/Note';
 import { Row, Section } from '../Sheet/Section';
 import { SwitchRow } from '../Sheet/SwitchRow';
-import { bind, type Form } from './form';
+import type { Form } from './form';
+import { NumberField } from './NumberField';
 
 interface Props {
   form: Form;
@@ -33,8 +33,8 @@ export function RangeSection({ form, device }: Props): ReactElement {
   return (
     <Section title="Range">
       <Row>
-        <Field {...bind(form, 'startHz')} />
-        <Field {...bind(form, 'stopHz')} />
+        <NumberField form={form} name="startHz" />
+        <NumberField form={form} name="stopHz" />
       </Row>
       {review.plan && <Note>{describePlan(review.plan)}</Note>}
       <Row>

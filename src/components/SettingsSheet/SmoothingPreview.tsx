@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
@@ -9,18 +9,19 @@ import { evenColumns } from '../Chart/columns';
 import { Note } from '../Sheet/Note';
 import { tracePath } from '../TracePlot/tracePath';
 
-interface Props {
-  smoothing?: Smoothing;
-}
+/** Empty while the typed settings are not sound. */
+type Props = Partial<Smoothing>;
+
+const isSound = (props: Props): props is Smoothing => 'smoothWindow' in props;
 
 const WIDTH = 600;
 const HEIGHT = 72;
 
-export function SmoothingPreview({ smoothing }: Props): ReactElement {
+export const SmoothingPreview = memo(function SmoothingPreview(props: Props): ReactElement {
   const readings = useScanStore((state) => state.readings);
   const preview = useMemo(
-    () => (smoothing && readings.length > 0 ? previewSmoothing(readings, smoothing) : undefined),
-    [readings, smoothing],
+    () => (isSound(props) && readings.length > 0 ? previewSmoothing(readings, props) : undefined),
+    [readings, props],
   );
   if (!preview) {
     return (
@@ -61,7 +62,7 @@ export function SmoothingPreview({ smoothing }: Props): ReactElement {
       </Note>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { height: HEIGHT + 2, borderWidth: 1, borderColor: Colors.rule, borderRadius: 4 },

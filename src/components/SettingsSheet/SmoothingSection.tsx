@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { biasDb, MAX_BIAS_DB } from '../../store/readouts';
-import { Field } from '../Sheet/Field';
 import { Row, Section } from '../Sheet/Section';
 import { SwitchRow } from '../Sheet/SwitchRow';
-import { bind, type Form } from './form';
+import type { Form } from './form';
+import { NumberField } from './NumberField';
 import { MeasureBias } from './MeasureBias';
 import { SmoothingPreview } from './SmoothingPreview';
 
@@ -19,10 +19,10 @@ export function SmoothingSection({ form }: Props): ReactElement {
   return (
     <Section title="Smoothing">
       <Row>
-        <Field {...bind(form, 'smoothWindow')} help="Bins in each median: odd, 1 to 15." />
-        <Field {...bind(form, 'biasConstant')} help={biasHelp} />
+        <NumberField form={form} name="smoothWindow" help="Bins in each median: odd, 1 to 15." />
+        <NumberField form={form} name="biasConstant" help={biasHelp} />
       </Row>
-      <SmoothingPreview smoothing={smoothing} />
+      <SmoothingPreview {...smoothing} />
       <Row>
         <SwitchRow
           label="Keep narrow signals"

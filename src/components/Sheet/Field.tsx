@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
@@ -14,7 +14,7 @@ interface Props extends Pick<
   error?: string;
 }
 
-export function Field({ label, help, error, ...input }: Props): ReactElement {
+export const Field = memo(function Field({ label, help, error, ...input }: Props): ReactElement {
   const note = error ?? help;
   return (
     <View style={styles.field}>
@@ -33,7 +33,7 @@ export function Field({ label, help, error, ...input }: Props): ReactElement {
       {note !== undefined && <Note isError={error !== undefined}>{note}</Note>}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 4 },

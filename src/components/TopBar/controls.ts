@@ -17,12 +17,26 @@ export interface Control {
   priority: number;
 }
 
-const TOGGLES: [Toggle, label: string, icon: string][] = [
-  ['maxHold', 'Max hold', 'arrow-collapse-up'],
-  ['density', 'Density', 'blur'],
-  ['peaks', 'Peaks', 'flag-variant'],
-  ['noiseLine', 'Noise line', 'format-line-style'],
+// Made once, so that a button renders only when its own state changes.
+const toggle = (
+  name: Toggle,
+  label: string,
+  icon: string,
+): Omit<Control, 'priority'> & { name: Toggle } => ({
+  name,
+  label,
+  icon,
+  onPress: () => flipToggle(name),
+});
+const TOGGLES = [
+  toggle('maxHold', 'Max hold', 'arrow-collapse-up'),
+  toggle('density', 'Density', 'blur'),
+  toggle('peaks', 'Peaks', 'flag-variant'),
+  toggle('noiseLine', 'Noise line', 'format-line-style'),
 ];
+const openSettings = (): void => openSheet('settings');
+const openExport = (): void => openSheet('export');
+const openAbout = (): void => openSheet('about');
 
 /** The bar's controls, from left to right. */
 export function useControls(onOpenPeakTable: () => void): Control[] {
@@ -48,24 +62,22 @@ export function useControls(onOpenPeakTable: () => void): Control[] {
       onPress: flipMode,
       priority: 8,
     },
-    ...TOGGLES.map(([name, label, icon], index) => ({
-      label,
-      icon,
-      onPress: () => flipToggle(name),
+    ...TOGGLES.map(({ name, ...control }, index) => ({
+      ...control,
       isOn: toggles[name],
       priority: TOGGLES.length - index,
     })),
-    { label: 'Settings', icon: 'tune', onPress: () => openSheet('settings'), priority: 9 },
+    { label: 'Settings', icon: 'tune', onPress: openSettings, priority: 9 },
     { label: 'Peak table', icon: 'table', onPress: onOpenPeakTable, priority: 7 },
     {
       label: 'Export',
       icon: 'export-variant',
-      onPress: () => openSheet('export'),
+      onPress: openExport,
       // Past exports must stay within reach with no analyzer.
       isDisabled: !hasFrame && !hasExports,
       priority: 6,
     },
-    { label: 'About', icon: 'information-outline', onPress: () => openSheet('about'), priority: 5 },
+    { label: 'About', icon: 'information-outline', onPress: openAbout, priority: 5 },
   ];
 }
 

@@ -67,7 +67,7 @@ class FakePort {
   }
 }
 
-export class Socket extends EventTarget {
+class Socket extends EventTarget {
   /** How many times faster than life the analyzer runs. */
   speed = 1;
   /** Replaces the personality's own sweep time. */

@@ -15,7 +15,7 @@ export interface ScanPlan {
   bins: number;
 }
 
-export const MAX_BINS = 30_000;
+const MAX_BINS = 30_000;
 const FINE_BIN_HZ = 100 * KHZ;
 const FINE_BIN_ABOVE_1_GHZ_HZ = 500 * KHZ;
 const FINE_MAX_BINS = 2400;

@@ -40,7 +40,7 @@ export function AboutSheet(): ReactElement {
       onDismiss={closeSheet}
       dialog={question}
     >
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.content}>
         <Section title="Privacy">
           <Text style={styles.paragraph}>
             This app has no accounts and no ads. It collects no personal data and sends nothing to
@@ -65,5 +65,11 @@ export function AboutSheet(): ReactElement {
 
 const styles = StyleSheet.create({
   paragraph: { fontSize: FontSizes.body, lineHeight: 22 },
-  version: { textAlign: 'center', color: Colors.secondaryText, paddingBottom: Layout.padding },
+  content: { flexGrow: 1 },
+  version: {
+    marginTop: 'auto',
+    textAlign: 'center',
+    color: Colors.secondaryText,
+    paddingBottom: Layout.padding,
+  },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { applyConfig } from '../../store/analyzerControl';
 import { useSavedStore } from '../../store/savedStore';
@@ -26,9 +26,6 @@ export function SettingsSheet(): ReactElement {
     const draft = { ...draftOf(saved), ...edits };
     return { draft, edit, review: reviewDraft(draft, saved.lastDevice) };
   }, [saved, edits, edit]);
-
-  // What lies under the fold follows a moment after the sheet opens.
-  const isSettled = useDeferredValue(true, false);
 
   const { config, errors } = form.review;
   const [firstFault] = Object.keys(errors) as TextField[];
@@ -58,8 +55,8 @@ export function SettingsSheet(): ReactElement {
     <Sheet title="Scan settings" actions={actions} onDismiss={dismiss} dialog={question}>
       <ScrollView keyboardShouldPersistTaps="handled">
         <RangeSection form={form} device={saved.lastDevice} />
-        {isSettled && <SmoothingSection form={form} />}
-        {isSettled && <DisplaySection form={form} />}
+        <SmoothingSection form={form} />
+        <DisplaySection form={form} />
       </ScrollView>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Text } from 'react-native-paper';
@@ -22,6 +22,8 @@ if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () =>
 
 export function Sheet({ title, actions, onDismiss, dialog, children }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  // The frame answers the tap at once, and its content follows while it fades in.
+  const isFilled = useDeferredValue(true, false);
   const clearance = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
   return (
     <Modal
@@ -45,7 +47,7 @@ export function Sheet({ title, actions, onDismiss, dialog, children }: Props): R
             </Text>
             {actions}
           </View>
-          {children}
+          {isFilled && children}
         </View>
       </KeyboardAvoidingView>
       {dialog}
@@ -58,9 +60,10 @@ const styles = StyleSheet.create({
   modal: { margin: 0 },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   card: {
-    flexShrink: 1,
+    flex: 1,
     width: '94%',
     maxWidth: 800,
+    maxHeight: 640,
     marginVertical: Layout.gap,
     borderRadius: Layout.radius,
     backgroundColor: Colors.card,

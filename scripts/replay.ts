@@ -77,7 +77,8 @@ async function main(): Promise<void> {
   if (!values.json) return console.log(summarise(played));
   for (const { freqsHz, rawDbm, smoothDbm, noiseFloorDbm, peaks } of played.frames) {
     const arrays = { freqsHz: [...freqsHz], rawDbm: [...rawDbm], smoothDbm: [...smoothDbm] };
-    console.log(JSON.stringify({ ...arrays, noiseFloorDbm, peaks }));
+    const listed = peaks.map(({ prominenceDb: _, ...peak }) => peak);
+    console.log(JSON.stringify({ ...arrays, noiseFloorDbm, peaks: listed }));
   }
 }
 

@@ -69,6 +69,12 @@ test('with more bins than pixels, a one-bin carrier is drawn at full height', as
   expect(Math.abs(top.x - (AXIS_WIDTH * 130) / 228)).toBeLessThan(1);
 });
 
+test('a carrier is named on the plot, and the ripple of a TV channel is not', async () => {
+  const channels = [{ startHz: 96e6, stopHz: 101e6, levelDbm: -60 }];
+  await launchScanning(noisyScene({ channels, carriers: [{ freqHz: 104.009e6, levelDbm: -85 }] }));
+  expect(screen.getAllByText(/^\d+\.\d{3}$/).map((it) => it.props.children)).toEqual(['104.009']);
+});
+
 test('a level outside the amplitude window is drawn at its edge', async () => {
   await launchScanning(carriers([100, -5]));
   expect(highest('trace')).toBe(-20);

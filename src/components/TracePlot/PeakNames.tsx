@@ -20,7 +20,8 @@ interface Name {
 
 const WIDTH = 52;
 const RISE = 25;
-const MAX_NAMES = 8;
+/** The ripple on a TV channel gets flags, but no names. */
+const MIN_PROMINENCE_DB = 7;
 
 const PeakName = memo(function PeakName({ text, left, top }: Name): ReactElement {
   return (
@@ -30,14 +31,16 @@ const PeakName = memo(function PeakName({ text, left, top }: Name): ReactElement
   );
 });
 
-/** The strongest peaks' frequencies. Plain text, which is laid out far faster than SVG text. */
+/** The carriers' frequencies, strongest first. Plain text, which is laid out far faster than SVG text. */
 export function PeakNames({ peaks, axis, toY }: Props): ReactElement[] {
   const names: Name[] = [];
-  const rank = ({ snrDb, confidence }: Peak): number => snrDb + (confidence === 'high' ? 1000 : 0);
-  for (const { freqHz, levelDbm, confidence } of [...peaks].sort((a, b) => rank(b) - rank(a))) {
+  const candidates = peaks
+    .filter((peak) => peak.confidence !== 'low' && peak.prominenceDb >= MIN_PROMINENCE_DB)
+    .sort((a, b) => b.snrDb - a.snrDb);
+  for (const { freqHz, levelDbm } of candidates) {
     const left = clamp(Math.round(xOf(axis, freqHz) - WIDTH / 2), 0, axis.width - WIDTH);
     const isFree = names.every((other) => Math.abs(other.left - left) > WIDTH);
-    if (confidence === 'low' || !isFree || names.length === MAX_NAMES) continue;
+    if (!isFree) continue;
     const top = Math.max(0, Math.round(toY(levelDbm)) - RISE);
     names.push({ text: (freqHz / MHZ).toFixed(3), left, top });
   }

@@ -7,6 +7,8 @@ export interface Peak {
   levelDbm: number;
   snrDb: number;
   confidence: Confidence;
+  /** How far the trace falls nearby, on the side where it falls least. */
+  prominenceDb: number;
 }
 
 const MAX_PEAKS = 20;
@@ -18,11 +20,8 @@ const REMEMBERED_FRAMES = 10;
 const HIGH_APPEARANCES = 8;
 const SURROUNDING_BINS = 6;
 
-interface Summit {
+interface Summit extends Pick<Peak, 'levelDbm' | 'prominenceDb'> {
   bin: number;
-  levelDbm: number;
-  /** How far the trace falls nearby, on the side where it falls least. */
-  prominenceDb: number;
 }
 
 /** Finds each frame's peaks, and remembers where the last frames had theirs. */
@@ -36,9 +35,15 @@ export class PeakTracker {
       .sort((a, b) => b.prominenceDb - a.prominenceDb)
       .slice(0, MAX_PEAKS)
       .sort((a, b) => a.bin - b.bin)
-      .map(({ bin, levelDbm }) => {
+      .map(({ bin, levelDbm, prominenceDb }) => {
         const snrDb = levelDbm - noiseFloorDbm;
-        return { freqHz: freqsHz[bin], levelDbm, snrDb, confidence: this.confidence(bin, snrDb) };
+        return {
+          freqHz: freqsHz[bin],
+          levelDbm,
+          snrDb,
+          confidence: this.confidence(bin, snrDb),
+          prominenceDb,
+        };
       });
   }
 

@@ -58,8 +58,11 @@ export function applyConfig(config: ScanConfig & { span: Span }): void {
 }
 
 function onState(connection: ConnectionState, error?: LinkError): void {
-  const isLost = ['disconnected', 'permissionPending', 'error'].includes(connection);
-  useScanStore.setState({ connection, error, ...(isLost && { isStale: true }) });
+  useScanStore.setState((before) => {
+    const isLost = ['disconnected', 'permissionPending', 'error'].includes(connection);
+    const isResumed = before.connection === 'paused';
+    return { connection, error, isStale: before.isStale || isLost || isResumed };
+  });
   if (error === LINK_ERRORS.denied) {
     showToast(error.text, { action: { label: 'Retry', onPress: retryConnection } });
   } else {

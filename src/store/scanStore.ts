@@ -23,7 +23,7 @@ export interface ScanState extends ScanResults {
   connection: ConnectionState;
   error?: LinkError;
   isSimulated: boolean;
-  /** The analyzer was lost after `frame` was measured. */
+  /** The scan has been interrupted since `frame` was measured. */
   isStale: boolean;
 }
 

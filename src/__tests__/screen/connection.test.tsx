@@ -72,6 +72,7 @@ test('Pause freezes the trace and lets the screen sleep, and Play goes on', asyn
   expect(screen.getByText('Paused')).toBeOnTheScreen();
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   await press('Play');
+  expect(colourOf('trace', 'stroke')).toBe(Colors.stale);
   await wait(1000);
   expect(drawn('trace')).not.toEqual(frozen);
 });

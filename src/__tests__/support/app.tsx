@@ -91,7 +91,8 @@ export async function launchScanning(scene = noisyScene(TONE_SCENE), personality
 /** Takes a label or an element. */
 export async function press(target) {
   fireEvent.press(typeof target === 'string' ? screen.getByLabelText(target) : target);
-  await wait();
+  // Long enough for a sheet to fill.
+  await wait(20);
 }
 
 export async function type(fields) {

@@ -1,8 +1,9 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { placeMarker } from '../../store/markerStore';
 import { useScanStore } from '../../store/scanStore';
 import { IconAction } from '../IconAction';
@@ -26,7 +27,7 @@ export function PeakTable({ onClose }: Props): ReactElement {
   const peaks = useScanStore((state) => state.frame?.peaks) ?? [];
   const rows = order === 'level' ? [...peaks].sort((a, b) => b.levelDbm - a.levelDbm) : peaks;
   // What lies under the fold follows a moment after the drawer opens.
-  const rowLimit = useDeferredValue<number>(Infinity, FIRST_ROWS);
+  const rowLimit = useHasPainted() ? Infinity : FIRST_ROWS;
   const mark = (freqHz: number): void => {
     placeMarker(freqHz);
     onClose();

@@ -1,10 +1,11 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { Toast } from '../Toast';
 
 interface Props {
@@ -23,7 +24,7 @@ if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () =>
 export function Sheet({ title, actions, onDismiss, dialog, children }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // The frame answers the tap at once, and its content follows while it fades in.
-  const isFilled = useDeferredValue(true, false);
+  const isFilled = useHasPainted();
   const clearance = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
   return (
     <Modal

@@ -27,7 +27,7 @@ export interface SentCommand {
 const TRIES = 3;
 /** Bounds a unit that answers everything and yet never settles. */
 const MAX_COMMANDS_PER_SWEEP = 40;
-/** Bounds the rechecks that junk causes between two sweeps, so that a noisy line slows a scan but cannot stop it. */
+/** Bounds the rechecks for junk between two sweeps: a noisy line slows a scan, but no more. */
 const MAX_DOUBTS = 2;
 
 /**

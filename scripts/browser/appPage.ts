@@ -82,7 +82,7 @@ export class AppPage {
     await mouse.move(x, y);
     await mouse.down();
     await this.page.waitForTimeout(700);
-    await during(() => mouse.move(x + share * width, y));
+    await during(() => mouse.move(x + share * width, y, { steps: 10 }));
     await mouse.up();
   }
 }

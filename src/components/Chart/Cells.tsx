@@ -9,6 +9,9 @@ interface Props {
   scale?: number;
 }
 
+/** A stroke of one pixel is drawn as a hairline, which leaves stray dots that look like carriers. */
+const THINNEST = 1.005;
+
 /** A new row leaves most of a strip's paths as they were. */
 const MemoPath = memo(Path);
 
@@ -16,7 +19,12 @@ export function Cells({ paths, palette, scale = 1 }: Props): ReactElement {
   return (
     <G transform={`scale(${scale})`} fill="none">
       {paths.map(({ colour, height, d }) => (
-        <MemoPath key={`${colour} ${height}`} d={d} stroke={palette[colour]} strokeWidth={height} />
+        <MemoPath
+          key={`${colour} ${height}`}
+          d={d}
+          stroke={palette[colour]}
+          strokeWidth={Math.max(height, THINNEST)}
+        />
       ))}
     </G>
   );

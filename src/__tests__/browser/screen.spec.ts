@@ -17,6 +17,8 @@ for (const [depth, deviceScaleFactor] of [
       await app.plug({ flatDbm: -110, home: { startHz: 400e6, stepHz: 100e3, points: 2401 } }, 200);
       await app.apply({ 'Waterfall depth (rows)': String(depth) }, 'Fine resolution', 'Grey');
       await app.wholeFrame();
+      // On a busy machine a sweep could seem late, and be dropped.
+      await page.clock.setFixedTime(Date.now());
       // The burst comes after the waterfall has filled, and a quarter of the depth follows it.
       await page.evaluate((rows) => {
         let frame = 0;

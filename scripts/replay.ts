@@ -82,6 +82,11 @@ async function main(): Promise<void> {
   }
 }
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 main().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;

@@ -1,11 +1,9 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { useScanStore } from '../store/scanStore';
+import { selectIsRunning, useScanStore } from '../store/scanStore';
 
 export function useAwakeWhileScanning(): void {
-  const isScanning = useScanStore(
-    ({ connection }) => connection === 'scanning' || connection === 'configuring',
-  );
+  const isScanning = useScanStore(selectIsRunning);
   useEffect(() => {
     if (!isScanning) return;
     // A browser may refuse the wake lock, which costs the scan nothing.

@@ -88,7 +88,6 @@ function onScan(device: DeviceInfo, span: Span): void {
   }
   if (!isWantedSpan || JSON.stringify(device) !== JSON.stringify(lastDevice)) {
     const module = device.otherModule && device.module;
-    const config = { ...lastConfig, module, span: isWantedSpan ? wanted : span };
-    useSavedStore.setState({ lastDevice: device, lastConfig: config });
+    useSavedStore.setState({ lastDevice: device, lastConfig: { ...lastConfig, module, span } });
   }
 }

@@ -1,5 +1,5 @@
 import { BiasMeter, type BiasMeasurement } from '../services/spectrum/biasMeter';
-import { useScanStore, type ScanState } from './scanStore';
+import { selectIsRunning, useScanStore, type ScanState } from './scanStore';
 
 const NOT_SCANNING = { refusal: 'Measuring needs a running scan.' };
 
@@ -10,9 +10,8 @@ export function measureBias(
   onResult: (result: BiasMeasurement) => void,
 ): () => void {
   const meter = new BiasMeter(window);
-  const check = ({ connection }: ScanState): void => {
-    const isRunning = connection === 'scanning' || connection === 'configuring';
-    if (isRunning && meter.progress < 1) return onProgress(meter.progress);
+  const check = (state: ScanState): void => {
+    if (selectIsRunning(state) && meter.progress < 1) return onProgress(meter.progress);
     cancel();
     onResult(meter.progress < 1 ? NOT_SCANNING : meter.result());
   };

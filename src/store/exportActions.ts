@@ -59,11 +59,10 @@ export function deleteExport(record: ExportRecord): void {
   useSavedStore.setState(({ exports }) => ({
     exports: exports.filter((it) => it.id !== record.id),
   }));
-  const text = csv;
-  if (text === undefined) return;
+  if (csv === undefined) return;
   const undo = (): void => {
     const fileName = exportName(record.fileName, new Date(), isNameTaken);
-    keep({ ...record, fileName, uri: folder.uri(fileName) }, text);
+    keep({ ...record, fileName, uri: folder.uri(fileName) }, csv);
   };
   showToast('Export deleted', { isProblem: false, action: { label: 'Undo', onPress: undo } });
 }

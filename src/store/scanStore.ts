@@ -47,6 +47,11 @@ export function selectIsConnected({ connection }: ScanState): boolean {
   return connection === 'scanning' || connection === 'paused';
 }
 
+/** Frames are coming, or will once the analyzer answers. */
+export function selectIsRunning({ connection }: ScanState): boolean {
+  return connection === 'scanning' || connection === 'configuring';
+}
+
 export function selectHasWholeFrame({ readings }: ScanState): boolean {
   return readings.length > 0;
 }

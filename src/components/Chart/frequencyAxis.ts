@@ -1,4 +1,4 @@
-import type { Span } from '../../store/readouts';
+import { clamp, type Span } from '../../store/readouts';
 
 /** The x axis that the plot, the waterfall and the markers share. */
 export interface FrequencyAxis extends Span {
@@ -6,8 +6,7 @@ export interface FrequencyAxis extends Span {
 }
 
 export function xOf({ startHz, stopHz, width }: FrequencyAxis, freqHz: number): number {
-  const x = (width * (freqHz - startHz)) / (stopHz - startHz);
-  return x < 0 ? 0 : x > width ? width : x;
+  return clamp((width * (freqHz - startHz)) / (stopHz - startHz), 0, width);
 }
 
 export function frequencyAt({ startHz, stopHz, width }: FrequencyAxis, x: number): number {

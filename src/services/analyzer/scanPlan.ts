@@ -48,7 +48,7 @@ export function planScan(span: Span, tuner: Tuner, fineResolution: boolean): Sca
   const { maxFreqHz, maxSpanHz, lastBinAtStop } = tuner;
   const spanHz = ceilKhz(span.stopHz) - floorKhz(span.startHz);
   const { count, points } = fineResolution
-    ? divideFinely(span, tuner)
+    ? divideFinely(span.startHz, spanHz, tuner)
     : { count: Math.ceil(spanHz / maxSpanHz), points: tuner.sweepPoints };
 
   // Old firmware is asked for one step more, so that its last bin lands on the stop.
@@ -86,9 +86,12 @@ export function planRefusal({ bins }: ScanPlan): string | undefined {
   return `This scan needs ${bins} bins, and the limit is ${MAX_BINS}`;
 }
 
-function divideFinely(span: Span, tuner: Tuner): { count: number; points: number } {
-  const spanHz = ceilKhz(span.stopHz) - floorKhz(span.startHz);
-  const fineBinHz = span.startHz > 1000 * MHZ ? FINE_BIN_ABOVE_1_GHZ_HZ : FINE_BIN_HZ;
+function divideFinely(
+  startHz: number,
+  spanHz: number,
+  tuner: Tuner,
+): { count: number; points: number } {
+  const fineBinHz = startHz > 1000 * MHZ ? FINE_BIN_ABOVE_1_GHZ_HZ : FINE_BIN_HZ;
   const steps = Math.min(Math.ceil(spanHz / fineBinHz), FINE_MAX_BINS);
   const countAt = (points: number): number =>
     Math.max(

@@ -148,6 +148,14 @@ test('a unit that sweeps far slower than most is scanned at its own pace', async
   expect([second.completedAt - first.completedAt, unit.commands.length]).toEqual([1200, sent]);
 });
 
+test('an old 2.4G unit found on its narrowest span is never asked for less', async () => {
+  const home = { startHz: 2400e6, stepHz: 17_857, points: 112 };
+  const personality = homeOn(OLD_STANDARD, home, { code: 4, minFreqHz: 2350e6, maxFreqHz: 2550e6 });
+  const { rig, unit } = plugged(personality, { span: mhz(2440, 2440.5) });
+  await rig.nextFrame();
+  expect(retunes(unit)).toEqual(['2440000,2442000']);
+});
+
 test('a seam is averaged as power', () => {
   const sweep = (startHz, ...levels) => ({
     startHz,

@@ -1,5 +1,6 @@
 import { clamp, KHZ, MHZ, type Span } from '../units';
 import { STANDARD_POINTS, type Configuration, type Identity, type ModuleSlot } from './messages';
+import { stepsPerSweep } from './scanPlan';
 
 export interface FrequencyLimits {
   minFreqHz: number;
@@ -72,17 +73,18 @@ export function catalogueTuner(identity: Identity, module: ModuleSlot): Tuner {
 
 /** The unit's own configuration line overrides the catalogue. */
 export function describeDevice(identity: Identity, configuration: Configuration): DeviceInfo {
-  const { module, minFreqHz, maxFreqHz, maxSpanHz, points, stepHz } = configuration;
+  const { module, minFreqHz, maxFreqHz, maxSpanHz, points } = configuration;
   const tuner = catalogueTuner(identity, module);
   const other = module === 'main' ? 'expansion' : 'main';
   const usualMinSpanHz = Math.max(tuner.minSpanHz, points * KHZ);
+  const { startHz, stopHz } = sweptSpan(configuration, stepsPerSweep(points, tuner.lastBinAtStop));
   return {
     ...tuner,
     minFreqHz,
     maxFreqHz,
     maxSpanHz,
     // A span that the unit is already sweeping is one that it can sweep.
-    minSpanHz: Math.min(usualMinSpanHz, Math.round((stepHz * (points - 1)) / KHZ) * KHZ),
+    minSpanHz: Math.min(usualMinSpanHz, stopHz - startHz),
     sweepPoints: points,
     firmware: identity.firmware,
     otherModule: identity.models[other] === NO_MODULE ? undefined : catalogueTuner(identity, other),

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { LAUNCH_OPTIONS } from './scripts/browser/chromium';
+import { LAUNCH_OPTIONS } from './testkit/browser/chromium';
 
 export default defineConfig({
   testDir: 'src/__tests__/browser',

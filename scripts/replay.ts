@@ -6,7 +6,7 @@ import { biasDb } from '../src/services/spectrum/bias';
 import { mean } from '../src/services/spectrum/statistics';
 import { formatFrequency, formatLevel, formatRange } from '../src/services/units';
 import { readNumber, type NumberField } from '../src/store/numberSettings';
-import { playRecording, type Playback, type Played } from './playRecording';
+import { playRecording, type Playback, type Played } from '../testkit/playRecording';
 import { recordingFromCapture } from './capture';
 
 const USAGE =

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { recordingPath } from '../../scripts/bench/recordings';
+import { recordingPath } from '../../testkit/recordings';
 import { withRecordings } from './support/sweeps';
 
 const folder = mkdtempSync(join(tmpdir(), 'replay-'));

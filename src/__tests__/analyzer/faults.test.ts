@@ -4,8 +4,9 @@ import { COMBO, PLUS } from '../../services/serial/standIn/personalities';
 import { seededRandom } from '../../services/serial/standIn/random';
 import { flatScene } from '../../services/serial/standIn/scenes';
 import { lineBytes } from '../../services/serial/standIn/simulatedAnalyzer';
-import { FAULTS } from '../../../scripts/bench/faults';
-import { damageNext, mhz, PERSONALITIES, plugged, signatureScene, text } from '../support/links';
+import { FAULTS } from '../../../testkit/faults';
+import { mhz, signatureScene } from '../../../testkit/scenes';
+import { damageNext, PERSONALITIES, plugged, text } from '../support/links';
 
 const SPANS = [mhz(470, 480), mhz(470, 600)];
 

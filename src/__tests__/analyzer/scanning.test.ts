@@ -3,7 +3,8 @@ import { planScan } from '../../services/analyzer/scanPlan';
 import { stitch } from '../../services/analyzer/stitcher';
 import { COMBO, OLD_STANDARD, PLUS } from '../../services/serial/standIn/personalities';
 import { flatScene } from '../../services/serial/standIn/scenes';
-import { mhz, PERSONALITIES, plugged } from '../support/links';
+import { mhz } from '../../../testkit/scenes';
+import { PERSONALITIES, plugged } from '../support/links';
 
 const retunes = (unit) =>
   unit.commands.filter((it) => it.startsWith('C2-F')).map((it) => it.slice(5, 20));

@@ -1,4 +1,4 @@
-import { soak } from '../../../scripts/bench/soak';
+import { soak } from '../../../testkit/soak';
 
 test('half an hour of faults and replugs keeps the layers right, and leaves nothing behind', async () => {
   const result = await soak(0.5, 100, 1);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
-import { loadRecording, recordingPath } from '../../../scripts/bench/recordings';
+import { loadRecording, recordingPath } from '../../../testkit/recordings';
 import { setCalculator, setDsp, setPoints, setRange } from '../../services/analyzer/commands';
 import { Framer } from '../../services/analyzer/framer';
 import { parseMessage } from '../../services/analyzer/messages';

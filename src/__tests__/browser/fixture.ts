@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { AppPage } from '../../../scripts/browser/appPage';
-import { serveBuild } from '../../../scripts/browser/serve';
+import { AppPage } from '../../../testkit/browser/appPage';
+import { serveBuild } from '../../../testkit/browser/serve';
 
 /** Every test also requires that the page logged no error and asked no other host. */
 export const test = base.extend({

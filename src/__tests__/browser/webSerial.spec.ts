@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { loadRecording, RECORDINGS_DIR } from '../../../scripts/bench/recordings';
+import { loadRecording, RECORDINGS_DIR } from '../../../testkit/recordings';
 import { chip, download, pathOf, test } from './fixture';
 
 test('a real recording goes through Web Serial to a drawn trace', async ({ app, page }) => {

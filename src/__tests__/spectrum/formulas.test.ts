@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { play } from '../../../scripts/bench/quality';
-import { loadRecording, recordingNames } from '../../../scripts/bench/recordings';
-import { referenceFloor, referenceTrace } from '../../../scripts/bench/reference';
+import { play } from '../../../testkit/quality';
+import { loadRecording, recordingNames } from '../../../testkit/recordings';
+import { referenceFloor, referenceTrace } from '../../../testkit/reference';
 import { biasDb } from '../../services/spectrum/bias';
 import { lowerEnvelope } from '../../services/spectrum/filters';
 import { snrDb } from '../../services/spectrum/noiseFloor';

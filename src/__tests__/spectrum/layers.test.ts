@@ -2,7 +2,7 @@ import { LEVEL_BUCKETS } from '../../services/spectrum/density';
 import { PeakTracker } from '../../services/spectrum/peaks';
 import { ScanProcessor } from '../../services/spectrum/scanProcessor';
 import { DEFAULT_SAVED_STATE } from '../../store/savedState';
-import { noise, raise } from '../support/sweeps';
+import { noise, raise } from '../../../testkit/scenes';
 
 const binsHz = (bins) => Float64Array.from({ length: bins }, (_, bin) => bin);
 

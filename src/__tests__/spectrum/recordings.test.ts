@@ -1,6 +1,6 @@
-import * as quality from '../../../scripts/bench/quality';
-import { loadRecording, NOISE_BINS, recordingNames } from '../../../scripts/bench/recordings';
-import { playRecording } from '../../../scripts/playRecording';
+import * as quality from '../../../testkit/quality';
+import { loadRecording, NOISE_BINS, recordingNames } from '../../../testkit/recordings';
+import { playRecording } from '../../../testkit/playRecording';
 import { BIAS_REFUSALS } from '../../services/spectrum/biasMeter';
 import { withRecordings } from '../support/sweeps';
 

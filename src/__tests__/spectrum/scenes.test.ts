@@ -1,9 +1,10 @@
-import * as quality from '../../../scripts/bench/quality';
-import { binRange } from '../../../scripts/bench/recordings';
-import { referenceTrace } from '../../../scripts/bench/reference';
-import { playRecording } from '../../../scripts/playRecording';
+import * as quality from '../../../testkit/quality';
+import { binRange } from '../../../testkit/recordings';
+import { referenceTrace } from '../../../testkit/reference';
+import { playRecording } from '../../../testkit/playRecording';
 import { BIAS_REFUSALS } from '../../services/spectrum/biasMeter';
-import { largestGap, noise, raise } from '../support/sweeps';
+import { noise, raise } from '../../../testkit/scenes';
+import { largestGap } from '../support/sweeps';
 
 const { play, keptShare } = quality;
 const ALL = binRange(0, 111);

@@ -1,11 +1,10 @@
 // How the trace's quality is measured, for the tests and the bench alike.
-import type { Frame } from '../../src/services/spectrum/scanProcessor';
-import { mean, standardDeviation, toDb, toPower } from '../../src/services/spectrum/statistics';
-import { playRecording, type Playback } from '../playRecording';
+import type { Frame } from '../src/services/spectrum/scanProcessor';
+import { mean, standardDeviation, toDb, toPower } from '../src/services/spectrum/statistics';
+import { playRecording, type Playback } from './playRecording';
 import { binRange } from './recordings';
 import { referenceFloor } from './reference';
-
-type Sweeps = number[][];
+import type { Sweeps } from './scenes';
 
 const SETTLING_FRAMES = 10;
 const settled = (frames: Frame[]): Frame[] => frames.slice(SETTLING_FRAMES);

@@ -1,11 +1,11 @@
-import { COMBO } from '../../src/services/serial/standIn/personalities';
-import { seededRandom } from '../../src/services/serial/standIn/random';
-import { DEMO_SCENE, noisyScene } from '../../src/services/serial/standIn/scenes';
-import { LEVEL_BUCKETS } from '../../src/services/spectrum/density';
-import { ScanProcessor } from '../../src/services/spectrum/scanProcessor';
-import { clamp } from '../../src/services/units';
-import { DEFAULT_SAVED_STATE } from '../../src/store/savedState';
-import { Rig } from '../rig';
+import { COMBO } from '../src/services/serial/standIn/personalities';
+import { seededRandom } from '../src/services/serial/standIn/random';
+import { DEMO_SCENE, noisyScene } from '../src/services/serial/standIn/scenes';
+import { LEVEL_BUCKETS } from '../src/services/spectrum/density';
+import { ScanProcessor } from '../src/services/spectrum/scanProcessor';
+import { clamp } from '../src/services/units';
+import { DEFAULT_SAVED_STATE } from '../src/store/savedState';
+import { Rig } from './rig';
 import { FAULTS } from './faults';
 
 export interface Soak {

@@ -1,5 +1,5 @@
-import type { Random } from '../../src/services/serial/standIn/random';
-import type { Rig } from '../rig';
+import type { Random } from '../src/services/serial/standIn/random';
+import type { Rig } from './rig';
 
 type Fault = (rig: Rig, random: Random) => void | Promise<void>;
 

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseRecording, type Recording } from '../../src/services/serial/standIn/recording';
+import { parseRecording, type Recording } from '../src/services/serial/standIn/recording';
 
 /** The real recordings are other people's data, and are not part of the project. */
 export const RECORDINGS_DIR: string | undefined = process.env.RECORDINGS_DIR || undefined;

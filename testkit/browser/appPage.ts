@@ -3,7 +3,7 @@ import { buildSync } from 'esbuild';
 import type { Plug } from './fakeWebSerial';
 
 const [{ text: FAKE_WEB_SERIAL }] = buildSync({
-  entryPoints: ['scripts/browser/fakeWebSerial.ts'],
+  entryPoints: ['testkit/browser/fakeWebSerial.ts'],
   bundle: true,
   write: false,
 }).outputFiles;

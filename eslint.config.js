@@ -1,16 +1,20 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const STAND_IN = { regex: '/standIn/', message: 'The stand-in belongs in no release bundle.' };
+const STAND_IN = {
+  regex: '/(standIn|testkit)/',
+  message: 'Test support belongs in no release bundle.',
+};
 const FRAMEWORKS = {
   regex: '^(react|expo|@expo|@react|zustand)|/(store|components|hooks|files)/|/serial/',
   allowTypeImports: true,
-  message: 'The analyzer and spectrum folders are plain TypeScript, given their clock and port.',
+  message:
+    'The analyzer, spectrum and scan folders are plain TypeScript, given their clock and port.',
 };
 const SERVICES = {
-  regex: '/services/',
+  regex: '/services/(serial/|scan/liveScan|analyzer/(link|session)$|files/(folder|share|keyValue))',
   allowTypeImports: true,
-  message: 'Views know only the store.',
+  message: 'Views know only the store and pure helpers.',
 };
 
 const border = (files, patterns, ignores = []) => ({
@@ -41,7 +45,7 @@ module.exports = defineConfig([
     },
   },
   border(['src/**/*.{ts,tsx}'], [STAND_IN], ['src/__tests__/**', '**/*.demo.ts']),
-  border(['src/services/{analyzer,spectrum}/**'], [FRAMEWORKS]),
+  border(['src/services/{analyzer,spectrum,scan}/**'], [FRAMEWORKS]),
   border(['App.tsx', 'src/{components,screens,navigation,hooks,constants}/**'], [SERVICES]),
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

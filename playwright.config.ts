@@ -8,5 +8,5 @@ export default defineConfig({
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  use: { viewport: { width: 915, height: 412 }, launchOptions: LAUNCH_OPTIONS },
+  use: { viewport: { width: 915, height: 412 }, hasTouch: true, launchOptions: LAUNCH_OPTIONS },
 });

@@ -1,57 +1,78 @@
 import type { DeviceInfo } from '../src/services/analyzer/device';
-import { AnalyzerLink, type ConnectionState } from '../src/services/analyzer/link';
+import type { AnalyzerLink, ConnectionState } from '../src/services/analyzer/link';
 import type { LinkError } from '../src/services/analyzer/linkErrors';
-import type { StitchedFrame } from '../src/services/analyzer/scan';
-import type { ScanRequest } from '../src/services/analyzer/session';
+import { LiveScan, NO_SCAN, type ScanSnapshot } from '../src/services/scan/liveScan';
+import type { ScanSettings } from '../src/services/scan/measurement';
 import { FramedPort } from '../src/services/serial/serialPort';
 import { StandIn } from '../src/services/serial/standIn/standIn';
 import { VirtualClock } from '../src/services/serial/standIn/virtualClock';
-import type { Span } from '../src/services/units';
+import type { Frame } from '../src/services/spectrum/scanProcessor';
+import { DEFAULT_SAVED_STATE, scanSettingsOf } from '../src/store/savedState';
+
+export interface TimedFrame extends Frame {
+  completedAt: number;
+}
 
 const PATIENCE_MS = 120_000;
 
-/** The real link on the stand-in's bytes, in virtual time. */
+/** The app's own live scan on the stand-in's bytes, in virtual time. */
 export class Rig {
   readonly clock = new VirtualClock();
   readonly standIn = new StandIn(this.clock);
-  readonly link: AnalyzerLink;
+  readonly scan: LiveScan;
   readonly states: ConnectionState[] = [];
-  error?: LinkError;
-  scan?: { device: DeviceInfo; span: Span };
-  unstableWarnings = 0;
+  settings: ScanSettings;
+  snapshot = NO_SCAN;
+  device?: DeviceInfo;
+  floods = 0;
   /** Sees every frame, unfinished ones included. */
-  onFrame: (frame: StitchedFrame) => void = () => undefined;
-  private wholeFrame?: StitchedFrame;
+  onFrame: (frame: TimedFrame, isWhole: boolean) => void = () => undefined;
+  private wholeFrame?: TimedFrame;
 
-  constructor(request: ScanRequest) {
-    this.link = new AnalyzerLink(
-      new FramedPort(this.standIn),
-      this.clock,
-      {
-        onState: (state, error) => {
-          this.states.push(state);
-          this.error = error;
-        },
-        onScan: (device, span) => (this.scan = { device, span }),
-        onFrame: (frame) => {
-          if (frame.progress === 1) this.wholeFrame = frame;
-          this.onFrame(frame);
-        },
-        onUnstable: () => this.unstableWarnings++,
-      },
-      request,
-    );
+  /** Takes the settings that differ from the app's defaults. */
+  constructor(settings: Partial<ScanSettings> = {}) {
+    this.settings = { ...scanSettingsOf(DEFAULT_SAVED_STATE.lastConfig), ...settings };
+    this.scan = new LiveScan(new FramedPort(this.standIn), this.clock, this.settings, {
+      onSnapshot: (snapshot) => this.take(snapshot),
+      onDevice: (device) => (this.device = device),
+      onFlood: () => this.floods++,
+    });
+  }
+
+  get link(): AnalyzerLink {
+    return this.scan.link;
   }
 
   get state(): ConnectionState {
-    return this.states.at(-1) ?? 'disconnected';
+    return this.snapshot.connection;
+  }
+
+  get error(): LinkError | undefined {
+    return this.snapshot.error;
+  }
+
+  /** As Apply does. */
+  restart(change: Partial<ScanSettings>): void {
+    this.settings = { ...this.settings, ...change };
+    this.scan.restart(this.settings, () => undefined);
   }
 
   /** Throws when the link fails or stays silent instead. */
-  async nextFrame(): Promise<StitchedFrame> {
+  async nextFrame(): Promise<TimedFrame> {
     const before = this.wholeFrame;
     await this.clock.run(PATIENCE_MS, () => this.wholeFrame !== before || this.state === 'error');
     if (this.wholeFrame && this.wholeFrame !== before) return this.wholeFrame;
     throw new Error(this.error?.text ?? `No frame came, and the link is ${this.state}`);
+  }
+
+  private take(snapshot: ScanSnapshot): void {
+    const before = this.snapshot;
+    this.snapshot = snapshot;
+    if (snapshot.connection !== before.connection) this.states.push(snapshot.connection);
+    if (!snapshot.frame || snapshot.frame === before.frame) return;
+    const frame = { ...snapshot.frame, completedAt: this.clock.now() };
+    const isWhole = snapshot.wholeFrames > before.wholeFrames;
+    if (isWhole) this.wholeFrame = frame;
+    this.onFrame(frame, isWhole);
   }
 }

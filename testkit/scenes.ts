@@ -1,6 +1,6 @@
 import { seededRandom } from '../src/services/serial/standIn/random';
 import type { Air, Bins, Scene } from '../src/services/serial/standIn/scenes';
-import type { RawFrame } from '../src/services/spectrum/scanProcessor';
+import type { Frame } from '../src/services/spectrum/scanProcessor';
 import type { Span } from '../src/services/units';
 
 export type Sweeps = number[][];
@@ -18,7 +18,7 @@ export const signatureScene: Scene = ({ startHz, stepHz, points }) =>
   Array.from({ length: points }, (_, bin) => signatureDbm(startHz + bin * stepHz));
 
 /** The bins whose level is not the signature's, beyond the wire's half-dB steps. */
-export function misplacedBins({ freqsHz, rawDbm }: Omit<RawFrame, 'completedAt'>): number[] {
+export function misplacedBins({ freqsHz, rawDbm }: Frame): number[] {
   return [...freqsHz].filter((hz, bin) => Math.abs(rawDbm[bin] - signatureDbm(hz)) > 0.4);
 }
 

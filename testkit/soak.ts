@@ -2,9 +2,7 @@ import { COMBO } from '../src/services/serial/standIn/personalities';
 import { seededRandom } from '../src/services/serial/standIn/random';
 import { DEMO_SCENE, noisyScene } from '../src/services/serial/standIn/scenes';
 import { LEVEL_BUCKETS } from '../src/services/spectrum/density';
-import { ScanProcessor } from '../src/services/spectrum/scanProcessor';
-import { clamp } from '../src/services/units';
-import { DEFAULT_SAVED_STATE } from '../src/store/savedState';
+import { LOWEST_DBM } from '../src/services/spectrum/levels';
 import { Rig } from './rig';
 import { FAULTS } from './faults';
 
@@ -13,7 +11,7 @@ export interface Soak {
   faults: number;
   errors: number;
   overflows: number;
-  /** Against a tally kept apart from the processor's. */
+  /** Against a tally kept apart from the scan's own. */
   wrongMaxHoldBins: number;
   wrongDensityCounts: number;
   /** The most that were seen at once. */
@@ -29,25 +27,24 @@ const REPLUGS_PER_FAULT = 2;
 /** Scans for hours of virtual time, with evenly spaced replugs and a random fault after every second. */
 export async function soak(hours: number, replugs: number, seed: number): Promise<Soak> {
   const random = seededRandom(seed);
-  const settings = DEFAULT_SAVED_STATE.lastConfig;
   const rig = new Rig({ span: { startHz: 95e6, stopHz: 105e6 }, fineResolution: true });
   const { standIn, clock } = rig;
   const unit = standIn.plugIn(COMBO, noisyScene({ ...DEMO_SCENE, seed }));
   const { freqsHz } = await rig.nextFrame();
-  const processor = new ScanProcessor(freqsHz, settings);
+  rig.scan.reset('maxHold');
+  rig.scan.reset('density');
   const highest = Array.from(freqsHz, () => -Infinity);
   const tally = new Float64Array(freqsHz.length * LEVEL_BUCKETS);
   const result = { frames: 0, faults: 0, errors: 0, listeners: 0, timers: 0 };
   const memoryBytes: number[] = [];
 
-  rig.onFrame = (raw): void => {
+  rig.onFrame = ({ smoothDbm }): void => {
     result.frames++;
     result.listeners = Math.max(result.listeners, standIn.listenerCount);
     result.timers = Math.max(result.timers, clock.pendingTimers);
-    processor.process(raw).smoothDbm.forEach((level, bin) => {
-      const share = (level - settings.ampBottomDbm) / (settings.ampTopDbm - settings.ampBottomDbm);
+    smoothDbm.forEach((level, bin) => {
       highest[bin] = Math.max(highest[bin], level);
-      tally[bin * LEVEL_BUCKETS + clamp(Math.floor(share * LEVEL_BUCKETS), 0, LEVEL_BUCKETS - 1)]++;
+      tally[bin * LEVEL_BUCKETS + Math.floor(level - LOWEST_DBM)]++;
     });
   };
 
@@ -69,14 +66,13 @@ export async function soak(hours: number, replugs: number, seed: number): Promis
     if (clock.now() + 1 >= (memoryBytes.length + 1) * HOUR_MS) memoryBytes.push(memoryInUse());
   }
 
-  const held = processor.maxHold?.levelsDbm ?? [];
+  const { maxHoldDbm: held = [], density } = rig.snapshot;
   return {
     ...result,
     memoryBytes,
     overflows: unit.overflows,
     wrongMaxHoldBins: highest.filter((level, bin) => level !== held[bin]).length,
-    wrongDensityCounts: tally.filter((count, index) => count !== processor.density.counts[index])
-      .length,
+    wrongDensityCounts: tally.filter((count, index) => count !== density?.counts[index]).length,
   };
 }
 

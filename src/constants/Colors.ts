@@ -19,6 +19,7 @@ export const Colors = {
   toastDone: '#7be495',
   toastAction: '#9cc9ff',
   scrim: '#000000',
+  unseen: 'rgba(128, 128, 128, 0.01)',
 
   grid: '#e6e6e6',
   trace: '#007aff',

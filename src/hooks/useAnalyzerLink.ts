@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { setForeground, startLink } from '../store/analyzerControl';
+import { liveScan } from '../store/scanOwner';
 
 /** Keeps the link to the analyzer up while the app is on screen. */
 export function useAnalyzerLink(): void {
   useEffect(() => {
-    setForeground(AppState.currentState !== 'background');
-    const stopLink = startLink();
+    const { link } = liveScan();
+    link.setForeground(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
-      setForeground(state !== 'background'),
+      link.setForeground(state !== 'background'),
     );
     return () => {
       subscription.remove();
-      stopLink();
+      link.setForeground(false);
     };
   }, []);
 }

@@ -7,6 +7,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { PeakTable } from '../components/PeakTable';
+import { TapShield } from '../components/TapShield';
 import { MainScreen } from '../screens/MainScreen';
 import type { DrawerRoutes } from './routes';
 
@@ -20,21 +21,23 @@ function PeakDrawer({ navigation }: DrawerContentComponentProps): ReactElement |
 export function RootDrawer(): ReactElement {
   return (
     <View style={styles.root}>
-      <NavigationContainer documentTitle={{ enabled: false }}>
-        <Drawer.Navigator
-          drawerContent={(props) => <PeakDrawer {...props} />}
-          screenOptions={{
-            headerShown: false,
-            drawerPosition: 'right',
-            drawerType: 'front',
-            drawerStyle: styles.drawer,
-            // An edge swipe would fight with dragging a marker.
-            swipeEnabled: false,
-          }}
-        >
-          <Drawer.Screen name="Main" component={MainScreen} />
-        </Drawer.Navigator>
-      </NavigationContainer>
+      <TapShield>
+        <NavigationContainer documentTitle={{ enabled: false }}>
+          <Drawer.Navigator
+            drawerContent={(props) => <PeakDrawer {...props} />}
+            screenOptions={{
+              headerShown: false,
+              drawerPosition: 'right',
+              drawerType: 'front',
+              drawerStyle: styles.drawer,
+              // An edge swipe would fight with dragging a marker.
+              swipeEnabled: false,
+            }}
+          >
+            <Drawer.Screen name="Main" component={MainScreen} />
+          </Drawer.Navigator>
+        </NavigationContainer>
+      </TapShield>
     </View>
   );
 }

@@ -6,6 +6,10 @@ export interface Span {
   stopHz: number;
 }
 
+export function isSameSpan(a: Span, b: Span): boolean {
+  return a.startHz === b.startHz && a.stopHz === b.stopHz;
+}
+
 /** With no trailing zeros: 87.5, 108. */
 export function formatMhz(hz: number): string {
   return String(Number((hz / MHZ).toFixed(6)));

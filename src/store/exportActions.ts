@@ -1,47 +1,36 @@
 import { toWorkbenchCsv } from '../services/files/csv';
 import { exportName } from '../services/files/fileNames';
-import { openFolder } from '../services/files/folder';
 import { shareCsv } from '../services/files/share';
+import { exportFolder as folder, newestFirst, recordOf } from './exportFolder';
 import type { ExportRecord } from './savedState';
-import { selectSpan, useSavedStore } from './savedStore';
+import { useSavedStore } from './savedStore';
 import { selectHasWholeFrame, useScanStore } from './scanStore';
-import { showToast } from './toastStore';
+import { shieldFromSecondTap } from './shieldStore';
+import { offerUndo, showToast } from './toastStore';
 
-export { defaultExportName, MAX_NAME_LENGTH } from '../services/files/fileNames';
+export type ExportSource = NonNullable<ExportRecord['source']>;
 
-const folder = openFolder('exports');
 /** Exports all end in .csv, so none can have this name. */
 const UNFINISHED = 'unfinished.tmp';
 
-export function hasFile({ fileName }: ExportRecord): boolean {
-  return folder.exists(fileName);
-}
-
 /** Writes the file, records it and opens the share sheet. */
-export async function exportCsv(typedName: string, source: ExportRecord['source']): Promise<void> {
+export async function exportCsv(typedName: string, source: ExportSource): Promise<void> {
   const scan = useScanStore.getState();
-  const levelsDbm = source === 'trace' ? scan.frame?.smoothDbm : scan.maxHold?.levelsDbm;
-  if (!scan.frame || !levelsDbm || !selectHasWholeFrame(scan)) {
+  const levelsDbm = source === 'trace' ? scan.frame?.smoothDbm : scan.maxHoldDbm;
+  if (!scan.freqsHz || !levelsDbm || !selectHasWholeFrame(scan)) {
     return showToast('There is nothing to export until the next frame');
   }
   const now = new Date();
+  const csv = toWorkbenchCsv(scan.freqsHz, levelsDbm);
   const fileName = exportName(typedName, now, isNameTaken);
-  const record: ExportRecord = {
-    id: `${now.getTime()}-${fileName}`,
-    fileName,
-    uri: folder.uri(fileName),
-    source,
-    ...selectSpan(useSavedStore.getState()),
-    points: levelsDbm.length,
-    createdAt: now.getTime(),
-  };
-  if (keep(record, toWorkbenchCsv(scan.frame.freqsHz, levelsDbm))) await shareExport(record);
+  const record = { ...recordOf(fileName, csv, now.getTime(), source), ...scan.span };
+  if (!keep(record, csv)) return showToast('Export failed: the file could not be written');
+  await shareExport(record);
 }
 
-export async function shareExport(record: ExportRecord): Promise<void> {
-  if (!hasFile(record)) return showToast(`${record.fileName} is no longer on this device`);
+export async function shareExport({ fileName }: ExportRecord): Promise<void> {
   try {
-    const isShared = await shareCsv(folder, record.fileName);
+    const isShared = await shareCsv(folder, fileName);
     if (!isShared) showToast('Sharing is unavailable on this device. The file is kept.');
   } catch {
     showToast('The share sheet could not be opened. The file is kept.');
@@ -49,22 +38,30 @@ export async function shareExport(record: ExportRecord): Promise<void> {
 }
 
 export function deleteExport(record: ExportRecord): void {
+  const { fileName } = record;
   let csv: string | undefined;
   try {
-    csv = hasFile(record) ? folder.read(record.fileName) : undefined;
-    folder.remove(record.fileName);
+    csv = folder.exists(fileName) ? folder.read(fileName) : undefined;
+    folder.remove(fileName);
   } catch {
-    return showToast(`${record.fileName} could not be deleted`);
+    return showToast(`${fileName} could not be deleted`);
   }
+  shieldFromSecondTap();
   useSavedStore.setState(({ exports }) => ({
-    exports: exports.filter((it) => it.id !== record.id),
+    exports: exports.filter((it) => it.fileName !== fileName),
   }));
-  if (csv === undefined) return;
-  const undo = (): void => {
+  if (csv !== undefined) offerRestore(`Deleted ${fileName}`, record, csv);
+}
+
+/** The offer holds the only copy, so it is made again for as long as the file cannot be written. */
+function offerRestore(text: string, record: ExportRecord, csv: string): void {
+  offerUndo(text, () => {
     const fileName = exportName(record.fileName, new Date(), isNameTaken);
-    keep({ ...record, fileName, uri: folder.uri(fileName) }, csv);
-  };
-  showToast('Export deleted', { isProblem: false, action: { label: 'Undo', onPress: undo } });
+    const restored = { ...recordOf(fileName, csv, record.createdAt), source: record.source };
+    const { startHz, stopHz } = record;
+    if (keep({ ...restored, startHz, stopHz }, csv)) return;
+    offerRestore(`${record.fileName} could not be restored. Is the storage full?`, record, csv);
+  });
 }
 
 /** Letter case aside, since the computers that receive these files often ignore it. */
@@ -76,16 +73,16 @@ function isNameTaken(name: string): boolean {
 
 function keep(record: ExportRecord, csv: string): boolean {
   try {
-    // The file gets its name only once it is whole.
-    folder.write(UNFINISHED, csv);
-    folder.move(UNFINISHED, record.fileName);
+    try {
+      // The file gets its name only once it is whole.
+      folder.write(UNFINISHED, csv);
+      folder.move(UNFINISHED, record.fileName);
+    } finally {
+      folder.remove(UNFINISHED);
+    }
   } catch {
-    showToast('Export failed: the file could not be written');
-    folder.remove(UNFINISHED);
     return false;
   }
-  useSavedStore.setState(({ exports }) => ({
-    exports: [record, ...exports].sort((a, b) => b.createdAt - a.createdAt),
-  }));
+  useSavedStore.setState(({ exports }) => ({ exports: newestFirst([record, ...exports]) }));
   return true;
 }

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { parseQuantity, type Parsed, type Quantity } from '../services/input/quantity';
 import { MAX_BIAS_CONSTANT, MAX_WINDOW } from '../services/spectrum/bias';
+import { HIGHEST_DBM, LOWEST_DBM } from '../services/spectrum/levels';
+import { MAX_WATERFALL_ROWS } from '../services/spectrum/waterfallHistory';
 
 const within = (lowest: number, highest: number, rule: string): z.ZodNumber =>
   z.number().min(lowest, rule).max(highest, rule);
 const WINDOW_RULE = `Use an odd number from 1 to ${MAX_WINDOW}`;
-const ROWS_RULE = 'Use a whole number from 100 to 600';
-const amplitude = within(-150, 40, 'Use -150 to 40 dBm');
+const ROWS_RULE = `Use a whole number from 100 to ${MAX_WATERFALL_ROWS}`;
+const amplitude = within(LOWEST_DBM, HIGHEST_DBM, `Use ${LOWEST_DBM} to ${HIGHEST_DBM} dBm`);
 
 /** Each typed number's rule, for the form and the saved file alike. */
 export const NUMBER_RULES = {
@@ -14,7 +16,7 @@ export const NUMBER_RULES = {
   biasConstant: within(0, MAX_BIAS_CONSTANT, `Use a number from 0 to ${MAX_BIAS_CONSTANT}`),
   ampTopDbm: amplitude,
   ampBottomDbm: amplitude,
-  waterfallRows: within(100, 600, ROWS_RULE).int(ROWS_RULE),
+  waterfallRows: within(100, MAX_WATERFALL_ROWS, ROWS_RULE).int(ROWS_RULE),
 };
 
 export type NumberField = keyof typeof NUMBER_RULES;

@@ -1,28 +1,37 @@
 import { z } from 'zod';
+import type { ScanSettings } from '../services/scan/measurement';
 import { DEFAULT_SMOOTHING } from '../services/spectrum/traceSmoother';
+import { MHZ, type Span } from '../services/units';
 import { NUMBER_RULES } from './numberSettings';
 
-/** Raise this with any change that older files would fail, and migrate them in `parseSavedFile`. */
+/** Raise this with any change that older files would fail, and migrate them in `readSavedFile`. */
 export const SAVED_VERSION = 1;
 export const PALETTES = ['viridis', 'inferno', 'grey'] as const;
 export const MIN_AMPLITUDE_RANGE_DB = 10;
+/** What the axis and the form show until a span has been chosen or an analyzer seen. */
+export const PLACEHOLDER_SPAN: Span = { startHz: 470 * MHZ, stopHz: 698 * MHZ };
 
 const hertz = z.number().nonnegative();
 const moduleSlot = z.enum(['main', 'expansion']);
 const span = z.object({ startHz: hertz, stopHz: hertz }).refine((it) => it.startHz < it.stopHz);
 
-const scanConfig = z
-  .object({
-    span: span.optional(),
-    module: moduleSlot.optional(),
-    fineResolution: z.boolean(),
-    ...NUMBER_RULES,
-    keepNarrowSignals: z.boolean(),
-    steadyFloor: z.boolean(),
-    palette: z.enum(PALETTES),
-    mode: z.enum(['dBm', 'SNR']),
-  })
-  .refine((it) => it.ampTopDbm - it.ampBottomDbm >= MIN_AMPLITUDE_RANGE_DB);
+const scanConfig = z.object({
+  span: span.optional(),
+  module: moduleSlot.optional(),
+  fineResolution: z.boolean(),
+  ...NUMBER_RULES,
+  keepNarrowSignals: z.boolean(),
+  steadyFloor: z.boolean(),
+  palette: z.enum(PALETTES),
+  mode: z.enum(['dBm', 'SNR']),
+});
+
+const toggles = z.object({
+  maxHold: z.boolean(),
+  density: z.boolean(),
+  peaks: z.boolean(),
+  noiseLine: z.boolean(),
+});
 
 const tuner = z.object({
   model: z.string(),
@@ -35,41 +44,34 @@ const tuner = z.object({
   takesMorePoints: z.boolean(),
   lastBinAtStop: z.boolean(),
 });
+const device = tuner.extend({ firmware: z.string(), otherModule: tuner.optional() });
 
 const exportRecord = z.object({
   id: z.string(),
-  fileName: z.string().regex(/^[^/\\]+\.csv$/),
+  fileName: z.string().regex(/^[^/\\]+\.csv$/i),
   uri: z.string(),
-  source: z.enum(['trace', 'maxhold']),
+  /** Unknown for a file that was found without its record. */
+  source: z.enum(['trace', 'maxhold']).optional(),
   startHz: hertz,
   stopHz: hertz,
   points: z.number(),
-  createdAt: z.number(),
+  // The range of a Date.
+  createdAt: z.number().min(0).max(8.64e15),
 });
 
-const savedState = z.object({
-  lastConfig: scanConfig,
-  toggles: z.object({
-    maxHold: z.boolean(),
-    density: z.boolean(),
-    peaks: z.boolean(),
-    noiseLine: z.boolean(),
-  }),
-  lastDevice: tuner.extend({ firmware: z.string(), otherModule: tuner.optional() }).optional(),
-  exports: z.array(exportRecord),
-});
+export const SAVED_SCHEMAS = { scanConfig, toggles, device, exportRecord };
 
-const savedFile = z.object({ version: z.literal(SAVED_VERSION), state: savedState });
-
-export type SavedState = z.infer<typeof savedState>;
-export type ScanConfig = SavedState['lastConfig'];
-export type Toggle = keyof SavedState['toggles'];
+export type ScanConfig = z.infer<typeof scanConfig>;
+export type Toggle = keyof z.infer<typeof toggles>;
 export type ExportRecord = z.infer<typeof exportRecord>;
 export type Palette = ScanConfig['palette'];
 export type DisplayMode = ScanConfig['mode'];
 
-export function parseSavedFile(json: unknown): z.infer<typeof savedFile> {
-  return savedFile.parse(json);
+export interface SavedState {
+  lastConfig: ScanConfig;
+  toggles: Record<Toggle, boolean>;
+  lastDevice?: z.infer<typeof device>;
+  exports: ExportRecord[];
 }
 
 export const DEFAULT_SAVED_STATE: SavedState = {
@@ -85,3 +87,8 @@ export const DEFAULT_SAVED_STATE: SavedState = {
   toggles: { maxHold: false, density: false, peaks: true, noiseLine: true },
   exports: [],
 };
+
+export function scanSettingsOf(config: ScanConfig): ScanSettings {
+  const { ampTopDbm, ampBottomDbm, waterfallRows, palette, mode, span, module, ...rest } = config;
+  return { span, module, ...rest };
+}

@@ -6,9 +6,8 @@ import { parseQuantity, type Quantity } from '../services/input/quantity';
 import type { Smoothing } from '../services/spectrum/traceSmoother';
 import { formatMhz, formatRange, KHZ, MHZ, type Span } from '../services/units';
 import { readNumber, type NumberField } from './numberSettings';
-import { MIN_AMPLITUDE_RANGE_DB } from './savedState';
+import { MIN_AMPLITUDE_RANGE_DB, PLACEHOLDER_SPAN } from './savedState';
 import type { SavedState, ScanConfig } from './savedState';
-import { selectSpan } from './savedStore';
 
 export type TextField = NumberField | keyof Span;
 export type FieldErrors = Partial<Record<TextField, string>>;
@@ -24,6 +23,8 @@ export interface Review {
   config?: ScanConfig & { span: Span };
 }
 
+const DISPLAY_FIELDS = ['ampTopDbm', 'ampBottomDbm', 'waterfallRows', 'palette'];
+const RANGE_FIELDS = ['startHz', 'stopHz', 'module'];
 const MIN_SPAN_HZ = 100 * KHZ;
 const FREQUENCY: Quantity = {
   units: { '': MHZ, mhz: MHZ, m: MHZ, ghz: 1e9, g: 1e9, khz: KHZ, k: KHZ, hz: 1 },
@@ -41,17 +42,38 @@ export function spanFields({ startHz, stopHz }: Span): Pick<Draft, keyof Span> {
   return { startHz: formatMhz(startHz), stopHz: formatMhz(stopHz) };
 }
 
-export function draftOf(saved: SavedState): Draft {
-  const { span: _span, ...config } = saved.lastConfig;
+/** The range is the saved one, unless the analyzer cannot reach that and scans `scanned` instead. */
+export function draftOf({ lastConfig, lastDevice }: SavedState, scanned?: Span): Draft {
+  const { span = PLACEHOLDER_SPAN, ...config } = lastConfig;
+  const tuners = lastDevice ? tunersOf(lastDevice) : [];
+  const able = tuners.filter((tuner) => reaches(tuner, span));
+  const tuner = able.find(({ module }) => module === config.module) ?? able[0];
   return {
     ...config,
-    ...spanFields(selectSpan(saved)),
+    module: lastDevice?.otherModule && (tuner ?? lastDevice).module,
+    ...spanFields(lastDevice && !tuner ? (scanned ?? span) : span),
     smoothWindow: String(config.smoothWindow),
     biasConstant: String(config.biasConstant),
     ampTopDbm: String(config.ampTopDbm),
     ampBottomDbm: String(config.ampBottomDbm),
     waterfallRows: String(config.waterfallRows),
   };
+}
+
+/** Whether Apply starts a new scan: the Display section only changes how this one is drawn. */
+export function startsNewScan(edits: Partial<Draft>): boolean {
+  return Object.keys(edits).some((field) => !DISPLAY_FIELDS.includes(field));
+}
+
+/** What Apply saves. The range stays the one that the user last chose, unless it was touched. */
+export function changeOf(
+  config: ScanConfig,
+  edits: Partial<Draft>,
+  saved: ScanConfig,
+): Partial<ScanConfig> {
+  const { span, module, ...rest } = config;
+  const isChosen = !saved.span || RANGE_FIELDS.some((field) => field in edits);
+  return isChosen ? { ...rest, span, module } : rest;
 }
 
 export function chosenTuner({ module }: Draft, device?: DeviceInfo): Tuner | undefined {

@@ -7,19 +7,28 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToastStore = create<{ toast?: Toast }>(() => ({}));
-
-let lastId = 0;
+/** The last one shows. The others wait under it, each with its own full time. */
+export const useToastStore = create<{ toasts: Toast[]; lastId: number }>(() => ({
+  toasts: [],
+  lastId: 0,
+}));
 
 export function showToast(
   text: string,
   options?: Partial<Pick<Toast, 'isProblem' | 'action'>>,
 ): void {
-  useToastStore.setState({ toast: { id: ++lastId, text, isProblem: true, ...options } });
+  useToastStore.setState(({ toasts, lastId }) => {
+    // Two Undos can read alike and still bring back different things.
+    const others = toasts.filter((it) => it.action || it.text !== text);
+    const id = lastId + 1;
+    return { toasts: [...others, { id, text, isProblem: true, ...options }], lastId: id };
+  });
 }
 
-/** With `text`, only a toast that says so is dismissed. */
-export function dismissToast(text?: string): void {
-  const { toast } = useToastStore.getState();
-  if (toast && (text ?? toast.text) === toast.text) useToastStore.setState({ toast: undefined });
+export function offerUndo(text: string, undo: () => void): void {
+  showToast(text, { isProblem: false, action: { label: 'Undo', onPress: undo } });
+}
+
+export function dismissToasts(isOver: (toast: Toast) => boolean): void {
+  useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((it) => !isOver(it)) }));
 }

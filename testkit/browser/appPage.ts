@@ -70,6 +70,16 @@ export class AppPage {
     await this.page.mouse.click(x + share * width, y + height / 3);
   }
 
+  /** Two touches on one spot, 150 ms apart, whatever lies there by the second. */
+  async doubleTap(target: Locator): Promise<void> {
+    await target.tap({ trial: true });
+    const { x, y, width, height } = await boxOf(target);
+    for (const pauseMs of [150, 500]) {
+      await this.page.touchscreen.tap(x + width / 2, y + height / 2);
+      await this.page.waitForTimeout(pauseMs);
+    }
+  }
+
   /** Holds the first marker's label, and drags it by a share of the axis. */
   async dragMarker(
     share: number,

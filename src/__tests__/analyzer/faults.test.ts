@@ -206,7 +206,7 @@ test('a different analyzer is scanned on its own terms', async () => {
   await rig.nextFrame();
   rig.link.setForeground(false);
   await rig.clock.run(5000);
-  expect([rig.scan.device.model, combo.settings.configurationLine(), misplaced]).toEqual([
+  expect([rig.device.model, combo.settings.configurationLine(), misplaced]).toEqual([
     'WSUB3G',
     found,
     [],
@@ -272,7 +272,7 @@ test('under any run of faults, no level is misplaced and no command overflows', 
         for (const [waitMs, step] of steps) {
           await rig.clock.run(waitMs);
           if (typeof step === 'string') await FAULTS[step](rig, random);
-          else rig.link.restartScan({ span: (span = step), fineResolution });
+          else rig.restart({ span: (span = step) });
         }
         await rig.clock.run(20_000);
         // Faults piled on one another may end in a stated error, from which Retry must recover.

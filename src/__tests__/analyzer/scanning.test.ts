@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { planScan } from '../../services/analyzer/scanPlan';
-import { stitch } from '../../services/analyzer/stitcher';
+import { Stitcher } from '../../services/analyzer/stitcher';
 import { COMBO, OLD_STANDARD, PLUS } from '../../services/serial/standIn/personalities';
 import { flatScene } from '../../services/serial/standIn/scenes';
 import { mhz } from '../../../testkit/scenes';
@@ -53,7 +53,7 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
     const frames = [];
     rig.onFrame = (frame) => frames.push(frame);
     await rig.nextFrame();
-    const lengths = frames.map(({ freqsHz }) => freqsHz.length);
+    const lengths = frames.map(({ rawDbm }) => rawDbm.length);
     expect(frames[0].completedAt).toBeLessThan(3000);
     expect(lengths.length).toBeGreaterThan(2);
     expect(lengths).toEqual([...new Set(lengths)].sort((a, b) => a - b));
@@ -76,9 +76,8 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
     const found = unit.settings.configurationLine();
     await rig.nextFrame();
     expect(unit.settings.configurationLine()).not.toBe(found);
-    const closed = rig.link.close();
+    rig.link.setForeground(false);
     await rig.clock.run(5000);
-    await closed;
     expect(unit.settings.configurationLine()).toBe(found);
     expect([unit.commands.at(-1), standIn.isOpen, rig.clock.pendingTimers]).toEqual([
       'CH',
@@ -135,7 +134,7 @@ test("with Fine resolution off, sub-bands follow the spec's formula", async () =
 test('bins are 500 kHz above 1 GHz, and a huge span stays at 112 points a sweep', async () => {
   const { rig } = plugged(PLUS);
   await rig.nextFrame();
-  const tuner = { ...rig.scan.device, maxFreqHz: 6100e6 };
+  const tuner = { ...rig.device, maxFreqHz: 6100e6 };
   expect(planScan(mhz(2400, 2500), tuner, true).binWidthHz).toBe(500e3);
   const { bins, subBands } = planScan(mhz(240, 6100), tuner, true);
   expect([bins, subBands[0].points]).toEqual([2443, 112]);
@@ -158,13 +157,9 @@ test('an old 2.4G unit found on its narrowest span is never asked for less', asy
 });
 
 test('a seam is averaged as power', () => {
-  const sweep = (startHz, ...levels) => ({
-    startHz,
-    stepHz: 10,
-    levelsDbm: Float32Array.from(levels),
-  });
-  const seamOf = (a, b) =>
-    stitch([sweep(0, -100, a), sweep(10, b, -100)], { startHz: 0, stopHz: 20 });
+  const layout = [0, 10].map((startHz) => ({ startHz, stepHz: 10, points: 2 }));
+  const stitcher = new Stitcher(layout, { startHz: 0, stopHz: 20 });
+  const seamOf = (a, b) => stitcher.stitch([Float32Array.of(-100, a), Float32Array.of(b, -100)]);
   expect([...seamOf(-50, -50).rawDbm]).toEqual([-100, -50, -100]);
   expect(seamOf(-50, -100).rawDbm[1]).toBeCloseTo(-53.01, 2);
 });
@@ -202,7 +197,7 @@ describe('a combo', () => {
     const { rig, unit, misplaced } = plugged(COMBO, { span: mhz(470, 500), module: 'main' });
     const found = unit.settings.configurationLine();
     await rig.nextFrame();
-    expect(rig.scan.device).toMatchObject({ model: 'WSUB1G', otherModule: { model: 'WSUB3G' } });
+    expect(rig.device).toMatchObject({ model: 'WSUB1G', otherModule: { model: 'WSUB3G' } });
     rig.link.setForeground(false);
     await rig.clock.run(9000);
     expect([unit.settings.configurationLine(), misplaced]).toEqual([found, []]);
@@ -220,7 +215,7 @@ test('a unit set to more bins than the limit is refused, until Fine resolution i
   await expect(rig.nextFrame()).rejects.toThrow(
     'This scan needs 65535 bins, and the limit is 30000',
   );
-  rig.link.restartScan({ span: mhz(470, 500), fineResolution: true });
+  rig.restart({ span: mhz(470, 500), fineResolution: true });
   await rig.clock.run(0);
   expect((await rig.nextFrame()).freqsHz).toHaveLength(301);
 });

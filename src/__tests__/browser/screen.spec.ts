@@ -135,3 +135,25 @@ test('a ham finds a steady carrier 7 dB above the noise in SNR mode', async ({ a
   await page.getByTestId('peak-row').filter({ hasText: '145.495 MHz' }).click();
   await expect(page.getByTestId('marker-label')).toContainText(/^145\.495 MHzM1 +(8|9|10)\.\d dB$/);
 });
+
+test("a double tap on an export's bin deletes that one, and Undo restores it", async ({
+  app,
+  page,
+}) => {
+  await app.plug({});
+  await app.control('Export').click();
+  for (const name of ['a', 'b', 'c']) {
+    await app.control('File name').fill(name);
+    await download(app);
+  }
+  const names = () =>
+    page
+      .getByTestId('past-export')
+      .getByText(/\.csv$/)
+      .allTextContents();
+  await app.doubleTap(app.control('Delete c.csv'));
+  expect(await names()).toEqual(['b.csv', 'a.csv']);
+  await expect(page.getByTestId('toast')).toContainText('Deleted c.csv');
+  await page.getByText('Undo').click();
+  await expect.poll(names).toEqual(['c.csv', 'b.csv', 'a.csv']);
+});

@@ -11,6 +11,7 @@ import {
   launch,
   launchScanning,
   press,
+  quit,
   range,
   tap,
   wait,
@@ -42,7 +43,7 @@ test('each toggle shows its state and its layer', async () => {
 test('every control shows at 800 dp, and at 640 dp the toggles are in a menu', async () => {
   await launch(800);
   expect(screen.queryByLabelText('More')).toBeNull();
-  screen.unmount();
+  await quit();
   await launch(640);
   expect(screen.queryByLabelText('Density')).toBeNull();
   await press('More');
@@ -103,8 +104,8 @@ test('the reset buttons clear max hold and density, and nothing else', async () 
   for (const label of ['Reset max hold', 'Reset density', 'Cancel']) await press(label);
   await wait(250);
   expect(Math.round(highest('max-hold'))).toBe(-90);
-  // -89.8 dBm is in bucket 19 of 64, whose middle lies 119 dp down the plot's 171.
-  expect(densityRows().map((path) => path.props.d)).toEqual([`M0 119m0 0h${AXIS_WIDTH}`]);
+  // -89.8 dBm is in the row from -90 to -88, whose middle lies 118 dp down the plot's 171.
+  expect(densityRows().map((path) => path.props.d)).toEqual([`M0 118m0 0h${AXIS_WIDTH}`]);
   expect(screen.getAllByTestId('strip').length).toBeGreaterThan(1);
 });
 
@@ -131,13 +132,13 @@ describe('markers', () => {
     expect(frequenciesOf('marker-label')).toEqual(['95.000 MHz']);
   });
 
-  test('after Apply those inside the span stay, and read out the bin that they are now on', async () => {
+  test('after Apply those inside the span stay, on their own frequency', async () => {
     await launchScanning();
     await tap('Spectrum', 0.2);
     await tap('Spectrum', 0.6);
     await apply(range('100', '110'));
     await wait(1000);
-    expect(frequenciesOf('marker-label')).toEqual(['100.991 MHz']);
+    expect(frequenciesOf('marker-label')).toEqual(['101.036 MHz']);
   });
 });
 

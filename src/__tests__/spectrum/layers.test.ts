@@ -1,6 +1,6 @@
 import { LEVEL_BUCKETS } from '../../services/spectrum/density';
 import { PeakTracker } from '../../services/spectrum/peaks';
-import { ScanProcessor } from '../../services/spectrum/scanProcessor';
+import { Measurement } from '../../services/scan/measurement';
 import { DEFAULT_SAVED_STATE } from '../../store/savedState';
 import { noise, raise } from '../../../testkit/scenes';
 
@@ -55,42 +55,59 @@ describe('peaks', () => {
 });
 
 describe('a scan', () => {
-  const settings = { ...DEFAULT_SAVED_STATE.lastConfig, waterfallRows: 100 };
-  const feed = (processor, sweeps) =>
-    sweeps.map((raw, completedAt) =>
-      processor.process({ rawDbm: Float32Array.from(raw), completedAt }),
-    );
+  const settings = DEFAULT_SAVED_STATE.lastConfig;
+  const scanOf = (change) => new Measurement({ ...settings, ...change }, {}, [], 0);
+  const feed = (scan, sweeps, freqsHz = scan.results.freqsHz ?? binsHz(sweeps[0].length)) =>
+    sweeps.map((raw, completedAt) => {
+      scan.take({
+        freqsHz,
+        rawDbm: Float32Array.from(raw),
+        fromBin: 0,
+        isWhole: true,
+        completedAt,
+      });
+      return scan.results.frame;
+    });
 
   test('holds the maximum of its traces, until it is reset', () => {
-    const processor = new ScanProcessor(binsHz(112), settings);
+    const scan = scanOf();
     const frames = feed(
-      processor,
+      scan,
       raise(noise({ frames: 20 }), (bin, at) => (bin + at === 30 ? -50 : -200)),
     );
     const highest = [...frames[0].smoothDbm].map((_, bin) =>
       Math.max(...frames.map((it) => it.smoothDbm[bin])),
     );
-    expect([...processor.maxHold.levelsDbm]).toEqual(highest);
+    expect([...scan.results.maxHoldDbm]).toEqual(highest);
     expect(highest[25]).toBe(-50);
-    processor.resetMaxHold();
-    const [next] = feed(processor, noise({ frames: 1 }));
-    expect(processor.maxHold.levelsDbm).toEqual(next.smoothDbm);
+    scan.resetMaxHold();
+    const [next] = feed(scan, noise({ frames: 1 }));
+    expect(scan.results.maxHoldDbm).toEqual(next.smoothDbm);
   });
 
-  test('counts density past 16 bits, with levels outside the window at its edges', () => {
-    const processor = new ScanProcessor(binsHz(3), { ...settings, smoothWindow: 1 });
-    feed(processor, Array(70_000).fill([-140, -70, 5]));
-    const { counts, frames } = processor.density;
-    expect(frames).toBe(70_000);
-    expect([counts[0], counts[LEVEL_BUCKETS + 32], counts[3 * LEVEL_BUCKETS - 1]]).toEqual([
-      70_000, 70_000, 70_000,
-    ]);
+  test('counts density in whole dB and past 16 bits, and Undo adds a reset back', () => {
+    const scan = scanOf({ smoothWindow: 1 });
+    feed(scan, Array(69_999).fill([-160, -70, 55]));
+    const undo = scan.resetDensity();
+    feed(scan, [[-160, -70, 55]]);
+    undo();
+    const { counts, frames } = scan.results.density;
+    expect([frames, counts[0], counts[LEVEL_BUCKETS + 80], counts[3 * LEVEL_BUCKETS - 1]]).toEqual(
+      Array(4).fill(70_000),
+    );
   });
 
-  test('keeps one waterfall row a frame, and drops the oldest', () => {
-    const processor = new ScanProcessor(binsHz(112), settings);
-    feed(processor, noise({ frames: 130 }));
-    const times = [29, 30, 129, 130].map((row) => processor.waterfall.row(row)?.completedAt);
-    expect(times).toEqual([undefined, 30, 129, undefined]);
+  test('keeps one waterfall row a frame, as many as the greatest depth', () => {
+    const scan = scanOf();
+    feed(scan, noise({ frames: 630, bins: 8 }));
+    const times = [29, 30, 629, 630].map((row) => scan.results.waterfall.row(row)?.completedAt);
+    expect(times).toEqual([undefined, 30, 629, undefined]);
+  });
+
+  test('keeps its grid when the analyzer comes back on other bins, and loses no carrier', () => {
+    const scan = scanOf({ smoothWindow: 1 });
+    feed(scan, [[-50, -100, -100]], Float64Array.of(0, 30, 60));
+    feed(scan, [[-99, -99, -40, -99, -99, -98, -99]], Float64Array.of(0, 10, 20, 30, 40, 50, 60));
+    expect([...scan.results.maxHoldDbm]).toEqual([-50, -40, -98]);
   });
 });

@@ -1,6 +1,7 @@
 import { openFolder } from '../../services/files/folder';
 import { KeyValueFile } from '../../services/files/keyValueFile';
-import { parseSavedFile } from '../../store/savedState';
+import { readSavedFile } from '../../store/savedFile';
+import { DEFAULT_SAVED_STATE } from '../../store/savedState';
 import { disk } from '../support/disk';
 import version1 from './savedVersion1.json';
 
@@ -8,7 +9,7 @@ jest.mock('expo-file-system', () => jest.requireActual('../support/disk'));
 
 const PATH = 'file:///documents/settings/state.json';
 const file = new KeyValueFile(openFolder('settings'));
-const read = (parse = (json) => json) => file.read('state', parse);
+const read = () => file.read('state')?.json;
 
 function killedWhileWriting(value, step) {
   Object.assign(disk, { failsAfter: step, isKilled: true });
@@ -20,12 +21,12 @@ beforeEach(() => disk.reset());
 
 test('a file of version 1 opens whole', () => {
   disk.files.set(PATH, JSON.stringify(version1));
-  expect(read(parseSavedFile)).toEqual(version1);
+  expect(readSavedFile(read())).toEqual({ state: version1.state, isMended: false });
 });
 
 test.each([
   [0, 'old'],
-  [1, 'old'],
+  [1, 'new'],
   [2, 'new'],
 ])('a kill at step %d of a write leaves the %s value, even after a second kill', (step, kept) => {
   file.write('state', { value: 'old' });
@@ -44,15 +45,36 @@ test('a write whose last step failed is not put at risk by the next one', () => 
 
 test('a kill in the very first write is a fresh install', () => {
   killedWhileWriting({ value: 'first' }, 0);
-  expect(read()).toBe('missing');
+  expect(read()).toBeUndefined();
 });
 
-test('every unusable file is set aside under its own name', () => {
-  const evenWindow = JSON.stringify(version1).replace('"smoothWindow":7', '"smoothWindow":8');
-  const texts = ['', 'null', evenWindow, JSON.stringify({ ...version1, version: 2 })];
-  for (const text of texts) {
-    disk.files.set(PATH, text);
-    expect(read(parseSavedFile)).toBe('damaged');
+test.each(['lastConfig', 'toggles'])('an unsound field of %s costs only itself', (group) => {
+  for (const field of Object.keys(version1.state[group])) {
+    for (const bad of [null, 'x', 1e9, [], undefined]) {
+      const state = { ...version1.state, [group]: { ...version1.state[group], [field]: bad } };
+      const mended = { ...state[group], [field]: DEFAULT_SAVED_STATE[group][field] };
+      expect(readSavedFile({ state }).state).toEqual({ ...state, [group]: mended });
+    }
   }
-  expect([...disk.files.values()]).toEqual(texts);
+});
+
+test('a top under the bottom falls back, and the bottom stays', () => {
+  const lastConfig = { ...version1.state.lastConfig, ampTopDbm: -140 };
+  const { state } = readSavedFile({ state: { ...version1.state, lastConfig } });
+  expect(state.lastConfig).toEqual({ ...lastConfig, ampTopDbm: -20 });
+});
+
+test('a file cut at any byte keeps every setting before the cut, and invents none', () => {
+  const text = JSON.stringify(version1);
+  const saved = version1.state.lastConfig;
+  for (let length = 0; length < text.length; length++) {
+    disk.files.set(PATH, text.slice(0, length));
+    const { lastConfig } = readSavedFile(read()).state;
+    for (const [field, value] of Object.entries(saved)) {
+      const written = `"${field}":${JSON.stringify(value)}`;
+      const isBeforeCut = text.indexOf(written) + written.length < length;
+      const allowed = isBeforeCut ? [value] : [value, DEFAULT_SAVED_STATE.lastConfig[field]];
+      expect(allowed).toContainEqual(lastConfig[field]);
+    }
+  }
 });

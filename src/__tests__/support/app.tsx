@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
 import { AppState, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -8,11 +9,10 @@ import { systemClock } from '../../services/clock';
 import { COMBO } from '../../services/serial/standIn/personalities';
 import { noisyScene, TONE_SCENE } from '../../services/serial/standIn/scenes';
 import { StandIn } from '../../services/serial/standIn/standIn';
-import { useMarkerStore } from '../../store/markerStore';
 import { useSavedStore } from '../../store/savedStore';
-import { clearResults } from '../../store/scanResults';
 import { useScanStore } from '../../store/scanStore';
 import { useSheetStore } from '../../store/sheetStore';
+import { useShieldStore } from '../../store/shieldStore';
 import { useToastStore } from '../../store/toastStore';
 import { disk } from './disk';
 
@@ -57,11 +57,12 @@ let app;
 
 /** Starts the app as a new process would: with nothing but the disk. */
 export async function launch(width = 915) {
-  const files = new Map(disk.files);
-  const stores = [useSavedStore, useScanStore, useMarkerStore, useSheetStore, useToastStore];
+  const { files, failsAfter, failingReads } = disk;
+  Object.assign(disk, { files: new Map(), failsAfter: Infinity, failingReads: 0 });
+  const stores = [useSavedStore, useScanStore, useSheetStore, useShieldStore, useToastStore];
   for (const store of stores) store.setState(store.getInitialState(), true);
-  clearResults();
-  disk.files = files;
+  Object.assign(disk, { files, failsAfter, failingReads });
+  useToastStore.setState({ toasts: [] });
   useSavedStore.persist.rehydrate();
 
   const window = { width, height: 412, scale: 2, fontScale: 1 };
@@ -78,6 +79,7 @@ export async function quit() {
   app?.unmount();
   app = undefined;
   await jest.advanceTimersByTimeAsync(10_000);
+  usbSerial.forgetListeners();
 }
 
 /** Launches, plugs in a 3G Combo that is on 95-105 MHz, and scans for a while. */
@@ -147,4 +149,28 @@ export const highest = (testId) => Math.max(...drawn(testId).map(({ dbm }) => db
 
 export function colourOf(testId, part) {
   return `#${(screen.getByTestId(testId).props[part].payload & 0xffffff).toString(16).padStart(6, '0')}`;
+}
+
+export const toast = () => screen.queryByTestId('toast');
+
+export async function undo() {
+  await press(screen.getByText('Undo'));
+}
+
+/** Exports through the sheet, and gives the file's lines as numbers. */
+export async function exported(source) {
+  await press('Export');
+  await press(screen.getByRole('radio', { name: source }));
+  await press('Export CSV');
+  await press('Close');
+  const lines = disk.files.get(shareAsync.mock.calls.at(-1)[0]).trimEnd().split('\n');
+  return lines.map((line) => line.split(',').map(Number));
+}
+
+/** Every path of a layer, as its colour and outline. */
+export function pathsIn(testId) {
+  return screen
+    .queryAllByTestId(testId)
+    .flatMap((layer) => layer.findAll((node) => node.type === 'RNSVGPath'))
+    .map(({ props }) => ({ colour: props.stroke.payload & 0xffffff, d: props.d }));
 }

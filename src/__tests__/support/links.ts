@@ -10,7 +10,7 @@ export const PERSONALITIES = [
 
 /** A link that records every level that ever lands at a wrong frequency. */
 export function plugged(personality, request = { span: mhz(470, 500) }, scene = signatureScene) {
-  const rig = new Rig({ fineResolution: true, ...request });
+  const rig = new Rig(request);
   const misplaced = [];
   rig.onFrame = (frame) => misplaced.push(...misplacedBins(frame));
   return { rig, misplaced, standIn: rig.standIn, unit: rig.standIn.plugIn(personality, scene) };

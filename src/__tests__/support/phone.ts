@@ -1,10 +1,14 @@
 // Stands in for the phone's native modules. Everything above them is the real app.
 
 jest.mock('../../../modules/usb-serial', () => {
+  const removals = [];
   const usbSerial = {
     addListener(name, listener) {
-      return { remove: usbSerial.standIn.on(name, (value) => listener({ value })) };
+      removals.push(usbSerial.standIn.on(name, (value) => listener({ value })));
+      return { remove: removals.at(-1) };
     },
+    /** The process has ended. */
+    forgetListeners: () => removals.splice(0).forEach((remove) => remove()),
   };
   for (const call of ['list', 'requestPermission', 'open', 'write', 'close']) {
     usbSerial[call] = (...parts) => usbSerial.standIn[call](...parts);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { COMPACT_FONT_SCALE, FontSizes, Layout, Shadows } from '../../constants/Layout';
-import { retryConnection } from '../../store/analyzerControl';
+import { retryConnection } from '../../store/scanOwner';
 import { useScanStore } from '../../store/scanStore';
 import { Action } from '../Sheet/Action';
 import { Note } from '../Sheet/Note';
@@ -43,7 +43,9 @@ export function Badge(): ReactElement | null {
 }
 
 export function Progress(): ReactElement | null {
-  const progress = useScanStore((state) => (state.connection === 'scanning' ? state.progress : 1));
+  const progress = useScanStore(({ connection, sweptBins, freqsHz }) =>
+    connection === 'scanning' && sweptBins && freqsHz ? sweptBins / freqsHz.length : 1,
+  );
   if (progress === 1) return null;
   const percent = Math.round(100 * progress);
   return (

@@ -1,4 +1,4 @@
-import { clamp, type Span } from '../../store/readouts';
+import { clamp, type Span } from '../../services/units';
 
 /** The x axis that the plot, the waterfall and the markers share. */
 export interface FrequencyAxis extends Span {

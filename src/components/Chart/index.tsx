@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Layout, Shadows } from '../../constants/Layout';
-import { selectSpan, useSavedStore } from '../../store/savedStore';
+import { useShownSpan } from '../../hooks/useShownSpan';
 import { Markers } from '../Markers';
 import { TracePlot } from '../TracePlot';
 import { Waterfall } from '../Waterfall';
@@ -18,7 +18,7 @@ export function Chart(): ReactElement {
     width: 0,
     height: 0,
   });
-  const { startHz, stopHz } = useSavedStore(selectSpan);
+  const { startHz, stopHz } = useShownSpan();
   const width = Math.floor(size.width - Layout.chartGutter - Layout.chartRightMargin);
   const axis = useMemo(() => ({ startHz, stopHz, width }), [startHz, stopHz, width]);
   const height = Math.floor(size.height - MARGIN);

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
-import { deleteExport, hasFile, shareExport } from '../../store/exportActions';
-import { formatRange } from '../../store/readouts';
+import { deleteExport, shareExport } from '../../store/exportActions';
+import { formatRange } from '../../services/units';
 import type { ExportRecord } from '../../store/savedState';
 import { IconAction } from '../IconAction';
 import { Note } from '../Sheet/Note';
@@ -23,27 +23,24 @@ const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
 
 export const PastExport = memo(function PastExport({ record }: Props): ReactElement {
   const { fileName, source, startHz, stopHz, points, createdAt } = record;
-  const facts = [SOURCE_NAMES[source], formatRange(startHz, stopHz), `${points} points`];
-  const isPresent = hasFile(record);
+  const facts = [
+    source && SOURCE_NAMES[source],
+    points > 0 && `${formatRange(startHz, stopHz)} · ${points} points`,
+    DATE_FORMAT.format(createdAt),
+  ];
   return (
     <View style={styles.row} testID="past-export">
       <View style={styles.words}>
         <Text numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
           {fileName}
         </Text>
-        <Note isError={!isPresent}>
-          {isPresent
-            ? [...facts, DATE_FORMAT.format(createdAt)].join(' · ')
-            : 'The file is no longer on this device'}
-        </Note>
+        <Note>{facts.filter(Boolean).join(' · ')}</Note>
       </View>
-      {isPresent && (
-        <IconAction
-          icon="share-variant"
-          label={`Share ${fileName}`}
-          onPress={() => shareExport(record)}
-        />
-      )}
+      <IconAction
+        icon="share-variant"
+        label={`Share ${fileName}`}
+        onPress={() => shareExport(record)}
+      />
       <IconAction
         icon="delete-outline"
         label={`Delete ${fileName}`}

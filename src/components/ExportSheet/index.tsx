@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Layout } from '../../constants/Layout';
-import { defaultExportName, exportCsv, MAX_NAME_LENGTH } from '../../store/exportActions';
-import { KHZ } from '../../store/readouts';
-import type { ExportRecord } from '../../store/savedState';
+import { defaultExportName, MAX_NAME_LENGTH } from '../../services/files/fileNames';
+import { exportCsv, type ExportSource } from '../../store/exportActions';
+import { KHZ } from '../../services/units';
 import { useSavedStore } from '../../store/savedStore';
 import { selectHasWholeFrame, useScanStore, type ScanState } from '../../store/scanStore';
 import { closeSheet } from '../../store/sheetStore';
@@ -27,7 +27,7 @@ function selectHasFineBins({ frame }: ScanState): boolean {
 
 export function ExportSheet(): ReactElement {
   const [name, setName] = useState(() => defaultExportName(new Date()));
-  const [source, setSource] = useState<ExportRecord['source']>('trace');
+  const [source, setSource] = useState<ExportSource>('trace');
   const [isSharing, setIsSharing] = useState(false);
   const records = useSavedStore((state) => state.exports);
   const hasFrame = useScanStore(selectHasWholeFrame);
@@ -68,6 +68,7 @@ export function ExportSheet(): ReactElement {
     <Sheet title="Export for Wireless Workbench" actions={actions} onDismiss={closeSheet}>
       <FlatList
         data={records}
+        testID="past-exports"
         renderItem={({ item }) => <PastExport record={item} />}
         ListHeaderComponent={form}
         initialNumToRender={3}

@@ -3,8 +3,11 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
-import { moveMarker, removeMarker, useMarkerStore, type Marker } from '../../store/markerStore';
-import { formatFrequency, levelText, nearestBin } from '../../store/readouts';
+import type { Marker } from '../../services/scan/markers';
+import { moveMarker, removeMarker } from '../../store/markerActions';
+import { formatFrequency } from '../../services/units';
+import { levelText } from '../Chart/shownLevel';
+import { nearestBin } from '../../services/spectrum/bins';
 import { useSavedStore } from '../../store/savedStore';
 import { useScanStore } from '../../store/scanStore';
 import { frequencyAt, xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
@@ -30,10 +33,7 @@ function labelGesture(
     .withTestId(`${id} drag`)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(() => {
-      start.x = xOf(
-        axis,
-        useMarkerStore.getState().markers.find((it) => it.id === id)?.freqHz ?? 0,
-      );
+      start.x = xOf(axis, useScanStore.getState().markers.find((it) => it.id === id)?.freqHz ?? 0);
       onHold(true);
     })
     .onUpdate(({ translationX }) => moveMarker(id, frequencyAt(axis, start.x + translationX)))
@@ -54,7 +54,7 @@ function LiveLevel({ id, freqHz }: Pick<Marker, 'id' | 'freqHz'>): ReactElement 
     const { freqsHz, smoothDbm, noiseFloorDbm } = frame;
     const bin = nearestBin(freqsHz, freqHz);
     // A frame that is still filling in may not have reached the marker.
-    const isReached = Math.abs(freqsHz[bin] - freqHz) <= freqsHz[1] - freqsHz[0];
+    const isReached = bin < smoothDbm.length;
     return isReached ? levelText(smoothDbm[bin], noiseFloorDbm, mode) : '…';
   });
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
-import { useMarkerStore } from '../../store/markerStore';
+import { useScanStore } from '../../store/scanStore';
 import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
 import { spreadLabels } from './labelLayout';
 import { MarkerLabel } from './MarkerLabel';
@@ -19,7 +19,7 @@ const LEADER_HEIGHT = 10;
 
 /** Lines across both views. The labels sit on the oldest rows, where they hide no carrier. */
 export function Markers({ axis, height }: Props): ReactElement | null {
-  const markers = useMarkerStore((state) => state.markers);
+  const markers = useScanStore((state) => state.markers);
   if (markers.length === 0) return null;
   const width = Math.min(LABEL_WIDTH, axis.width / markers.length);
   const xs = markers.map(({ freqHz }) => xOf(axis, freqHz));

@@ -1,4 +1,4 @@
-import { clamp } from '../../store/readouts';
+import { clamp } from '../../services/units';
 
 /** Left edges for labels centred on `xs`, pushed apart just enough and kept within `width`. */
 export function spreadLabels(xs: number[], labelWidth: number, width: number): number[] {

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
 import type { Peak } from '../../services/spectrum/peaks';
-import { formatFrequency, formatLevel } from '../../store/readouts';
+import { formatFrequency, formatLevel } from '../../services/units';
 
 interface Props {
   peak: Peak;

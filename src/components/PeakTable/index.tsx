@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
 import { useHasPainted } from '../../hooks/useHasPainted';
-import { placeMarker } from '../../store/markerStore';
+import { placeMarker } from '../../store/markerActions';
 import { useScanStore } from '../../store/scanStore';
 import { IconAction } from '../IconAction';
 import { Choice } from '../Sheet/Choice';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { PALETTES } from '../../store/savedState';
-import { resetDensity, resetMaxHold } from '../../store/scanResults';
-import { showToast } from '../../store/toastStore';
+import { resetDensity, resetMaxHold } from '../../store/scanActions';
 import { Action } from '../Sheet/Action';
 import { Choice } from '../Sheet/Choice';
 import { Row, Section } from '../Sheet/Section';
@@ -16,14 +15,6 @@ const PALETTE_OPTIONS = PALETTES.map((value) => ({
   value,
   label: value[0].toUpperCase() + value.slice(1),
 }));
-
-/** The sheet hides the plot, so a toast says that the reset happened. */
-function confirming(reset: () => void, text: string): () => void {
-  return () => {
-    reset();
-    showToast(text, { isProblem: false });
-  };
-}
 
 export function DisplaySection({ form }: Props): ReactElement {
   return (
@@ -40,8 +31,8 @@ export function DisplaySection({ form }: Props): ReactElement {
           value={form.draft.palette}
           onChange={(palette) => form.edit({ palette })}
         />
-        <Action label="Reset max hold" onPress={confirming(resetMaxHold, 'Max hold was reset')} />
-        <Action label="Reset density" onPress={confirming(resetDensity, 'Density was reset')} />
+        <Action label="Reset max hold" onPress={resetMaxHold} />
+        <Action label="Reset density" onPress={resetDensity} />
       </Row>
     </Section>
   );

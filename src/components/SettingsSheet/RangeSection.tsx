@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { DeviceInfo } from '../../services/analyzer/device';
 import type { ScanPlan } from '../../services/analyzer/scanPlan';
-import { formatRange, KHZ, tunersOf } from '../../store/readouts';
+import { formatRange, KHZ } from '../../services/units';
+import { tunersOf } from '../../services/analyzer/device';
 import { chosenTuner, presetsFor, spanFields } from '../../store/settingsForm';
 import { Action } from '../Sheet/Action';
 import { Choice } from '../Sheet/Choice';

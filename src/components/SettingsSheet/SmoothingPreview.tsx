@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import type { Smoothing } from '../../services/spectrum/traceSmoother';
-import { previewSmoothing } from '../../store/readouts';
+import { previewSmoothing } from '../../services/spectrum/preview';
 import { useScanStore } from '../../store/scanStore';
 import { evenColumns } from '../Chart/columns';
 import { Note } from '../Sheet/Note';

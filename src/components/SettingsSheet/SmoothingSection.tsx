@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { biasDb, MAX_BIAS_DB } from '../../store/readouts';
+import { biasDb, MAX_BIAS_DB } from '../../services/spectrum/bias';
 import { Row, Section } from '../Sheet/Section';
 import { SwitchRow } from '../Sheet/SwitchRow';
 import type { Form } from './form';

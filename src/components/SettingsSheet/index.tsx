@@ -1,8 +1,16 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { applyConfig } from '../../store/analyzerControl';
-import { useSavedStore } from '../../store/savedStore';
-import { draftOf, reviewDraft, type Draft, type TextField } from '../../store/settingsForm';
+import { startNewScan } from '../../store/scanActions';
+import { saveConfig, useSavedStore } from '../../store/savedStore';
+import { useScanStore } from '../../store/scanStore';
+import {
+  changeOf,
+  draftOf,
+  reviewDraft,
+  startsNewScan,
+  type Draft,
+  type TextField,
+} from '../../store/settingsForm';
 import { closeSheet } from '../../store/sheetStore';
 import { Sheet } from '../Sheet';
 import { Action } from '../Sheet/Action';
@@ -15,6 +23,7 @@ import { SmoothingSection } from './SmoothingSection';
 
 export function SettingsSheet(): ReactElement {
   const saved = useSavedStore();
+  const scanned = useScanStore((state) => state.span);
   // Only the edits are held, so that untouched fields follow an analyzer that connects meanwhile.
   const [edits, setEdits] = useState<Partial<Draft>>({});
   const [isAsking, setIsAsking] = useState(false);
@@ -23,20 +32,25 @@ export function SettingsSheet(): ReactElement {
     [],
   );
   const form = useMemo(() => {
-    const draft = { ...draftOf(saved), ...edits };
+    const draft = { ...draftOf(saved, scanned), ...edits };
     return { draft, edit, review: reviewDraft(draft, saved.lastDevice) };
-  }, [saved, edits, edit]);
+  }, [saved, scanned, edits, edit]);
 
   const { config, errors } = form.review;
   const [firstFault] = Object.keys(errors) as TextField[];
+  const isNewScan = startsNewScan(edits) || !saved.lastConfig.span;
   const apply = (): void => {
     closeSheet();
-    if (config) applyConfig(config);
+    if (config) (isNewScan ? startNewScan : saveConfig)(changeOf(config, edits, saved.lastConfig));
   };
   const dismiss = (): void => (Object.keys(edits).length > 0 ? setIsAsking(true) : closeSheet());
+  const note = firstFault ? (
+    <Note isError>{`Check ${LABELS[firstFault].split(' (')[0]}`}</Note>
+  ) : (
+    isNewScan && <Note>Apply starts a new scan, with a fresh max hold</Note>
+  );
   const actions = (
     <>
-      {firstFault && <Note isError>{`Check ${LABELS[firstFault].split(' (')[0]}`}</Note>}
       <Action label="Cancel" onPress={closeSheet} />
       <Action label="Apply" mode="contained" disabled={!config} onPress={apply} />
     </>
@@ -52,7 +66,13 @@ export function SettingsSheet(): ReactElement {
     />
   );
   return (
-    <Sheet title="Scan settings" actions={actions} onDismiss={dismiss} dialog={question}>
+    <Sheet
+      title="Scan settings"
+      note={note}
+      actions={actions}
+      onDismiss={dismiss}
+      dialog={question}
+    >
       <ScrollView keyboardShouldPersistTaps="handled">
         <RangeSection form={form} device={saved.lastDevice} />
         <SmoothingSection form={form} />

@@ -6,10 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
 import { useHasPainted } from '../../hooks/useHasPainted';
+import { TapShield } from '../TapShield';
 import { Toast } from '../Toast';
 
 interface Props {
   title: string;
+  /** One line under the title. */
+  note?: ReactNode;
   /** They share the title's row, where a keyboard cannot cover them. */
   actions: ReactNode;
   /** A tap on the scrim, or the Back button. */
@@ -21,7 +24,7 @@ interface Props {
 // react-native-modal listens for the Back button, which react-native-web answers with an error.
 if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () => undefined });
 
-export function Sheet({ title, actions, onDismiss, dialog, children }: Props): ReactElement {
+export function Sheet({ title, note, actions, onDismiss, dialog, children }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // The frame answers the tap at once, and its content follows while it fades in.
   const isFilled = useHasPainted();
@@ -40,19 +43,24 @@ export function Sheet({ title, actions, onDismiss, dialog, children }: Props): R
       onBackButtonPress={onDismiss}
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, clearance]}>
-        <View style={styles.card}>
-          <View style={styles.header}>
-            <Text role="heading" numberOfLines={1} style={styles.title}>
-              {title}
-            </Text>
-            {actions}
+      <TapShield>
+        <KeyboardAvoidingView behavior="padding" style={[styles.frame, clearance]}>
+          <View style={styles.card}>
+            <View style={styles.header}>
+              <View style={styles.words}>
+                <Text role="heading" numberOfLines={1} style={styles.title}>
+                  {title}
+                </Text>
+                {note}
+              </View>
+              {actions}
+            </View>
+            {isFilled && children}
           </View>
-          {isFilled && children}
-        </View>
-      </KeyboardAvoidingView>
-      {dialog}
-      <Toast />
+        </KeyboardAvoidingView>
+        {dialog}
+        <Toast />
+      </TapShield>
     </Modal>
   );
 }
@@ -79,5 +87,6 @@ const styles = StyleSheet.create({
     paddingRight: Layout.gap,
     backgroundColor: Colors.page,
   },
-  title: { flex: 1, fontSize: FontSizes.title, fontWeight: 'bold' },
+  words: { flex: 1 },
+  title: { fontSize: FontSizes.title, fontWeight: 'bold' },
 });

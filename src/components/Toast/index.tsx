@@ -3,23 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Snackbar, Text } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
-import { dismissToast, useToastStore } from '../../store/toastStore';
+import { shieldFromSecondTap } from '../../store/shieldStore';
+import { dismissToasts, useToastStore } from '../../store/toastStore';
 
 const DURATION_MS = 5000;
 
 export function Toast(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
+  const toast = useToastStore((state) => state.toasts.at(-1));
   if (!toast) return null;
   const { id, text, isProblem, action } = toast;
-  const dismiss = (): void => dismissToast(text);
+  const dismiss = (): void => dismissToasts((it) => it.id === id);
+  const byTap = (act: () => void) => (): void => {
+    shieldFromSecondTap();
+    act();
+  };
   return (
     <Snackbar
       key={id}
       visible
       duration={DURATION_MS}
-      action={action}
+      action={action && { ...action, onPress: byTap(action.onPress) }}
       onDismiss={dismiss}
-      onIconPress={dismiss}
+      onIconPress={byTap(dismiss)}
       iconAccessibilityLabel="Dismiss"
       wrapperStyle={styles.wrapper}
       testID="toast"

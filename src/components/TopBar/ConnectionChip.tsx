@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { COMPACT_FONT_SCALE, FontSizes, Layout } from '../../constants/Layout';
-import { retryConnection } from '../../store/analyzerControl';
+import { retryConnection } from '../../store/scanOwner';
 import { useSavedStore } from '../../store/savedStore';
 import { selectIsConnected, useScanStore } from '../../store/scanStore';
 

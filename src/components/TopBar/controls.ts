@@ -1,4 +1,4 @@
-import { playOrPause } from '../../store/analyzerControl';
+import { playOrPause } from '../../store/scanActions';
 import type { Toggle } from '../../store/savedState';
 import { flipMode, flipToggle, useSavedStore } from '../../store/savedStore';
 import { selectHasWholeFrame, selectIsConnected, useScanStore } from '../../store/scanStore';

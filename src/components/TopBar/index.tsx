@@ -3,8 +3,8 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { COMPACT_FONT_SCALE, Layout } from '../../constants/Layout';
-import { formatRange } from '../../store/readouts';
-import { selectSpan, useSavedStore } from '../../store/savedStore';
+import { formatRange } from '../../services/units';
+import { useShownSpan } from '../../hooks/useShownSpan';
 import { BarButton } from './BarButton';
 import { ConnectionChip } from './ConnectionChip';
 import { fit, useControls } from './controls';
@@ -22,7 +22,7 @@ const LARGE_TITLE_FROM_WIDTH = 880;
 export function TopBar({ onOpenPeakTable }: Props): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right;
-  const { startHz, stopHz } = useSavedStore(selectSpan);
+  const { startHz, stopHz } = useShownSpan();
   const slots = Math.max(MIN_SLOTS, Math.floor((width - STATUS_WIDTH) / Layout.barButtonWidth));
   const { shown, rest } = fit(useControls(onOpenPeakTable), slots);
   return (

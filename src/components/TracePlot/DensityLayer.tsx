@@ -21,21 +21,25 @@ const CELL_WIDTH = 4;
 export function DensityLayer({ axis, levels }: Props): ReactElement {
   const { mode, top, bottom, topY, bottomY } = levels;
   const density = useScanStore((state) => state.density);
-  const freqsHz = useScanStore((state) => state.frame?.freqsHz);
+  const freqsHz = useScanStore((state) => state.freqsHz);
   const isGreyed = useScanStore(selectIsGreyed);
-  const ampTopDbm = useSavedStore((state) => state.lastConfig.ampTopDbm);
+  const frames = useScanStore((state) => state.density?.frames);
+  const { ampTopDbm, ampBottomDbm } = useSavedStore((state) => state.lastConfig);
   const floorDbm = useScanStore((state) => (mode === 'SNR' && state.frame?.noiseFloorDbm) || 0);
   const height = bottomY - topY;
 
   const columns = useMemo(() => freqsHz && columnsOf(freqsHz, axis, CELL_WIDTH), [freqsHz, axis]);
   const picture = useMemo(() => {
-    if (!density || !columns) return null;
+    if (!density || !frames || !columns) return null;
     return (
       <Svg width={axis.width} height={height} testID="density">
-        <Cells paths={densityPaths(density.layer, columns, height)} palette={Colors.density} />
+        <Cells
+          paths={densityPaths(density, columns, { ampTopDbm, ampBottomDbm }, height)}
+          palette={Colors.density}
+        />
       </Svg>
     );
-  }, [density, columns, axis, height]);
+  }, [density, frames, columns, ampTopDbm, ampBottomDbm, axis, height]);
 
   // The counts are in dBm. In SNR mode the picture slides with the floor and is cut off at 0 dB.
   const translateY = (height * (top - (ampTopDbm - floorDbm))) / (top - bottom);

@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { FontSizes } from '../../constants/Layout';
 import type { Trace } from '../../services/spectrum/traceSmoother';
-import { formatLevel } from '../../store/readouts';
+import { formatLevel } from '../../services/units';
 import type { LevelAxis } from './levelAxis';
 
 interface Props {

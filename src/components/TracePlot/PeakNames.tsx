@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { FontSizes } from '../../constants/Layout';
 import type { Peak } from '../../services/spectrum/peaks';
-import { clamp, MHZ } from '../../store/readouts';
+import { clamp, MHZ } from '../../services/units';
 import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
 
 interface Props {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import type { Confidence } from '../../services/spectrum/peaks';
-import { shownLevel } from '../../store/readouts';
+import { shownLevel } from '../Chart/shownLevel';
 import { useSavedStore } from '../../store/savedStore';
 import { selectIsGreyed, useScanStore } from '../../store/scanStore';
 import { columnsOf } from '../Chart/columns';
@@ -22,7 +22,7 @@ const CONFIDENCES: Confidence[] = ['low', 'medium', 'high'];
 
 export function Traces({ axis, levels }: Props): ReactElement | null {
   const frame = useScanStore((state) => state.frame);
-  const maxHold = useScanStore((state) => state.maxHold);
+  const maxHold = useScanStore((state) => state.maxHoldDbm);
   const isGreyed = useScanStore(selectIsGreyed);
   const toggles = useSavedStore((state) => state.toggles);
   const freqsHz = frame?.freqsHz;
@@ -61,7 +61,7 @@ export function Traces({ axis, levels }: Props): ReactElement | null {
   return (
     <>
       <Svg width={axis.width} height={levels.bottomY + 1} style={StyleSheet.absoluteFill}>
-        {toggles.maxHold && maxHold && line(maxHold.levelsDbm, Colors.maxHold, 'max-hold')}
+        {toggles.maxHold && maxHold && line(maxHold, Colors.maxHold, 'max-hold')}
         {line(smoothDbm, Colors.trace, 'trace')}
         {toggles.noiseLine && (
           <Path

@@ -8,7 +8,7 @@ export function tracePath(
 ): string {
   const y = (bin: number): number => Math.round(10 * toY(levels[bin])) / 10;
   let path = '';
-  for (let column = 0; column < centres.length; column++) {
+  for (let column = 0; firstBins[column] < levels.length; column++) {
     let highest = firstBins[column];
     let lowest = highest;
     for (let bin = highest + 1; bin < firstBins[column + 1]; bin++) {

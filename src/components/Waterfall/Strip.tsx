@@ -10,6 +10,7 @@ interface Props {
   history: WaterfallHistory;
   geometry: Geometry;
   palette: string[];
+  colourOfStep: Uint8Array;
   strip: number;
   /** The pixel of the scan that lies at the top of the scrolling view. */
   origin: number;
@@ -18,7 +19,7 @@ interface Props {
 }
 
 export const Strip = memo(function Strip(props: Props): ReactElement {
-  const { history, geometry, palette, strip, origin } = props;
+  const { history, geometry, palette, colourOfStep, strip, origin } = props;
   const { widthPixels, pixelsPerDp } = geometry;
   const top = pixelsOf(geometry, (strip + 1) * LINES_PER_STRIP);
   const heightPixels = top - pixelsOf(geometry, strip * LINES_PER_STRIP);
@@ -31,7 +32,7 @@ export const Strip = memo(function Strip(props: Props): ReactElement {
         height={Math.ceil(heightPixels / pixelsPerDp)}
       >
         <Cells
-          paths={stripPaths(history, geometry, strip)}
+          paths={stripPaths(history, geometry, colourOfStep, strip)}
           palette={palette}
           scale={1 / pixelsPerDp}
         />

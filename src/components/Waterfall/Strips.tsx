@@ -1,9 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
+import { useSavedStore } from '../../store/savedStore';
 import { selectIsGreyed, useScanStore } from '../../store/scanStore';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
-import { geometryOf, LINES_PER_STRIP, pixelsOf } from './geometry';
+import { coloursOfSteps, geometryOf, LINES_PER_STRIP, pixelsOf } from './geometry';
 import { Strip } from './Strip';
 
 interface Props {
@@ -17,18 +18,25 @@ const LINES_PER_ORIGIN = 16_384;
 
 /** Only the newest strip is ever redrawn. One transform scrolls the rest. */
 export function Strips({ axis, height, palette }: Props): ReactElement | null {
-  const waterfall = useScanStore((state) => state.waterfall);
-  const freqsHz = useScanStore((state) => state.frame?.freqsHz);
+  const history = useScanStore((state) => state.waterfall);
+  const rows = useScanStore((state) => state.wholeFrames);
+  const freqsHz = useScanStore((state) => state.freqsHz);
   const isGreyed = useScanStore(selectIsGreyed);
-  const depth = waterfall?.history.depth;
+  const {
+    ampTopDbm,
+    ampBottomDbm,
+    waterfallRows: depth,
+  } = useSavedStore((state) => state.lastConfig);
+  const colourOfStep = useMemo(
+    () => coloursOfSteps({ ampTopDbm, ampBottomDbm }),
+    [ampTopDbm, ampBottomDbm],
+  );
   const geometry = useMemo(
-    () =>
-      freqsHz && depth ? geometryOf(freqsHz, axis, height, depth, PixelRatio.get()) : undefined,
+    () => freqsHz && geometryOf(freqsHz, axis, height, depth, PixelRatio.get()),
     [freqsHz, axis, height, depth],
   );
-  if (!waterfall || !geometry) return null;
+  if (!history || !geometry) return null;
 
-  const { history, rows } = waterfall;
   const lines = Math.ceil(rows / geometry.rowsPerLine);
   const oldest = Math.floor(Math.max(0, lines - geometry.visibleLines) / LINES_PER_STRIP);
   const count = Math.ceil(lines / LINES_PER_STRIP) - oldest;
@@ -41,7 +49,7 @@ export function Strips({ axis, height, palette }: Props): ReactElement | null {
         {Array.from({ length: count }, (_, index) => oldest + index).map((strip) => (
           <Strip
             key={strip}
-            {...{ history, geometry, palette, strip, origin }}
+            {...{ history, geometry, palette, colourOfStep, strip, origin }}
             rows={Math.min(rows, (strip + 1) * rowsPerStrip)}
           />
         ))}

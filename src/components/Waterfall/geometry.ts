@@ -1,6 +1,11 @@
 import { PALETTE_SIZE } from '../../constants/Palettes';
-import type { WaterfallHistory } from '../../services/spectrum/waterfallHistory';
-import { LEVEL_STEPS } from '../../store/readouts';
+import { LOWEST_DBM, type AmplitudeWindow } from '../../services/spectrum/levels';
+import { clamp } from '../../services/units';
+import {
+  DB_PER_STEP,
+  LEVEL_STEPS,
+  type WaterfallHistory,
+} from '../../services/spectrum/waterfallHistory';
 import { CellPaths, type CellPath } from '../Chart/cellPaths';
 import { columnsOf, type Columns } from '../Chart/columns';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
@@ -8,7 +13,6 @@ import type { FrequencyAxis } from '../Chart/frequencyAxis';
 export const LINES_PER_STRIP = 8;
 /** The narrowest column, so that a one-bin carrier can be seen at arm's length. */
 const CELL_DP = 2;
-const STEPS_PER_COLOUR = LEVEL_STEPS / PALETTE_SIZE;
 
 /**
  * The waterfall in physical pixels. Anything thinner than one fades or leaves seams, so rows are
@@ -45,10 +49,19 @@ export function pixelsOf({ pixelsPerLine }: Geometry, lines: number): number {
   return Math.round(lines * pixelsPerLine);
 }
 
+/** The palette's colour for each step of a row. Levels outside the window take those at its edges. */
+export function coloursOfSteps({ ampTopDbm, ampBottomDbm }: AmplitudeWindow): Uint8Array {
+  return Uint8Array.from({ length: LEVEL_STEPS }, (_, step) => {
+    const share = (LOWEST_DBM + step * DB_PER_STEP - ampBottomDbm) / (ampTopDbm - ampBottomDbm);
+    return clamp(Math.floor(share * PALETTE_SIZE), 0, PALETTE_SIZE - 1);
+  });
+}
+
 /** One strip's cells, newest line on top. */
 export function stripPaths(
   history: WaterfallHistory,
   geometry: Geometry,
+  colourOfStep: Uint8Array,
   strip: number,
 ): CellPath[] {
   const { columns, rowsPerLine } = geometry;
@@ -63,7 +76,7 @@ export function stripPaths(
       colours ??= new Uint8Array(firstBins.length - 1);
       for (let column = 0; column < colours.length; column++) {
         for (let bin = firstBins[column]; bin < firstBins[column + 1]; bin++) {
-          const colour = (levels[bin] / STEPS_PER_COLOUR) | 0;
+          const colour = colourOfStep[levels[bin]];
           if (colour > colours[column]) colours[column] = colour;
         }
       }

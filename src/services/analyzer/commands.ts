@@ -8,7 +8,7 @@ import {
   type Message,
   type ModuleSlot,
 } from './messages';
-import { isTunedTo, type SubBand } from './scanPlan';
+import { isTunedTo, type SubBand } from './subBand';
 
 // Each `set` function gives the command that makes a setting so, or nothing when it already is:
 // a request that changes nothing gets no reply.

@@ -1,6 +1,6 @@
 import { clamp, KHZ, MHZ, type Span } from '../units';
 import { STANDARD_POINTS, type Configuration, type Identity, type ModuleSlot } from './messages';
-import { stepsPerSweep } from './scanPlan';
+import { stepsPerSweep } from './subBand';
 
 export interface FrequencyLimits {
   minFreqHz: number;

@@ -9,7 +9,7 @@ import {
 } from './commands';
 import { sweptSpan } from './device';
 import { MODE, type Configuration, type Identity, type ModuleSlot } from './messages';
-import { stepsPerSweep } from './scanPlan';
+import { stepsPerSweep } from './subBand';
 
 /** How an analyzer was set before the app changed anything, and the way back there. */
 export class FoundSettings {

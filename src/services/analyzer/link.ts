@@ -14,9 +14,9 @@ export type ConnectionState =
   | 'paused'
   | 'error';
 
-export interface LinkListener extends Pick<SessionListener, 'onScan' | 'onFrame'> {
+export interface LinkListener extends Pick<SessionListener, 'onScan' | 'onUpdate'> {
   onState(state: ConnectionState, error?: LinkError): void;
-  onUnstable(): void;
+  onFlood(): void;
 }
 
 const BAUD = 500_000;
@@ -34,8 +34,6 @@ export class AnalyzerLink {
   private isHandingBack = false;
   private isPausedByUser = false;
   private isAskingPermission = false;
-  private onDropped?: () => void;
-  private readonly subscriptions: (() => void)[];
 
   constructor(
     private readonly port: SerialPort,
@@ -43,17 +41,15 @@ export class AnalyzerLink {
     private readonly listener: LinkListener,
     private request: ScanRequest,
   ) {
-    this.subscriptions = [
-      port.onLine((line) => this.hear(line)),
-      port.onAttach(() => {
-        if (this.state === 'disconnected' || this.state === 'error') this.connect();
-      }),
-      port.onDetach(() => {
-        this.isPausedByUser = false;
-        this.drop();
-        this.setState('disconnected');
-      }),
-    ];
+    port.onLine((line) => this.hear(line));
+    port.onAttach(() => {
+      if (this.state === 'disconnected' || this.state === 'error') this.connect();
+    });
+    port.onDetach(() => {
+      this.isPausedByUser = false;
+      this.drop();
+      this.setState('disconnected');
+    });
   }
 
   /** Starts over with whatever is plugged in. `isUserAction` lets a browser show its port chooser. */
@@ -98,17 +94,6 @@ export class AnalyzerLink {
     else this.handBack();
   }
 
-  /** Hands the analyzer back and stops listening for good. */
-  async close(): Promise<void> {
-    this.isForeground = false;
-    this.session?.holdTimers(false);
-    await new Promise<void>((resolve) => {
-      this.onDropped = resolve;
-      this.handBack();
-    });
-    this.subscriptions.forEach((unsubscribe) => unsubscribe());
-  }
-
   private async open(isUserAction: boolean, isStale: () => boolean): Promise<void> {
     const [id] = await this.port.list(isUserAction);
     if (isStale()) return;
@@ -132,16 +117,16 @@ export class AnalyzerLink {
 
   private createSession(): Session {
     const listener: SessionListener = {
-      onScan: (device, span) => {
-        this.listener.onScan(device, span);
-        this.request = { ...this.request, span, module: device.otherModule && device.module };
+      onScan: (device, span, freqsHz) => {
+        this.listener.onScan(device, span, freqsHz);
+        if (!this.request.span) this.request = { ...this.request, span, module: device.module };
         this.setState('scanning');
         if (this.isPausedByUser) this.pause();
       },
       onLive: (isLive) => {
         if (this.session) this.setState(isLive ? 'scanning' : 'configuring');
       },
-      onFrame: (frame) => this.listener.onFrame(frame),
+      onUpdate: (update) => this.listener.onUpdate(update),
       onFailure: (error) => {
         this.endSession();
         this.setState('error', error);
@@ -155,7 +140,7 @@ export class AnalyzerLink {
     const message = parseMessage(line);
     if (this.session) {
       if (message.kind === 'malformed' && this.malformed.count(this.clock.now())) {
-        this.listener.onUnstable();
+        this.listener.onFlood();
       }
       this.session.hear(message);
     } else if (this.error === LINK_ERRORS.noResponse && message.kind === 'configuration') {
@@ -187,7 +172,7 @@ export class AnalyzerLink {
     this.isAskingPermission = false;
     this.endSession();
     // A port that is already gone cannot be closed, and need not be.
-    this.port.close().then(this.onDropped, () => this.onDropped?.());
+    this.port.close().catch(() => undefined);
   }
 
   private setState(state: ConnectionState, error?: LinkError): void {

@@ -1,23 +1,27 @@
-import type { RawFrame } from '../spectrum/scanProcessor';
 import type { Span } from '../units';
 import { setCalculator, setDsp, setPoints, setRange, type Command, type Setting } from './commands';
 import type { DeviceInfo } from './device';
 import { CALCULATOR_NORMAL, DSP_FILTER, STANDARD_POINTS, type Configuration } from './messages';
-import { isTunedTo, planScan, type ScanPlan, type SubBand } from './scanPlan';
-import { stitch, type Sweep } from './stitcher';
+import { planScan, type ScanPlan } from './scanPlan';
+import { Stitcher } from './stitcher';
+import { areSameBins, binsOf, isTunedTo, type SubBand } from './subBand';
 
-export interface StitchedFrame extends RawFrame {
-  /** The share of the sub-bands that it holds. Only a scan's first frame is shown unfinished. */
-  progress: number;
+/** The frame under way, after one more sub-band. */
+export interface ScanUpdate {
+  freqsHz: Float64Array;
+  /** From the first bin, as far as this frame has come. */
+  rawDbm: Float32Array;
+  /** Where the newest sub-band begins. */
+  fromBin: number;
+  isWhole: boolean;
+  completedAt: number;
 }
-
-const MAX_PARTIAL_FRAMES = 24;
 
 /** Cycles through the sub-bands of one span, and plans anew when the unit proves different. */
 export class Scan {
   plan: ScanPlan;
-  private sweeps: Sweep[] = [];
-  private isFirstFrame = true;
+  stitcher: Stitcher;
+  private sweeps: Float32Array[] = [];
 
   constructor(
     public device: DeviceInfo,
@@ -25,6 +29,7 @@ export class Scan {
     private readonly fineResolution: boolean,
   ) {
     this.plan = planScan(span, device, fineResolution);
+    this.stitcher = this.plannedStitcher();
   }
 
   private get band(): SubBand {
@@ -65,18 +70,22 @@ export class Scan {
     return true;
   }
 
-  /** Takes the current sub-band's sweep, and gives a frame when there is one to show. */
-  add(sweep: Sweep): StitchedFrame | undefined {
+  /** Takes the current sub-band's sweep, on the bins that the analyzer echoed. */
+  add(levelsDbm: Float32Array, echo: Configuration, completedAt: number): ScanUpdate {
     const { sweeps } = this;
-    const count = this.plan.subBands.length;
-    sweeps.push(sweep);
-    if (sweeps.length === count) {
-      this.restartFrame();
-      this.isFirstFrame = false;
-    } else if (!this.isFirstFrame || (sweeps.length - 1) % Math.ceil(count / MAX_PARTIAL_FRAMES)) {
-      return undefined;
+    const { layout } = this.stitcher;
+    if (!areSameBins(layout[sweeps.length], echo)) {
+      const echoed = layout.map((bins, index) => (index === sweeps.length ? echo : bins));
+      this.stitcher = new Stitcher(echoed, this.span);
     }
-    return { ...stitch(sweeps, this.span), progress: sweeps.length / count };
+    const isWhole = sweeps.push(levelsDbm) === layout.length;
+    if (isWhole) this.restartFrame();
+    return {
+      freqsHz: this.stitcher.freqsHz,
+      ...this.stitcher.stitch(sweeps),
+      isWhole,
+      completedAt,
+    };
   }
 
   restartFrame(): void {
@@ -86,6 +95,12 @@ export class Scan {
   private replan(learnt: Partial<DeviceInfo>): void {
     this.device = { ...this.device, ...learnt };
     this.plan = planScan(this.span, this.device, this.fineResolution);
+    this.stitcher = this.plannedStitcher();
     this.restartFrame();
+  }
+
+  private plannedStitcher(): Stitcher {
+    const layout = this.plan.subBands.map((band) => binsOf(band, this.device.lastBinAtStop));
+    return new Stitcher(layout, this.span);
   }
 }

@@ -1,12 +1,7 @@
 import { KHZ, MHZ, type Span } from '../units';
 import type { Tuner } from './device';
-import { STANDARD_POINTS, type Configuration } from './messages';
-
-/** A range as it is sent to the analyzer, in whole kHz. */
-export interface SubBand extends Span {
-  index: number;
-  points: number;
-}
+import { STANDARD_POINTS } from './messages';
+import { stepsPerSweep, type SubBand } from './subBand';
 
 export interface ScanPlan {
   subBandSpanHz: number;
@@ -26,22 +21,6 @@ const MAX_MANY_POINT_STEP_HZ = 510 * KHZ;
 
 const floorKhz = (hz: number): number => Math.floor(hz / KHZ) * KHZ;
 const ceilKhz = (hz: number): number => Math.ceil(hz / KHZ) * KHZ;
-
-/** How many steps the analyzer divides a sub-band into. */
-export function stepsPerSweep(points: number, lastBinAtStop: boolean): number {
-  return lastBinAtStop ? points - 1 : points;
-}
-
-/** Whether the analyzer's bins are those of the sub-band, given that it truncates its step. */
-export function isTunedTo(now: Configuration, band: SubBand, lastBinAtStop: boolean): boolean {
-  const sweptHz = now.stepHz * stepsPerSweep(now.points, lastBinAtStop);
-  const toleranceHz = Math.max(now.stepHz / 4, 3 * now.points, KHZ / 2);
-  return (
-    now.startHz === band.startHz &&
-    now.points === band.points &&
-    Math.abs(band.stopHz - band.startHz - sweptHz) <= toleranceHz
-  );
-}
 
 /** Divides a span, which the tuner must reach, into sub-bands that it can sweep. */
 export function planScan(span: Span, tuner: Tuner, fineResolution: boolean): ScanPlan {

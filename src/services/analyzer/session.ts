@@ -14,7 +14,7 @@ import {
   type Message,
   type ModuleSlot,
 } from './messages';
-import { Scan, type StitchedFrame } from './scan';
+import { Scan, type ScanUpdate } from './scan';
 import { planRefusal } from './scanPlan';
 
 export interface ScanRequest {
@@ -26,10 +26,10 @@ export interface ScanRequest {
 
 export interface SessionListener {
   /** The unit was identified and a scan of `span` begins. */
-  onScan(device: DeviceInfo, span: Span): void;
+  onScan(device: DeviceInfo, span: Span, freqsHz: Float64Array): void;
   /** Whether the analyzer is answering. */
   onLive(isLive: boolean): void;
-  onFrame(frame: StitchedFrame): void;
+  onUpdate(update: ScanUpdate): void;
   onFailure(error: LinkError): void;
 }
 
@@ -129,12 +129,12 @@ export class Session implements Agenda {
     if (!this.onHandedBack) this.scan?.learnFromEcho(echo);
   }
 
-  onSweep(levelsDbm: Float32Array, { startHz, stepHz }: Configuration): void {
-    const frame = this.scan?.add({ startHz, stepHz, levelsDbm, receivedAt: this.clock.now() });
+  onSweep(levelsDbm: Float32Array, now: Configuration): void {
+    const update = this.scan?.add(levelsDbm, now, this.clock.now());
     // The retune goes out first, so that the analyzer works while the frame is processed.
     this.conversation.advance();
     this.listener.onLive(true);
-    if (frame) this.listener.onFrame(frame);
+    if (update) this.listener.onUpdate(update);
   }
 
   onStall(): void {
@@ -163,7 +163,7 @@ export class Session implements Agenda {
     const span = wanted && reaches(device, wanted) ? wanted : sweptSpan(found);
     const scan = new Scan(device, span, this.request.fineResolution);
     this.scan = scan;
-    this.listener.onScan(device, span);
+    this.listener.onScan(device, span, scan.stitcher.freqsHz);
     return scan;
   }
 

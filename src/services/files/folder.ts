@@ -6,6 +6,8 @@ export function openFolder(folderName: string): Folder {
   const directory = new Directory(Paths.document, folderName);
   const file = (name: string): File => new File(directory, name);
   return {
+    list: () => (directory.exists ? directory.list().map(({ name }) => name) : []),
+    modifiedAt: (name) => file(name).lastModified ?? undefined,
     exists: (name) => file(name).exists,
     read: (name) => file(name).textSync(),
     write(name, text) {

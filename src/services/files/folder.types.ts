@@ -1,5 +1,8 @@
 /** A folder of text files. Every call is synchronous, and throws when it fails. */
 export interface Folder {
+  list(): string[];
+  /** Where the platform keeps it. */
+  modifiedAt(name: string): number | undefined;
   exists(name: string): boolean;
   read(name: string): string;
   write(name: string, text: string): void;

@@ -9,6 +9,11 @@ export function openFolder(folderName: string): Folder {
     return text;
   };
   return {
+    list: () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(uri('')))
+        .map((key) => key.slice(uri('').length)),
+    modifiedAt: () => undefined,
     exists: (name) => localStorage.getItem(uri(name)) !== null,
     read,
     write: (name, text) => localStorage.setItem(uri(name), text),

@@ -1,5 +1,14 @@
-import type { Folder } from './folder.types';
+import { Allow, parse } from 'partial-json';
 import { unusedName } from './fileNames';
+import type { Folder } from './folder.types';
+
+export interface Stored {
+  json: unknown;
+  /** False when only its beginning could be made out. */
+  isWhole: boolean;
+}
+
+const READ_TRIES = 3;
 
 /**
  * One JSON file a key. The file system has no atomic replace, so a new value is written beside
@@ -8,47 +17,58 @@ import { unusedName } from './fileNames';
 export class KeyValueFile {
   constructor(private readonly folder: Folder) {}
 
-  /** `parse` throws on a value that it cannot use, and the file is then set aside. */
-  read<Value>(key: string, parse: (json: unknown) => Value): Value | 'missing' | 'damaged' {
-    const { folder } = this;
-    const load = (name: string): Value => parse(JSON.parse(folder.read(name)));
+  /** Changes no file, and throws when one that is there cannot be read. */
+  read(key: string): Stored | undefined {
     const [current, next] = namesOf(key);
-    if (folder.exists(current)) {
-      try {
-        return load(current);
-      } catch {
-        folder.move(current, unusedName(`${key}.damaged`, '.json', folder.exists));
-        return 'damaged';
-      }
-    }
-    if (!folder.exists(next)) return 'missing';
-    let value: Value;
-    try {
-      value = load(next);
-    } catch {
-      // The very first write was cut short, so nothing had been saved.
-      folder.remove(next);
-      return 'missing';
-    }
-    folder.move(next, current);
-    return value;
+    const newer = this.load(next);
+    return newer?.isWhole ? newer : this.load(current);
   }
 
   write(key: string, value: unknown): void {
     const { folder } = this;
     const [current, next] = namesOf(key);
-    // If the last write failed at its end, `next` is the only copy.
-    if (!folder.exists(current) && folder.exists(next)) folder.move(next, current);
+    const promote = (): void => {
+      folder.remove(current);
+      folder.move(next, current);
+    };
+    // If the last write failed at its end, `next` holds the newest whole value.
+    if (this.load(next)?.isWhole) promote();
     folder.write(next, JSON.stringify(value));
-    folder.remove(current);
-    folder.move(next, current);
+    promote();
+  }
+
+  /** Copies the file as it is, before a mended value replaces it. */
+  keepDamaged(key: string): void {
+    const { folder } = this;
+    const [current] = namesOf(key);
+    if (!folder.exists(current)) return;
+    folder.write(unusedName(`${key}.damaged`, '.json', folder.exists), folder.read(current));
   }
 
   remove(key: string): void {
     namesOf(key).forEach((name) => this.folder.remove(name));
   }
+
+  private load(name: string, tries = READ_TRIES): Stored | undefined {
+    try {
+      return this.folder.exists(name) ? salvage(this.folder.read(name)) : undefined;
+    } catch (error) {
+      if (tries === 1) throw error;
+      return this.load(name, tries - 1);
+    }
+  }
 }
 
 function namesOf(key: string): [current: string, next: string] {
   return [`${key}.json`, `${key}.next.json`];
+}
+
+function salvage(text: string): Stored {
+  try {
+    return { json: JSON.parse(text), isWhole: true };
+  } catch {
+    // A number or a word that was cut is left out, since it would be a wrong value.
+    const json: unknown = text.startsWith('{') ? parse(text, Allow.OBJ | Allow.ARR) : undefined;
+    return { json, isWhole: false };
+  }
 }

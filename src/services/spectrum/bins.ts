@@ -10,9 +10,28 @@ export function nearestBin(freqsHz: Float64Array, freqHz: number): number {
   return freqHz - freqsHz[low] <= freqsHz[high] - freqHz ? low : high;
 }
 
-/** True when both list the same bins, give or take the rounding of an analyzer's step. */
-export function sameBins(a: Float64Array, b: Float64Array): boolean {
-  if (a === b) return true;
-  const toleranceHz = (a[a.length - 1] - a[0]) / a.length / 4;
-  return a.length === b.length && a.every((hz, bin) => Math.abs(hz - b[bin]) <= toleranceHz);
+export function binWidthOf(freqsHz: Float64Array): number {
+  return (freqsHz[freqsHz.length - 1] - freqsHz[0]) / Math.max(1, freqsHz.length - 1);
+}
+
+/**
+ * Moves levels to other bins, as far as they reach. Each bin takes the highest of those that are
+ * nearest to it, so that no carrier is lost, or else the one that it is nearest to.
+ */
+export function regrid(
+  levels: Float32Array,
+  fromHz: Float64Array,
+  toHz: Float64Array,
+): Float32Array {
+  const isWhole = levels.length === fromHz.length;
+  const bins = isWhole ? toHz.length : nearestBin(toHz, fromHz[levels.length - 1]);
+  const moved = Float32Array.from(
+    toHz.subarray(0, bins),
+    (hz) => levels[Math.min(levels.length - 1, nearestBin(fromHz, hz))],
+  );
+  levels.forEach((level, from) => {
+    const bin = nearestBin(toHz, fromHz[from]);
+    if (level > moved[bin]) moved[bin] = level;
+  });
+  return moved;
 }

@@ -1,7 +1,7 @@
-import { LEVEL_STEPS } from './amplitude';
+import { HIGHEST_DBM, LOWEST_DBM } from './levels';
 
-export const LEVEL_BUCKETS = 64;
-const STEPS_PER_BUCKET = LEVEL_STEPS / LEVEL_BUCKETS;
+/** Bucket `i` holds the levels from `LOWEST_DBM + i` up to the next whole dB. */
+export const LEVEL_BUCKETS = HIGHEST_DBM - LOWEST_DBM;
 
 /** Counts how often each bin was at each level. */
 export class Density {
@@ -12,20 +12,37 @@ export class Density {
   readonly highestBucket: Uint8Array;
   frames = 0;
 
-  constructor(bins: number) {
+  constructor(readonly bins: number) {
     this.counts = new Uint32Array(bins * LEVEL_BUCKETS);
     this.lowestBucket = new Uint8Array(bins).fill(LEVEL_BUCKETS);
     this.highestBucket = new Uint8Array(bins);
   }
 
-  add(levelSteps: Uint8Array): void {
+  add(levelsDbm: Float32Array): void {
     const { counts, lowestBucket, highestBucket } = this;
-    for (let bin = 0; bin < levelSteps.length; bin++) {
-      const bucket = (levelSteps[bin] / STEPS_PER_BUCKET) | 0;
+    for (let bin = 0; bin < levelsDbm.length; bin++) {
+      const above = levelsDbm[bin] - LOWEST_DBM;
+      const bucket = above < 0 ? 0 : above < LEVEL_BUCKETS ? above | 0 : LEVEL_BUCKETS - 1;
       counts[bin * LEVEL_BUCKETS + bucket]++;
       if (bucket < lowestBucket[bin]) lowestBucket[bin] = bucket;
       if (bucket > highestBucket[bin]) highestBucket[bin] = bucket;
     }
     this.frames++;
+  }
+
+  /** The counts of both, as a new density. */
+  plus(other: Density): Density {
+    const sum = new Density(this.bins);
+    for (const { counts, lowestBucket, highestBucket, frames } of [this, other]) {
+      sum.frames += frames;
+      for (let bin = 0; bin < sum.bins; bin++) {
+        sum.lowestBucket[bin] = Math.min(sum.lowestBucket[bin], lowestBucket[bin]);
+        sum.highestBucket[bin] = Math.max(sum.highestBucket[bin], highestBucket[bin]);
+        for (let bucket = lowestBucket[bin]; bucket <= highestBucket[bin]; bucket++) {
+          sum.counts[bin * LEVEL_BUCKETS + bucket] += counts[bin * LEVEL_BUCKETS + bucket];
+        }
+      }
+    }
+    return sum;
   }
 }

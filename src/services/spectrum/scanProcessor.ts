@@ -1,31 +1,17 @@
-import { quantise, type AmplitudeWindow } from './amplitude';
-import { Density } from './density';
 import { STEADY_FRAMES } from './floorSteadier';
-import { holdMaximum, type MaxHold } from './maxHold';
 import { PeakTracker, type Peak } from './peaks';
 import { SignalDetector, type Reading } from './signalDetector';
 import { TraceSmoother, type Smoothing, type Trace } from './traceSmoother';
-import { WaterfallHistory } from './waterfallHistory';
 
-export interface RawFrame {
+/** While a scan's first frame is arriving, its levels stop short of the last bin. */
+export interface Frame extends Trace {
   freqsHz: Float64Array;
   rawDbm: Float32Array;
-  completedAt: number;
-}
-
-export interface Frame extends RawFrame, Trace {
   peaks: Peak[];
 }
 
-export interface ProcessingSettings extends Smoothing, AmplitudeWindow {
-  waterfallRows: number;
-}
-
-/** Everything that one scan builds up, frame by frame, on one set of bins. */
+/** Turns one scan's raw levels into its trace, floor and peaks. */
 export class ScanProcessor {
-  maxHold?: MaxHold;
-  density: Density;
-  readonly waterfall: WaterfallHistory;
   /** As many of the newest readings as a trace can depend on, oldest first. */
   readings: readonly Reading[] = [];
   private readonly detector: SignalDetector;
@@ -34,37 +20,24 @@ export class ScanProcessor {
 
   constructor(
     readonly freqsHz: Float64Array,
-    private readonly settings: ProcessingSettings,
+    private readonly smoothing: Smoothing,
   ) {
     this.detector = new SignalDetector(freqsHz.length);
-    this.smoother = new TraceSmoother(settings);
-    this.density = new Density(freqsHz.length);
-    this.waterfall = new WaterfallHistory(settings.waterfallRows);
+    this.smoother = new TraceSmoother(smoothing);
   }
 
-  process({ rawDbm, completedAt }: RawFrame): Frame {
+  process(rawDbm: Float32Array): Frame {
     const { freqsHz } = this;
     const reading = this.detector.read(rawDbm);
     const trace = this.smoother.smooth(reading);
-    const levels = quantise(trace.smoothDbm, this.settings);
     this.readings = [...this.readings.slice(1 - STEADY_FRAMES), reading];
-    this.maxHold = holdMaximum(this.maxHold, trace.smoothDbm, completedAt);
-    this.density.add(levels);
-    this.waterfall.add({ completedAt, levels });
-    return { freqsHz, rawDbm, completedAt, ...trace, peaks: this.peaks.track(freqsHz, trace) };
+    return { freqsHz, rawDbm, ...trace, peaks: this.peaks.track(freqsHz, trace) };
   }
 
-  resetMaxHold(): void {
-    this.maxHold = undefined;
+  /** The trace of a frame that is still arriving. It leaves no mark on the scan. */
+  preview(rawDbm: Float32Array): Frame {
+    const reading = new SignalDetector(rawDbm.length).read(rawDbm);
+    const trace = new TraceSmoother(this.smoothing).smooth(reading);
+    return { freqsHz: this.freqsHz, rawDbm, ...trace, peaks: [] };
   }
-
-  resetDensity(): void {
-    this.density = new Density(this.freqsHz.length);
-  }
-}
-
-/** The trace of a frame that is still arriving. It leaves no mark on the scan. */
-export function processPartialFrame(partial: RawFrame, smoothing: Smoothing): Frame {
-  const reading = new SignalDetector(partial.rawDbm.length).read(partial.rawDbm);
-  return { ...partial, ...new TraceSmoother(smoothing).smooth(reading), peaks: [] };
 }

@@ -1,22 +1,32 @@
+import { LOWEST_DBM } from './levels';
+
+export const MAX_WATERFALL_ROWS = 600;
+export const LEVEL_STEPS = 256;
+/** Step `i` of a row stands for `LOWEST_DBM + i * DB_PER_STEP`. */
+export const DB_PER_STEP = 0.75;
+
 export interface WaterfallRow {
   completedAt: number;
   levels: Uint8Array;
 }
 
-/** A ring of the newest rows, numbered from the start of the scan. */
+/** A ring of as many rows as any depth shows, numbered from the start of the scan. */
 export class WaterfallHistory {
   private readonly ring: WaterfallRow[] = [];
   /** How many rows the scan has made, dropped ones included. */
   total = 0;
 
-  constructor(readonly depth: number) {}
-
-  add(row: WaterfallRow): void {
-    this.ring[this.total++ % this.depth] = row;
+  add(levelsDbm: Float32Array, completedAt: number): void {
+    const levels = new Uint8Array(levelsDbm.length);
+    for (let bin = 0; bin < levels.length; bin++) {
+      const step = (levelsDbm[bin] - LOWEST_DBM) / DB_PER_STEP + 0.5;
+      levels[bin] = step < 0 ? 0 : step < LEVEL_STEPS ? step : LEVEL_STEPS - 1;
+    }
+    this.ring[this.total++ % MAX_WATERFALL_ROWS] = { completedAt, levels };
   }
 
   row(number: number): WaterfallRow | undefined {
-    const isHeld = number >= 0 && number < this.total && number >= this.total - this.depth;
-    return isHeld ? this.ring[number % this.depth] : undefined;
+    const isHeld = number >= Math.max(0, this.total - MAX_WATERFALL_ROWS) && number < this.total;
+    return isHeld ? this.ring[number % MAX_WATERFALL_ROWS] : undefined;
   }
 }

@@ -1,0 +1,51 @@
+import type { DeviceInfo } from '../services/analyzer/device';
+import { LINK_ERRORS } from '../services/analyzer/linkErrors';
+import { systemClock } from '../services/clock';
+import { LiveScan, type ScanSnapshot } from '../services/scan/liveScan';
+import { FramedPort } from '../services/serial/serialPort';
+import { createTransport } from '../services/serial/transport';
+import { formatRange, isSameSpan, type Span } from '../services/units';
+import { scanSettingsOf } from './savedState';
+import { saveConfig, useSavedStore } from './savedStore';
+import { useScanStore } from './scanStore';
+import { dismissToasts, showToast } from './toastStore';
+
+/** The app's one live scan, made on first use. */
+export function liveScan(): LiveScan {
+  const existing = useScanStore.getState().owner;
+  if (existing) return existing;
+  const transport = createTransport();
+  const settings = scanSettingsOf(useSavedStore.getState().lastConfig);
+  const listener = { onSnapshot, onDevice, onFlood: () => showToast('Link unstable') };
+  const owner = new LiveScan(new FramedPort(transport), systemClock, settings, listener);
+  useScanStore.setState({ owner, isSimulated: transport.isSimulated ?? false });
+  owner.link.connect();
+  return owner;
+}
+
+export function retryConnection(): void {
+  liveScan().link.connect(true);
+}
+
+function onSnapshot(snapshot: ScanSnapshot): void {
+  const { denied } = LINK_ERRORS;
+  const before = useScanStore.getState().error;
+  useScanStore.setState(snapshot);
+  if (snapshot.error === before) return;
+  if (snapshot.error !== denied) return dismissToasts(({ text }) => text === denied.text);
+  showToast(denied.text, { action: { label: 'Retry', onPress: retryConnection } });
+}
+
+function onDevice(device: DeviceInfo, span: Span): void {
+  const { lastConfig, lastDevice } = useSavedStore.getState();
+  const wanted = lastConfig.span;
+  if (!wanted) {
+    saveConfig({ span, module: device.otherModule && device.module });
+  } else if (!isSameSpan(wanted, span)) {
+    const range = formatRange(wanted.startHz, wanted.stopHz);
+    showToast(`${device.model} cannot reach ${range}, so its own span is scanned`);
+  }
+  if (JSON.stringify(device) !== JSON.stringify(lastDevice)) {
+    useSavedStore.setState({ lastDevice: device });
+  }
+}

@@ -38,8 +38,8 @@ function summarise({ frames, smoothing, malformedLines }: Played): string {
     `Mean floor: ${formatLevel(floorDbm)} dBm${isOnSignals ? ', on signals that fill the span' : ''}`,
     `Peaks in the last frame: ${peaks.length}`,
     ...peaks.map(
-      ({ freqHz, levelDbm, snrDb, confidence }) =>
-        `  ${formatFrequency(freqHz)}  ${formatLevel(levelDbm)} dBm  SNR ${formatLevel(snrDb)} dB  ${confidence}`,
+      ({ freqHz, accuracyHz, levelDbm, snrDb, confidence }) =>
+        `  ${formatFrequency(freqHz, accuracyHz)}  ${formatLevel(levelDbm)} dBm  SNR ${formatLevel(snrDb)} dB  ${confidence}`,
     ),
   ].join('\n');
 }
@@ -77,7 +77,12 @@ async function main(): Promise<void> {
   if (!values.json) return console.log(summarise(played));
   for (const { freqsHz, rawDbm, smoothDbm, noiseFloorDbm, peaks } of played.frames) {
     const arrays = { freqsHz: [...freqsHz], rawDbm: [...rawDbm], smoothDbm: [...smoothDbm] };
-    const listed = peaks.map(({ prominenceDb: _, ...peak }) => peak);
+    const listed = peaks.map(({ freqHz, levelDbm, snrDb, confidence }) => ({
+      freqHz,
+      levelDbm,
+      snrDb,
+      confidence,
+    }));
     console.log(JSON.stringify({ ...arrays, noiseFloorDbm, peaks: listed }));
   }
 }

@@ -3,8 +3,10 @@ import {
   recordingScene,
   type Recording,
 } from '../src/services/serial/standIn/recording';
+import { constantFor } from '../src/services/spectrum/bias';
 import { BiasMeter, type BiasMeasurement } from '../src/services/spectrum/biasMeter';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
+import type { Reading } from '../src/services/spectrum/signalDetector';
 import type { Smoothing } from '../src/services/spectrum/traceSmoother';
 import { Rig } from './rig';
 
@@ -15,10 +17,14 @@ export interface Playback extends Partial<Smoothing> {
 
 export interface Played {
   frames: Frame[];
+  /** Of the last frames. */
+  readings: readonly Reading[];
   smoothing: Smoothing;
   measurement?: BiasMeasurement;
   malformedLines: number;
 }
+
+export const TOO_SHORT = 'The recording ends before the measurement does.';
 
 /** Plays a recording as bytes through the stand-in and the app's live scan. */
 export async function playRecording(
@@ -28,17 +34,24 @@ export async function playRecording(
   const rig = new Rig({ fineResolution: false, ...smoothing });
   rig.standIn.plugIn(recordingPersonality(recording), recordingScene(recording));
 
-  let meter = measures ? new BiasMeter(rig.settings.smoothWindow) : undefined;
+  const meter = measures ? new BiasMeter() : undefined;
   let measurement: BiasMeasurement | undefined;
   const frames: Frame[] = [];
   while (frames.length < recording.sweepsDbm.length) {
     frames.push(await rig.nextFrame());
-    meter?.add(rig.snapshot.readings[rig.snapshot.readings.length - 1]);
-    if (meter && (meter.progress === 1 || frames.length === recording.sweepsDbm.length)) {
-      measurement = meter.result();
-      meter = undefined;
-      if ('constant' in measurement) rig.restart({ biasConstant: measurement.constant });
+    if (!meter || measurement) continue;
+    const { readings } = rig.snapshot;
+    measurement = meter.add(readings[readings.length - 1]);
+    if (measurement && 'constants' in measurement) {
+      rig.restart({ biasConstant: constantFor(measurement.constants, rig.settings.smoothWindow) });
     }
   }
-  return { frames, smoothing: rig.settings, measurement, malformedLines: rig.link.malformed.total };
+  if (meter) measurement ??= { refusal: TOO_SHORT };
+  return {
+    frames,
+    readings: rig.snapshot.readings,
+    smoothing: rig.settings,
+    measurement,
+    malformedLines: rig.link.malformed.total,
+  };
 }

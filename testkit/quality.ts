@@ -7,7 +7,7 @@ import { referenceFloor } from './reference';
 import type { Sweeps } from './scenes';
 
 const SETTLING_FRAMES = 10;
-const settled = (frames: Frame[]): Frame[] => frames.slice(SETTLING_FRAMES);
+export const settled = (frames: Frame[]): Frame[] => frames.slice(SETTLING_FRAMES);
 const isKept = (frame: Frame, bin: number): boolean =>
   frame.smoothDbm[bin] >= frame.rawDbm[bin] - 1;
 
@@ -21,7 +21,7 @@ export async function play(sweepsDbm: Sweeps, playback?: Playback): Promise<Fram
   return (await playRecording({ ...bins, sweepsDbm }, playback)).frames;
 }
 
-function meanPowerDb(sweeps: ArrayLike<number>[], bins: number[]): number {
+export function meanPowerDb(sweeps: ArrayLike<number>[], bins: number[]): number {
   return toDb(mean(sweeps.flatMap((sweep) => bins.map((bin) => toPower(sweep[bin])))));
 }
 
@@ -34,7 +34,7 @@ export function withCarriers(noise: Sweeps, bins: number[], aboveDb: number): Sw
 }
 
 /** Local maxima 15 dB over the 20th percentile that drop 15 dB within 3 bins on each side. */
-export function strongSpikes(frames: Frame[]): { found: number; kept: number } {
+export function strongSpikes(frames: Frame[]): Record<'found' | 'kept' | 'listed', number> {
   const spikes = frames.flatMap((frame) => {
     const raw = [...frame.rawDbm];
     const least = referenceFloor(raw) + 15;
@@ -43,9 +43,13 @@ export function strongSpikes(frames: Frame[]): { found: number; kept: number } {
       [1, 2, 3].some((step) => raw[bin + side * step] <= raw[bin] - 15);
     return [...raw.keys()]
       .filter((bin) => raw[bin] >= least && drops(bin, -1) && drops(bin, 1))
-      .map((bin) => isKept(frame, bin));
+      .map((bin) => ({ frame, bin }));
   });
-  return { found: spikes.length, kept: spikes.filter(Boolean).length };
+  const isListed = (frame: Frame, bin: number): boolean =>
+    frame.peaks.some(({ signal }) => Math.abs(signal.centre - bin) < 1.5);
+  const count = (test: typeof isKept): number =>
+    spikes.filter(({ frame, bin }) => test(frame, bin)).length;
+  return { found: spikes.length, kept: count(isKept), listed: count(isListed) };
 }
 
 export function keptShare(frames: Frame[], bins: number[]): number {

@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseRecording, type Recording } from '../src/services/serial/standIn/recording';
+import type { Fading } from '../src/services/serial/standIn/scenes';
+import { mean, toPower } from '../src/services/spectrum/statistics';
 
 /** The real recordings are other people's data, and are not part of the project. */
 export const RECORDINGS_DIR: string | undefined = process.env.RECORDINGS_DIR || undefined;
@@ -31,3 +33,16 @@ export const NOISE_BINS: Record<string, number[]> = {
   'cw-1400': ranges([0, 11], [15, 30], [36, 45], [68, 77], [81, 111]),
   'ism433-ook': ranges([82, 111]),
 };
+
+export const sweepsOf = (name: string): number[][] => loadRecording(name).sweepsDbm;
+
+/** Draws from a recording's noise bins, so that any scene can be put on real noise. */
+export function realFading(name: string): Fading {
+  const powers = sweepsOf(name).flatMap((sweep) =>
+    NOISE_BINS[name].map((bin) => toPower(sweep[bin])),
+  );
+  const meanPower = mean(powers);
+  // Each draw is spread over its half-dB step, or the wire's rounding would shift them all alike.
+  return (random) =>
+    (powers[Math.floor(random() * powers.length)] / meanPower) * toPower((random() - 0.5) / 2);
+}

@@ -29,7 +29,15 @@ export function formatLevel(db: number): string {
   return text === '-0.0' ? '0.0' : text;
 }
 
-/** To the kHz, as frequencies are read out. */
-export function formatFrequency(hz: number): string {
-  return `${(hz / MHZ).toFixed(3)} MHz`;
+/** A frequency's decimals in MHz: down to its accuracy if that is given, or else to the kHz. */
+function decimalsFor(accuracyHz = 0): number {
+  return accuracyHz > 0 ? clamp(Math.ceil(Math.log10(MHZ / accuracyHz)), 1, 4) : 3;
+}
+
+export function formatDigits(hz: number, accuracyHz?: number): string {
+  return (hz / MHZ).toFixed(decimalsFor(accuracyHz));
+}
+
+export function formatFrequency(hz: number, accuracyHz?: number): string {
+  return `${formatDigits(hz, accuracyHz)} MHz`;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ScanSettings } from '../services/scan/measurement';
+import { WINDOWS } from '../services/spectrum/bias';
 import { DEFAULT_SMOOTHING } from '../services/spectrum/traceSmoother';
 import { MHZ, type Span } from '../services/units';
 import { NUMBER_RULES } from './numberSettings';
@@ -20,6 +21,8 @@ const scanConfig = z.object({
   module: moduleSlot.optional(),
   fineResolution: z.boolean(),
   ...NUMBER_RULES,
+  /** Measure's bias constant for each window, until the user types one. */
+  measuredConstants: z.array(NUMBER_RULES.biasConstant).length(WINDOWS.length).optional(),
   keepNarrowSignals: z.boolean(),
   steadyFloor: z.boolean(),
   palette: z.enum(PALETTES),

@@ -19,7 +19,9 @@ export function startNewScan(change: Partial<ScanConfig>): void {
   const settings = scanSettingsOf(useSavedStore.getState().lastConfig);
   liveScan().restart(settings, (oldSettings, resume) =>
     offerUndo('A new scan has begun', () => {
-      saveConfig({ ...before, mode: useSavedStore.getState().lastConfig.mode, ...oldSettings });
+      useSavedStore.setState(({ lastConfig: { mode } }) => ({
+        lastConfig: { ...before, mode, ...oldSettings },
+      }));
       resume();
     }),
   );

@@ -3,6 +3,7 @@ import type { DeviceInfo, Tuner } from '../services/analyzer/device';
 import { TOO_MANY_BINS_ADVICE } from '../services/analyzer/linkErrors';
 import { planRefusal, planScan, type ScanPlan } from '../services/analyzer/scanPlan';
 import { parseQuantity, type Quantity } from '../services/input/quantity';
+import { constantFor } from '../services/spectrum/bias';
 import type { Smoothing } from '../services/spectrum/traceSmoother';
 import { formatMhz, formatRange, KHZ, MHZ, type Span } from '../services/units';
 import { readNumber, type NumberField } from './numberSettings';
@@ -14,6 +15,9 @@ export type FieldErrors = Partial<Record<TextField, string>>;
 
 /** The settings while they are being edited, with numbers as typed. */
 export type Draft = Omit<ScanConfig, NumberField | 'span'> & Record<TextField, string>;
+
+/** The fields that the user has touched. */
+export type Edits = Partial<Draft>;
 
 export interface Review {
   errors: FieldErrors;
@@ -42,8 +46,28 @@ export function spanFields({ startHz, stopHz }: Span): Pick<Draft, keyof Span> {
   return { startHz: formatMhz(startHz), stopHz: formatMhz(stopHz) };
 }
 
+/** An undefined value takes an edit back, and a typed constant takes back a measured one. */
+export function withEdit(edits: Edits, change: Edits): Edits {
+  const typed = 'biasConstant' in change ? { measuredConstants: undefined } : {};
+  const entries = Object.entries({ ...edits, ...typed, ...change });
+  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+}
+
+export function draftOf(saved: SavedState, edits: Edits = {}, scanned?: Span): Draft {
+  const before = savedDraft(saved, scanned);
+  const measuredConstants =
+    edits.measuredConstants ?? ('biasConstant' in edits ? undefined : before.measuredConstants);
+  const draft = { ...before, ...edits, measuredConstants };
+  if (!measuredConstants) return draft;
+  const { value: window = saved.lastConfig.smoothWindow } = readNumber(
+    'smoothWindow',
+    draft.smoothWindow,
+  );
+  return { ...draft, biasConstant: String(constantFor(measuredConstants, window)) };
+}
+
 /** The range is the saved one, unless the analyzer cannot reach that and scans `scanned` instead. */
-export function draftOf({ lastConfig, lastDevice }: SavedState, scanned?: Span): Draft {
+function savedDraft({ lastConfig, lastDevice }: SavedState, scanned?: Span): Draft {
   const { span = PLACEHOLDER_SPAN, ...config } = lastConfig;
   const tuners = lastDevice ? tunersOf(lastDevice) : [];
   const able = tuners.filter((tuner) => reaches(tuner, span));
@@ -61,16 +85,12 @@ export function draftOf({ lastConfig, lastDevice }: SavedState, scanned?: Span):
 }
 
 /** Whether Apply starts a new scan: the Display section only changes how this one is drawn. */
-export function startsNewScan(edits: Partial<Draft>): boolean {
+export function startsNewScan(edits: Edits): boolean {
   return Object.keys(edits).some((field) => !DISPLAY_FIELDS.includes(field));
 }
 
 /** What Apply saves. The range stays the one that the user last chose, unless it was touched. */
-export function changeOf(
-  config: ScanConfig,
-  edits: Partial<Draft>,
-  saved: ScanConfig,
-): Partial<ScanConfig> {
+export function changeOf(config: ScanConfig, edits: Edits, saved: ScanConfig): Partial<ScanConfig> {
   const { span, module, ...rest } = config;
   const isChosen = !saved.span || RANGE_FIELDS.some((field) => field in edits);
   return isChosen ? { ...rest, span, module } : rest;

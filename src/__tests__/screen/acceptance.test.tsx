@@ -139,9 +139,7 @@ test('8. Stand-in signal at 100.0 MHz with 25 dB SNR', async () => {
   expect(colourOf('flags-high', 'fill')).toBe(Colors.confidence.high);
   await press('Peak table');
   const row = screen.getAllByTestId('peak-row').find((it) => within(it).queryByText('high'));
-  expect(row).toHaveTextContent(
-    /^(99\.9[5-9]\d|100\.0[0-4]\d) MHz-8[01]\.\d dBm · SNR 2[45]\.\d dBhigh$/,
-  );
+  expect(row).toHaveTextContent(/^100\.00 MHz-8[01]\.\d dBm · SNR 2[45]\.\d dBhigh$/);
 });
 
 test('9. Scanning: a tap on the waterfall at mid-width', async () => {

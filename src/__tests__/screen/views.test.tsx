@@ -70,10 +70,11 @@ test('with more bins than pixels, a one-bin carrier is drawn at full height', as
   expect(Math.abs(top.x - (AXIS_WIDTH * 130) / 228)).toBeLessThan(1);
 });
 
-test('a carrier is named on the plot, and the ripple of a TV channel is not', async () => {
+test('a carrier and a TV channel are each named once, with the digits that they have', async () => {
   const channels = [{ startHz: 96e6, stopHz: 101e6, levelDbm: -60 }];
   await launchScanning(noisyScene({ channels, carriers: [{ freqHz: 104.009e6, levelDbm: -85 }] }));
-  expect(screen.getAllByText(/^\d+\.\d{3}$/).map((it) => it.props.children)).toEqual(['104.009']);
+  const names = screen.getAllByText(/^\d+\.\d+$/).map((it) => it.props.children);
+  expect(names).toEqual([expect.stringMatching(/^98\.[45]\d$/), '104.01']);
 });
 
 test('a level outside the amplitude window is drawn at its edge', async () => {
@@ -145,9 +146,9 @@ describe('markers', () => {
 test('the peak table sorts by frequency or level, and a row places a marker', async () => {
   await launchScanning(carriers([95.901, -80], [98.604, -50], [104.009, -65]));
   await press('Peak table');
-  expect(frequenciesOf('peak-row')).toEqual(['95.901 MHz', '98.604 MHz', '104.009 MHz']);
+  expect(frequenciesOf('peak-row')).toEqual(['95.90 MHz', '98.60 MHz', '104.01 MHz']);
   await press('Level');
-  expect(frequenciesOf('peak-row')).toEqual(['98.604 MHz', '104.009 MHz', '95.901 MHz']);
+  expect(frequenciesOf('peak-row')).toEqual(['98.60 MHz', '104.01 MHz', '95.90 MHz']);
   await press(screen.getAllByTestId('peak-row')[1]);
   expect(screen.getByTestId('marker-label')).toHaveTextContent('104.009 MHzM1 -65.0 dBm');
 });

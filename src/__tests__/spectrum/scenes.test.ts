@@ -2,7 +2,7 @@ import * as quality from '../../../testkit/quality';
 import { binRange } from '../../../testkit/recordings';
 import { referenceTrace } from '../../../testkit/reference';
 import { playRecording } from '../../../testkit/playRecording';
-import { BIAS_REFUSALS } from '../../services/spectrum/biasMeter';
+import { BIAS_REFUSALS } from '../../services/spectrum/noiseSurvey';
 import { noise, raise } from '../../../testkit/scenes';
 import { largestGap } from '../support/sweeps';
 
@@ -134,15 +134,13 @@ describe('Measure', () => {
 
   test('needs only a few frames of a wide scan', async () => {
     // Gaussian noise in dB has a mean power of sigma² × ln(10) / 20 above its median: 1.04 dB.
-    const { constant } = await measure(noise({ bins: 2400, frames: 5, sigma: 3 }), {
-      smoothWindow: 15,
-    });
-    expect(constant).toBeCloseTo(1.04, 1);
+    const { constants } = await measure(noise({ bins: 2400, frames: 5, sigma: 3 }));
+    expect(constants.at(-1)).toBeCloseTo(1.04, 1);
   });
 
   test('says why it cannot', async () => {
-    const filled = noise({ frames: 40, ground: (bin) => (bin % 60 < 4 ? -100 : -70) });
-    expect(await measure(noise(), { smoothWindow: 1 })).toEqual({ refusal: BIAS_REFUSALS.window });
+    const filled = noise({ frames: 40, ground: (bin) => (bin < 4 ? -100 : -70) });
+    expect(await measure(noise({ sigma: 5.5 }))).toEqual({ refusal: BIAS_REFUSALS.notNoise });
     expect(await measure(raise(noise(), () => -99))).toEqual({ refusal: BIAS_REFUSALS.clamped });
     expect(await measure(filled)).toEqual({ refusal: BIAS_REFUSALS.noNoise });
   });

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
-import type { Peak } from '../../services/spectrum/peaks';
+import type { Peak } from '../../services/spectrum/peaks/peakTracker';
 import { formatFrequency, formatLevel } from '../../services/units';
 
 interface Props {
@@ -27,7 +27,7 @@ export function PeakRow({ peak, onPress }: Props): ReactElement {
       testID="peak-row"
     >
       <View style={styles.words}>
-        <Text style={styles.frequency}>{formatFrequency(freqHz)}</Text>
+        <Text style={styles.frequency}>{formatFrequency(freqHz, peak.accuracyHz)}</Text>
         <Text style={styles.levels}>
           {`${formatLevel(levelDbm)} dBm · SNR ${formatLevel(snrDb)} dB`}
         </Text>

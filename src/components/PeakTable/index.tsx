@@ -25,6 +25,9 @@ export function PeakTable({ onClose }: Props): ReactElement {
   const { top, right, bottom } = useSafeAreaInsets();
   const [order, setOrder] = useState('frequency');
   const peaks = useScanStore((state) => state.frame?.peaks) ?? [];
+  const leftOut = useScanStore(({ frame }) =>
+    frame ? frame.allPeaks.length - frame.peaks.length : 0,
+  );
   const rows = order === 'level' ? [...peaks].sort((a, b) => b.levelDbm - a.levelDbm) : peaks;
   // What lies under the fold follows a moment after the drawer opens.
   const rowLimit = useHasPainted() ? Infinity : FIRST_ROWS;
@@ -53,6 +56,11 @@ export function PeakTable({ onClose }: Props): ReactElement {
         {rows.slice(0, rowLimit).map((peak, index) => (
           <PeakRow key={index} peak={peak} onPress={mark} />
         ))}
+        {leftOut > 0 && (
+          <View style={styles.line}>
+            <Note>{`${leftOut} more left out`}</Note>
+          </View>
+        )}
       </ScrollView>
     </View>
   );

@@ -1,70 +1,68 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Layout } from '../../constants/Layout';
-import { measureBias } from '../../store/biasMeasuring';
+import { useCalmScan } from '../../hooks/useCalmScan';
+import { biasDb } from '../../services/spectrum/bias';
+import { NoiseSurvey } from '../../services/spectrum/noiseSurvey';
+import type { Smoothing } from '../../services/spectrum/traceSmoother';
+import { formatLevel } from '../../services/units';
 import { Action } from '../Sheet/Action';
 import { Note } from '../Sheet/Note';
+import type { Form } from './form';
+import type { BiasMeasuring } from './useBiasMeasuring';
 
 interface Props {
-  /** Absent while the typed settings are not sound. */
-  window?: number;
-  constant: string;
-  onChange: (constant: string) => void;
+  form: Form;
+  measuring: BiasMeasuring;
 }
 
-type Status =
-  | { step: 'idle' }
-  | { step: 'measuring'; progress: number }
-  | { step: 'refused'; refusal: string }
-  | { step: 'measured'; constant: number; before: string };
+const SURVEY_MS = 1000;
 
-function describe(status: Status): string {
-  switch (status.step) {
-    case 'idle':
-      return 'Works the bias constant out from the live noise.';
-    case 'measuring':
-      return `Measuring the noise: ${Math.round(100 * status.progress)}%`;
-    case 'refused':
-      return status.refusal;
-    case 'measured':
-      return `Measured ${status.constant}. Apply keeps it.`;
-  }
+function describe({ draft, edits }: Form, { progress, refusal }: BiasMeasuring): string {
+  if (progress !== undefined) return `Measuring the noise: ${Math.round(100 * progress)}%`;
+  if (refusal) return refusal;
+  if (edits.measuredConstants) return `Measured ${draft.biasConstant}. Apply keeps it.`;
+  return draft.measuredConstants
+    ? 'The constant was measured, and follows the window.'
+    : 'Works the bias constant out from the live noise.';
 }
 
-export function MeasureBias({ window, constant, onChange }: Props): ReactElement {
-  const [status, setStatus] = useState<Status>({ step: 'idle' });
-  const cancel = useRef<() => void>(undefined);
-  useEffect(() => () => cancel.current?.(), []);
+/** The mean noise power, and where the typed settings put the trace. */
+function NoisePower({ smoothWindow, biasConstant }: Partial<Smoothing>): ReactElement {
+  const readings = useCalmScan((state) => state.readings, SURVEY_MS);
+  const survey = useMemo(() => readings.length > 0 && new NoiseSurvey(readings), [readings]);
+  const shortfallDb = useMemo(
+    () =>
+      survey && !survey.refusal && smoothWindow ? survey.shortfallDb(smoothWindow) : undefined,
+    [survey, smoothWindow],
+  );
+  if (!survey || survey.refusal) return <Note>Mean noise power: unknown</Note>;
+  const power = `Mean noise power: ${formatLevel(survey.meanPowerDbm)} dBm`;
+  if (shortfallDb === undefined || !smoothWindow) return <Note>{power}</Note>;
+  const offDb = biasDb(smoothWindow, biasConstant ?? 0) - shortfallDb;
+  const size = formatLevel(Math.abs(offDb));
+  const place = size === '0.0' ? 'on' : `${size} dB ${offDb < 0 ? 'under' : 'over'}`;
+  return <Note>{`${power}. The trace lies ${place} it.`}</Note>;
+}
 
-  const start = (): void => {
-    if (window === undefined) return;
-    cancel.current = measureBias(
-      window,
-      (progress) => setStatus({ step: 'measuring', progress }),
-      (result) => {
-        if ('refusal' in result) return setStatus({ step: 'refused', ...result });
-        setStatus({ step: 'measured', ...result, before: constant });
-        onChange(String(result.constant));
-      },
-    );
-  };
-  const undo = (before: string): void => {
-    onChange(before);
-    setStatus({ step: 'idle' });
-  };
-  const isBlocked = window === undefined || status.step === 'measuring';
+export function MeasureBias({ form, measuring }: Props): ReactElement {
+  const { edits, edit, review } = form;
+  const isMeasuring = measuring.progress !== undefined;
   return (
     <View style={styles.row}>
-      <Action label="Measure" mode="outlined" disabled={isBlocked} onPress={start} />
-      <View style={styles.note}>
-        <Note isError={status.step === 'refused'}>{describe(status)}</Note>
+      <Action label="Measure" mode="outlined" disabled={isMeasuring} onPress={measuring.start} />
+      <View style={styles.words}>
+        <NoisePower {...review.smoothing} />
+        <Note isError={measuring.refusal !== undefined}>{describe(form, measuring)}</Note>
       </View>
-      {status.step === 'measured' && <Action label="Undo" onPress={() => undo(status.before)} />}
+      {edits.measuredConstants && !isMeasuring && (
+        <Action label="Undo" onPress={() => edit({ measuredConstants: undefined })} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: Layout.gap },
-  note: { flexShrink: 1 },
+  words: { flex: 1 },
 });

@@ -2,9 +2,9 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
+import { useCalmScan } from '../../hooks/useCalmScan';
 import type { Smoothing } from '../../services/spectrum/traceSmoother';
 import { previewSmoothing } from '../../services/spectrum/preview';
-import { useScanStore } from '../../store/scanStore';
 import { evenColumns } from '../Chart/columns';
 import { Note } from '../Sheet/Note';
 import { tracePath } from '../TracePlot/tracePath';
@@ -18,7 +18,7 @@ const WIDTH = 600;
 const HEIGHT = 72;
 
 export const SmoothingPreview = memo(function SmoothingPreview(props: Props): ReactElement {
-  const readings = useScanStore((state) => state.readings);
+  const readings = useCalmScan((state) => state.readings);
   const preview = useMemo(
     () => (isSound(props) && readings.length > 0 ? previewSmoothing(readings, props) : undefined),
     [readings, props],

@@ -6,12 +6,14 @@ import type { Form } from './form';
 import { NumberField } from './NumberField';
 import { MeasureBias } from './MeasureBias';
 import { SmoothingPreview } from './SmoothingPreview';
+import type { BiasMeasuring } from './useBiasMeasuring';
 
 interface Props {
   form: Form;
+  measuring: BiasMeasuring;
 }
 
-export function SmoothingSection({ form }: Props): ReactElement {
+export function SmoothingSection({ form, measuring }: Props): ReactElement {
   const { draft, review, edit } = form;
   const { smoothing } = review;
   const addedDb = smoothing && biasDb(smoothing.smoothWindow, smoothing.biasConstant);
@@ -37,13 +39,7 @@ export function SmoothingSection({ form }: Props): ReactElement {
           onChange={(steadyFloor) => edit({ steadyFloor })}
         />
       </Row>
-      <MeasureBias
-        // A measurement holds for one window only.
-        key={smoothing?.smoothWindow}
-        window={smoothing?.smoothWindow}
-        constant={draft.biasConstant}
-        onChange={(biasConstant) => edit({ biasConstant })}
-      />
+      <MeasureBias form={form} measuring={measuring} />
     </Section>
   );
 }

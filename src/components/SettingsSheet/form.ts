@@ -1,9 +1,10 @@
-import type { Draft, Review, TextField } from '../../store/settingsForm';
+import type { Draft, Edits, Review, TextField } from '../../store/settingsForm';
 
 export interface Form {
   draft: Draft;
   review: Review;
-  edit: (change: Partial<Draft>) => void;
+  edits: Edits;
+  edit: (change: Edits) => void;
 }
 
 export const LABELS: Record<TextField, string> = {

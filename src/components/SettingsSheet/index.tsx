@@ -1,14 +1,15 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { startNewScan } from '../../store/scanActions';
 import { saveConfig, useSavedStore } from '../../store/savedStore';
+import { startNewScan } from '../../store/scanActions';
 import { useScanStore } from '../../store/scanStore';
 import {
   changeOf,
   draftOf,
   reviewDraft,
   startsNewScan,
-  type Draft,
+  withEdit,
+  type Edits,
   type TextField,
 } from '../../store/settingsForm';
 import { closeSheet } from '../../store/sheetStore';
@@ -20,49 +21,75 @@ import { DisplaySection } from './DisplaySection';
 import { LABELS } from './form';
 import { RangeSection } from './RangeSection';
 import { SmoothingSection } from './SmoothingSection';
+import { useBiasMeasuring } from './useBiasMeasuring';
+
+const QUESTIONS = {
+  discard: {
+    title: 'Discard your changes?',
+    text: 'They have not been applied.',
+    noLabel: 'Keep editing',
+    yesLabel: 'Discard',
+  },
+  apply: {
+    title: 'Apply without the measurement?',
+    text: 'Measure has not finished, and its result would be lost.',
+    noLabel: 'Keep measuring',
+    yesLabel: 'Apply without it',
+  },
+};
 
 export function SettingsSheet(): ReactElement {
   const saved = useSavedStore();
   const scanned = useScanStore((state) => state.span);
   // Only the edits are held, so that untouched fields follow an analyzer that connects meanwhile.
-  const [edits, setEdits] = useState<Partial<Draft>>({});
-  const [isAsking, setIsAsking] = useState(false);
-  const edit = useCallback(
-    (change: Partial<Draft>) => setEdits((it) => ({ ...it, ...change })),
-    [],
+  const [edits, setEdits] = useState<Edits>({});
+  const [asked, setAsked] = useState<keyof typeof QUESTIONS>();
+  const edit = useCallback((change: Edits) => setEdits((it) => withEdit(it, change)), []);
+  const measuring = useBiasMeasuring(
+    useCallback(
+      (measuredConstants) => {
+        edit({ measuredConstants });
+        setAsked((it) => (it === 'apply' ? undefined : it));
+      },
+      [edit],
+    ),
   );
   const form = useMemo(() => {
-    const draft = { ...draftOf(saved, scanned), ...edits };
-    return { draft, edit, review: reviewDraft(draft, saved.lastDevice) };
+    const draft = draftOf(saved, edits, scanned);
+    return { draft, edits, edit, review: reviewDraft(draft, saved.lastDevice) };
   }, [saved, scanned, edits, edit]);
 
   const { config, errors } = form.review;
   const [firstFault] = Object.keys(errors) as TextField[];
+  const isMeasuring = measuring.progress !== undefined;
   const isNewScan = startsNewScan(edits) || !saved.lastConfig.span;
   const apply = (): void => {
     closeSheet();
     if (config) (isNewScan ? startNewScan : saveConfig)(changeOf(config, edits, saved.lastConfig));
   };
-  const dismiss = (): void => (Object.keys(edits).length > 0 ? setIsAsking(true) : closeSheet());
+  const dismiss = (): void =>
+    isMeasuring || Object.keys(edits).length > 0 ? setAsked('discard') : closeSheet();
   const note = firstFault ? (
     <Note isError>{`Check ${LABELS[firstFault].split(' (')[0]}`}</Note>
   ) : (
-    isNewScan && <Note>Apply starts a new scan, with a fresh max hold</Note>
+    isNewScan && scanned && <Note>Apply starts a new scan, with a fresh max hold</Note>
   );
   const actions = (
     <>
       <Action label="Cancel" onPress={closeSheet} />
-      <Action label="Apply" mode="contained" disabled={!config} onPress={apply} />
+      <Action
+        label="Apply"
+        mode="contained"
+        disabled={!config}
+        onPress={isMeasuring ? () => setAsked('apply') : apply}
+      />
     </>
   );
-  const question = isAsking && (
+  const question = asked && (
     <Question
-      title="Discard your changes?"
-      text="They have not been applied."
-      noLabel="Keep editing"
-      yesLabel="Discard"
-      onNo={() => setIsAsking(false)}
-      onYes={closeSheet}
+      {...QUESTIONS[asked]}
+      onNo={() => setAsked(undefined)}
+      onYes={asked === 'apply' ? apply : closeSheet}
     />
   );
   return (
@@ -75,7 +102,7 @@ export function SettingsSheet(): ReactElement {
     >
       <ScrollView keyboardShouldPersistTaps="handled">
         <RangeSection form={form} device={saved.lastDevice} />
-        <SmoothingSection form={form} />
+        <SmoothingSection form={form} measuring={measuring} />
         <DisplaySection form={form} />
       </ScrollView>
     </Sheet>

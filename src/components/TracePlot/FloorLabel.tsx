@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { FontSizes } from '../../constants/Layout';
-import type { Trace } from '../../services/spectrum/traceSmoother';
+import type { Floor } from '../../services/spectrum/floorChoice';
 import { formatLevel } from '../../services/units';
 import type { LevelAxis } from './levelAxis';
 
 interface Props {
-  trace: Trace;
+  trace: Floor;
   levels: LevelAxis;
   lineY: number;
 }

@@ -2,12 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { FontSizes } from '../../constants/Layout';
-import type { Peak } from '../../services/spectrum/peaks';
-import { clamp, MHZ } from '../../services/units';
+import type { Peak } from '../../services/spectrum/peaks/peakTracker';
+import { clamp, formatDigits } from '../../services/units';
 import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
 
 interface Props {
-  peaks: Peak[];
+  peaks: readonly Peak[];
   axis: FrequencyAxis;
   toY: (levelDbm: number) => number;
 }
@@ -20,8 +20,6 @@ interface Name {
 
 const WIDTH = 52;
 const RISE = 25;
-/** The ripple on a TV channel gets flags, but no names. */
-const MIN_PROMINENCE_DB = 7;
 
 const PeakName = memo(function PeakName({ text, left, top }: Name): ReactElement {
   return (
@@ -35,14 +33,14 @@ const PeakName = memo(function PeakName({ text, left, top }: Name): ReactElement
 export function PeakNames({ peaks, axis, toY }: Props): ReactElement[] {
   const names: Name[] = [];
   const candidates = peaks
-    .filter((peak) => peak.confidence !== 'low' && peak.prominenceDb >= MIN_PROMINENCE_DB)
+    .filter((peak) => peak.confidence !== 'low')
     .sort((a, b) => b.snrDb - a.snrDb);
-  for (const { freqHz, levelDbm } of candidates) {
+  for (const { freqHz, accuracyHz, levelDbm } of candidates) {
     const left = clamp(Math.round(xOf(axis, freqHz) - WIDTH / 2), 0, axis.width - WIDTH);
     const isFree = names.every((other) => Math.abs(other.left - left) > WIDTH);
     if (!isFree) continue;
     const top = Math.max(0, Math.round(toY(levelDbm)) - RISE);
-    names.push({ text: (freqHz / MHZ).toFixed(3), left, top });
+    names.push({ text: formatDigits(freqHz, accuracyHz), left, top });
   }
   return names
     .sort((a, b) => a.left - b.left)

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
-import type { Confidence } from '../../services/spectrum/peaks';
+import type { Confidence } from '../../services/spectrum/peaks/peakTracker';
 import { shownLevel } from '../Chart/shownLevel';
 import { useSavedStore } from '../../store/savedStore';
 import { selectIsGreyed, useScanStore } from '../../store/scanStore';
@@ -73,7 +73,9 @@ export function Traces({ axis, levels }: Props): ReactElement | null {
         )}
         {toggles.peaks && CONFIDENCES.map(flags)}
       </Svg>
-      {toggles.noiseLine && <FloorLabel trace={frame} levels={levels} lineY={floorY} />}
+      {(toggles.noiseLine || frame.floorOnSignals) && (
+        <FloorLabel trace={frame} levels={levels} lineY={floorY} />
+      )}
       {toggles.peaks && <PeakNames peaks={peaks} axis={axis} toY={toY} />}
     </>
   );

@@ -4,6 +4,7 @@ import type { ScanRequest } from '../analyzer/session';
 import { regrid } from '../spectrum/bins';
 import { Density } from '../spectrum/density';
 import { holdMaximum } from '../spectrum/maxHold';
+import { framesToSurvey } from '../spectrum/noiseSurvey';
 import { ScanProcessor, type Frame } from '../spectrum/scanProcessor';
 import type { Reading } from '../spectrum/signalDetector';
 import type { Smoothing } from '../spectrum/traceSmoother';
@@ -29,6 +30,7 @@ export interface Results {
   /** These two grow in place, with `wholeFrames`. */
   density?: Density;
   waterfall?: WaterfallHistory;
+  /** The last whole frames, oldest first: enough to survey the noise or try other smoothing. */
   readings: readonly Reading[];
   markers: readonly Marker[];
 }
@@ -42,6 +44,7 @@ export class Measurement {
   private sweptBins?: number;
   private maxHoldDbm?: Float32Array;
   private density?: Density;
+  private readings: readonly Reading[] = [];
   private readonly waterfall = new WaterfallHistory();
 
   constructor(
@@ -52,8 +55,8 @@ export class Measurement {
   ) {}
 
   get results(): Results {
-    const { span, frame, sweptBins, maxHoldDbm, density, waterfall, markers } = this;
-    const { freqsHz, readings = [] } = this.processor ?? {};
+    const { span, frame, sweptBins, maxHoldDbm, density, waterfall, readings, markers } = this;
+    const freqsHz = this.processor?.freqsHz;
     const wholeFrames = waterfall.total;
     const layers = { maxHoldDbm, density, waterfall };
     return { span, freqsHz, frame, sweptBins, wholeFrames, ...layers, readings, markers };
@@ -76,10 +79,12 @@ export class Measurement {
     if (!update.isWhole) {
       this.sweptBins = rawDbm.length;
       if (this.waterfall.total > 0) return false;
-      this.frame = processor.preview(rawDbm);
+      this.frame = processor.preview(rawDbm, update.fromBin);
       return true;
     }
-    const { smoothDbm } = (this.frame = processor.process(rawDbm));
+    const { frame, reading } = processor.process(rawDbm);
+    const { smoothDbm } = (this.frame = frame);
+    this.readings = [...this.readings.slice(1 - framesToSurvey(freqsHz.length)), reading];
     this.sweptBins = undefined;
     this.maxHoldDbm = holdMaximum(this.maxHoldDbm, smoothDbm);
     (this.density ??= new Density(freqsHz.length)).add(smoothDbm);

@@ -1,9 +1,8 @@
+import { noiseBins } from './noiseBins';
 import type { Reading } from './signalDetector';
 import { standardDeviation } from './statistics';
-import { TraceSmoother, type Smoothing } from './traceSmoother';
-import { noiseFloor } from './noiseFloor';
-import { movingMedian } from './filters';
-import { MAX_WINDOW } from './bias';
+import { STEADY_FRAMES } from './steadyFloor';
+import { smoothTrace, type Smoothed, type Smoothing } from './traceSmoother';
 
 export interface Preview {
   rawDbm: Float32Array;
@@ -12,21 +11,20 @@ export interface Preview {
   ripple?: { rawDb: number; smoothDb: number };
 }
 
-const NOISE_ABOVE_FLOOR_DB = 5;
 const MIN_NOISE_BINS = 8;
 
 /** What the newest of `readings` would look like under other settings. */
 export function previewSmoothing(readings: readonly Reading[], smoothing: Smoothing): Preview {
-  const smoother = new TraceSmoother(smoothing);
-  if (smoothing.steadyFloor) readings.slice(0, -1).forEach((it) => smoother.smooth(it));
   const latest = readings[readings.length - 1];
-  const { rawDbm, isSignal } = latest;
-  const { smoothDbm } = smoother.smooth(latest);
+  const { rawDbm } = latest;
+  const { smoothDbm } = readings
+    .slice(smoothing.steadyFloor ? -STEADY_FRAMES : -1)
+    .reduce<Smoothed>(({ medians }, it) => smoothTrace(it, smoothing, medians), {
+      smoothDbm: rawDbm,
+      medians: [],
+    });
 
-  // The noise bins must not depend on the settings, or the figures could not be compared.
-  const ground = movingMedian(rawDbm, MAX_WINDOW, 0, isSignal);
-  const limit = noiseFloor(ground) + NOISE_ABOVE_FLOOR_DB;
-  const noise = Array.from(rawDbm.keys()).filter((bin) => !isSignal[bin] && ground[bin] <= limit);
+  const noise = noiseBins(latest);
   if (noise.length < MIN_NOISE_BINS) return { rawDbm, smoothDbm };
   const rippleOf = (levels: Float32Array): number =>
     standardDeviation(noise.map((bin) => levels[bin]));

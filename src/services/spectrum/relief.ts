@@ -7,7 +7,7 @@ const GROUND_REACH = 12;
 const GROUND_BELOW = 1.5;
 const GROUND_ABOVE = 4;
 
-/** Tells how far each bin stands above the ground it is on: the floor, a slope or a TV channel. */
+/** Tells what ground each bin stands on: the floor, a slope or a TV channel. */
 export class Relief {
   readonly envelope: Float32Array;
 
@@ -20,10 +20,10 @@ export class Relief {
   }
 
   /**
-   * The bin's height over the mean of the nearby bins that lie on its own stretch of envelope.
-   * Other carriers and the far side of a step lie off that stretch, and so have no say.
+   * The mean of the nearby bins that lie on the bin's own stretch of envelope, and never less than
+   * the envelope. Other carriers and the far side of a step lie off that stretch, and have no say.
    */
-  height(bin: number, sigmaDb: number): number {
+  groundAt(bin: number, sigmaDb: number): number {
     const { levels, wasSignal } = this;
     const base = this.envelope[bin];
     const lowest = base - GROUND_BELOW * sigmaDb;
@@ -38,15 +38,14 @@ export class Relief {
         count++;
       }
     }
-    return levels[bin] - (count > 0 && sum > base * count ? sum / count : base);
+    return count > 0 && sum > base * count ? sum / count : base;
   }
 
-  /** The envelope settles most bins without a look at their neighbours. */
+  /** Whether a bin stands this high over its ground. The envelope settles most without a look. */
   exceeds(bin: number, heightDb: number, sigmaDb: number): boolean {
     const overEnvelope = this.levels[bin] - this.envelope[bin];
     if (overEnvelope < heightDb) return false;
-    return (
-      overEnvelope >= heightDb + GROUND_ABOVE * sigmaDb || this.height(bin, sigmaDb) >= heightDb
-    );
+    if (overEnvelope >= heightDb + GROUND_ABOVE * sigmaDb) return true;
+    return this.levels[bin] - this.groundAt(bin, sigmaDb) >= heightDb;
   }
 }

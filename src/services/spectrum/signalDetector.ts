@@ -1,112 +1,134 @@
-import { noiseFloor } from './noiseFloor';
-import { NoiseSpread } from './noiseSpread';
+import { averageWith, emptyMemory, sliceMemory, spreadWith, type BinMemory } from './binMemory';
+import { percentileFloor } from './noiseFloor';
 import { Relief } from './relief';
 
-/** A frame's measured levels, and what was learnt about them. */
+/** A frame's measured levels, and what was learnt about them. No setting has a say in it. */
 export interface Reading {
   rawDbm: Float32Array;
-  /** 1 at each bin of a clear, narrow signal. */
+  /** Its number in the scan, from 1. */
+  frame: number;
+  memory: BinMemory;
+  /** 1 at each bin of a narrow signal that is on in this frame. */
   isSignal: Uint8Array;
-  sigmaDb: Float32Array;
+  /** 1 at each bin where the average shows a narrow signal, on now or not. */
+  isLasting: Uint8Array;
+  /** The noise and the wide signals: the average with the narrow ones cut off. */
+  groundDbm: Float32Array;
 }
 
-// Heights are in sigmas of the local noise unless their name says dB.
+// Heights are in sigmas unless their name says dB.
 const STRONG_HEIGHT = 3.9;
-const SKIRT_HEIGHT = 3.2;
 /** A spike this tall and this steep is kept whatever the noise is thought to be. */
 const SPIKE_DB = 15;
 const SPIKE_REACH = 3;
+const NEW_GROUND_HEIGHT = 2.5;
+const SETTLED_FRAMES = 5;
 
-const AVERAGED_FRAMES = 8;
-const MIN_AVERAGED_FRAMES = 3;
-/** In sigmas of the averaged noise. */
-const STEADY_HEIGHT = 4.6;
-const STEADY_MIN_DB = 4;
-/** A steady signal must also show this much in the frame at hand, so that it goes when it stops. */
-const PRESENT_HEIGHT = 1;
-/** One burst may count for no more than this in the average. */
-const AVERAGED_MAX_HEIGHT = 5;
+/** In sigmas of the average. */
+const LASTING_HEIGHT = 4.7;
+/** Real noise is not quite level, however long it is averaged. */
+const LASTING_MIN_DB = 2.1;
+/** At an end of the span the ground is seen from one side, and a slope lifts a bin over it. */
+const END_BINS = 4;
+const END_MIN_DB = 3.2;
+/** The bins beside a lasting one, and this little lower, are the rest of its noise-like top. */
+const SAME_SIGNAL_DB = 4;
+/** A bin that varies this much holds a signal that comes and goes. Its average is neither state. */
+const FITFUL_DB = 5.2;
+/** A lasting signal is off when it reads under half its height, and this far under its average. */
+const OFF_DEPTH = 2.2;
+/** It is also off once the last frames together have read this far under it. */
+const OFF_DRIFT = 2.6;
 
-/** Finds the narrow signals in each frame of one scan: strong ones at once, weak ones over time. */
-export class SignalDetector {
-  private readonly spread: NoiseSpread;
-  private readonly averageHeightDb: Float32Array;
-  /** The variance that noise keeps in the average, as a share of its own. */
-  private averageVariance = 1;
-  private frames = 0;
-  private previousDbm?: Float32Array;
-  private wasSignal: Uint8Array;
+type Past = Pick<Reading, 'frame' | 'memory' | 'isSignal'>;
 
-  constructor(bins: number) {
-    this.spread = new NoiseSpread(bins);
-    this.averageHeightDb = new Float32Array(bins);
-    this.wasSignal = new Uint8Array(bins);
-  }
-
-  read(rawDbm: Float32Array): Reading {
-    const { sigmaDb } = this.spread;
-    const reading = { rawDbm, sigmaDb, isSignal: new Uint8Array(rawDbm.length) };
-    const relief = new Relief(rawDbm, this.wasSignal);
-    markStrong(reading, relief);
-    this.average(reading, relief);
-    if (this.frames >= MIN_AVERAGED_FRAMES) this.markSteady(reading, relief);
-
-    const { previousDbm, wasSignal } = this;
-    if (previousDbm) this.spread.learn(previousDbm, rawDbm, wasSignal, reading.isSignal);
-    this.previousDbm = rawDbm;
-    this.wasSignal = reading.isSignal;
-    return reading;
-  }
-
-  private average({ rawDbm, sigmaDb }: Reading, { envelope }: Relief): void {
-    const { averageHeightDb } = this;
-    const weight = 1 / Math.min(++this.frames, AVERAGED_FRAMES);
-    this.averageVariance = this.averageVariance * (1 - weight) ** 2 + weight ** 2;
-    for (let bin = 0; bin < rawDbm.length; bin++) {
-      const height = rawDbm[bin] - envelope[bin];
-      const limit = AVERAGED_MAX_HEIGHT * sigmaDb[bin];
-      averageHeightDb[bin] += ((height < limit ? height : limit) - averageHeightDb[bin]) * weight;
-    }
-  }
-
-  private markSteady({ isSignal, sigmaDb }: Reading, relief: Relief): void {
-    const { averageHeightDb } = this;
-    const averaged = new Relief(averageHeightDb, this.wasSignal);
-    const { envelope } = averaged;
-    const shrink = Math.sqrt(this.averageVariance);
-    for (let bin = 0; bin < isSignal.length; bin++) {
-      const excess = averageHeightDb[bin] - envelope[bin];
-      if (excess < STEADY_MIN_DB || isSignal[bin]) continue;
-      const sigma = sigmaDb[bin];
-      const needed = Math.max(STEADY_MIN_DB, STEADY_HEIGHT * sigma * shrink);
-      if (!averaged.exceeds(bin, needed, sigma * shrink)) continue;
-      if (relief.exceeds(bin, PRESENT_HEIGHT * sigma, sigma)) isSignal[bin] = 1;
-      // A signal that stopped is forgotten in a frame or two.
-      else averageHeightDb[bin] -= excess / 3;
-    }
-  }
+export function emptyPast(bins: number): Past {
+  return { frame: 0, memory: emptyMemory(bins), isSignal: new Uint8Array(bins) };
 }
 
-function markStrong({ rawDbm, isSignal, sigmaDb }: Reading, relief: Relief): void {
-  const { envelope } = relief;
-  const spikeDbm = noiseFloor(rawDbm) + SPIKE_DB;
-  const stands = (bin: number, height: number): boolean =>
-    relief.exceeds(bin, height * sigmaDb[bin], sigmaDb[bin]);
+export function slicePast({ frame, memory, isSignal }: Past, from: number, to: number): Past {
+  return { frame, memory: sliceMemory(memory, from, to), isSignal: isSignal.subarray(from, to) };
+}
+
+/** Finds a frame's narrow signals: strong ones at once, faint ones over time. It changes nothing. */
+export function readFrame(rawDbm: Float32Array, past: Past): Reading {
+  const frame = past.frame + 1;
+  const { sigmaDb, variationDb } = past.memory;
+  const average = averageWith(past.memory, rawDbm);
+  const { averageDbm, weight, drift } = average;
+  const now = new Relief(rawDbm, past.isSignal);
+  const overTime = new Relief(averageDbm, past.isSignal);
+  const isSignal = findStrong(rawDbm, sigmaDb, now);
+  const isLasting = findLasting({ ...past.memory, ...average }, overTime);
+  const groundDbm = averageDbm.slice();
+  const [envelope, envelopeNow] = [overTime.envelope, now.envelope];
+  const settledWeight = Math.min(frame, SETTLED_FRAMES);
 
   for (let bin = 0; bin < rawDbm.length; bin++) {
-    const level = rawDbm[bin];
-    if (level - envelope[bin] < STRONG_HEIGHT * sigmaDb[bin] || isSignal[bin]) continue;
-    const isSpike = level >= spikeDbm && fallsAway(rawDbm, bin, -1) && fallsAway(rawDbm, bin, 1);
-    if (!isSpike && !stands(bin, STRONG_HEIGHT)) continue;
-    isSignal[bin] = 1;
-    // Past the frame's ends isSignal reads undefined, which ends the skirt.
-    for (let left = bin - 1; isSignal[left] === 0 && stands(left, SKIRT_HEIGHT); left--) {
-      isSignal[left] = 1;
+    const sigma = sigmaDb[bin];
+    if (isLasting[bin] === 1) {
+      const offDepthDb = Math.max((averageDbm[bin] - envelope[bin]) / 2, OFF_DEPTH * sigma);
+      if (rawDbm[bin] >= averageDbm[bin] - offDepthDb && drift[bin] > -OFF_DRIFT) isSignal[bin] = 1;
+      groundDbm[bin] = envelope[bin];
+    } else if (variationDb[bin] > FITFUL_DB || weight[bin] < settledWeight) {
+      // This average says little, so it counts only as far as its neighbours agree.
+      groundDbm[bin] = envelope[bin];
     }
-    for (let right = bin + 1; isSignal[right] === 0 && stands(right, SKIRT_HEIGHT); right++) {
-      isSignal[right] = 1;
+    // A wide signal that has just come on is not in the average yet.
+    if (envelopeNow[bin] - groundDbm[bin] > NEW_GROUND_HEIGHT * sigma)
+      groundDbm[bin] = envelopeNow[bin];
+  }
+  const memory = {
+    lastDbm: rawDbm,
+    ...average,
+    ...spreadWith(past.memory, rawDbm, isSignal, frame),
+  };
+  return { rawDbm, frame, memory, isSignal, isLasting, groundDbm };
+}
+
+function findLasting(
+  { averageDbm, weight, sigmaDb, variationDb }: BinMemory,
+  relief: Relief,
+): Uint8Array {
+  const { envelope } = relief;
+  const isLasting = new Uint8Array(averageDbm.length);
+  for (let bin = 0; bin < averageDbm.length; bin++) {
+    const heightDb = averageDbm[bin] - envelope[bin];
+    if (heightDb < LASTING_MIN_DB || variationDb[bin] > FITFUL_DB) continue;
+    const errorDb = sigmaDb[bin] / Math.sqrt(weight[bin]);
+    const leastDb =
+      bin < END_BINS || bin >= averageDbm.length - END_BINS ? END_MIN_DB : LASTING_MIN_DB;
+    if (!relief.exceeds(bin, Math.max(leastDb, LASTING_HEIGHT * errorDb), errorDb)) continue;
+    isLasting[bin] = 1;
+    const sameSignalDbm = averageDbm[bin] - Math.min(SAME_SIGNAL_DB, heightDb / 2);
+    for (let side = -1; side <= 1; side += 2) {
+      let near = bin + side;
+      for (
+        ;
+        isLasting[near] === 0 &&
+        envelope[near] < sameSignalDbm &&
+        averageDbm[near] >= sameSignalDbm;
+        near += side
+      ) {
+        isLasting[near] = 1;
+      }
     }
   }
+  return isLasting;
+}
+
+function findStrong(rawDbm: Float32Array, sigmaDb: Float32Array, relief: Relief): Uint8Array {
+  const { envelope } = relief;
+  const isStrong = new Uint8Array(rawDbm.length);
+  const spikeDbm = percentileFloor(rawDbm) + SPIKE_DB;
+  for (let bin = 0; bin < rawDbm.length; bin++) {
+    const level = rawDbm[bin];
+    const sigma = sigmaDb[bin];
+    if (level - envelope[bin] < STRONG_HEIGHT * sigma) continue;
+    const isSpike = level >= spikeDbm && fallsAway(rawDbm, bin, -1) && fallsAway(rawDbm, bin, 1);
+    if (isSpike || relief.exceeds(bin, STRONG_HEIGHT * sigma, sigma)) isStrong[bin] = 1;
+  }
+  return isStrong;
 }
 
 function fallsAway(rawDbm: Float32Array, bin: number, direction: number): boolean {

@@ -6,8 +6,15 @@ export function percentile(values: ArrayLike<number>, share: number): number {
   return below + (sorted[Math.ceil(rank)] - below) * (rank % 1);
 }
 
-export function mean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+/** From `first` to `last`, both included. */
+export function meanOver(values: ArrayLike<number>, first: number, last: number): number {
+  let sum = 0;
+  for (let index = first; index <= last; index++) sum += values[index];
+  return sum / (last - first + 1);
+}
+
+export function mean(values: ArrayLike<number>): number {
+  return meanOver(values, 0, values.length - 1);
 }
 
 export function standardDeviation(values: readonly number[]): number {

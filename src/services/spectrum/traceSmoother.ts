@@ -1,8 +1,7 @@
 import { biasDb } from './bias';
 import { movingMedian } from './filters';
-import { FloorSteadier } from './floorSteadier';
-import { liesOnSignals, noiseFloor } from './noiseFloor';
 import type { Reading } from './signalDetector';
+import { steadied, STEADY_FRAMES } from './steadyFloor';
 
 export interface Smoothing {
   smoothWindow: number;
@@ -18,32 +17,27 @@ export const DEFAULT_SMOOTHING: Smoothing = {
   steadyFloor: false,
 };
 
-export interface Trace {
+export interface Smoothed {
   smoothDbm: Float32Array;
-  noiseFloorDbm: number;
-  floorOnSignals: boolean;
+  /** What Steady the floor needs of this frame and the ones before it, for the next. */
+  medians: readonly Float32Array[];
 }
 
-/** Turns one scan's readings into the trace that every view and the export share. */
-export class TraceSmoother {
-  private readonly steadier?: FloorSteadier;
-
-  constructor(private readonly smoothing: Smoothing) {
-    if (smoothing.steadyFloor) this.steadier = new FloorSteadier(smoothing.smoothWindow);
-  }
-
-  smooth({ rawDbm, isSignal, sigmaDb }: Reading): Trace {
-    const { smoothWindow, biasConstant, keepNarrowSignals } = this.smoothing;
-    const kept = keepNarrowSignals ? isSignal : undefined;
-    const medians = movingMedian(rawDbm, smoothWindow, biasDb(smoothWindow, biasConstant), kept);
-    // Signals go in last, so that the steadier's history holds only the ground under them.
-    const smoothDbm = this.steadier?.steady(medians, sigmaDb) ?? medians;
-    if (kept) {
-      for (let bin = kept.indexOf(1); bin >= 0; bin = kept.indexOf(1, bin + 1)) {
-        smoothDbm[bin] = rawDbm[bin];
-      }
+/** The trace that every view and the export share. */
+export function smoothTrace(
+  { rawDbm, isSignal, memory }: Reading,
+  { smoothWindow, biasConstant, keepNarrowSignals, steadyFloor }: Smoothing,
+  pastMedians: Smoothed['medians'],
+): Smoothed {
+  const kept = keepNarrowSignals ? isSignal : undefined;
+  const median = movingMedian(rawDbm, smoothWindow, biasDb(smoothWindow, biasConstant), kept);
+  const medians = steadyFloor ? [...pastMedians.slice(1 - STEADY_FRAMES), median] : [];
+  // Signals go in last, so that the past medians hold only the ground under them.
+  const smoothDbm = steadyFloor ? steadied(medians, smoothWindow, memory.sigmaDb) : median;
+  if (kept) {
+    for (let bin = kept.indexOf(1); bin >= 0; bin = kept.indexOf(1, bin + 1)) {
+      smoothDbm[bin] = rawDbm[bin];
     }
-    const noiseFloorDbm = noiseFloor(smoothDbm);
-    return { smoothDbm, noiseFloorDbm, floorOnSignals: liesOnSignals(noiseFloorDbm, rawDbm) };
   }
+  return { smoothDbm, medians };
 }

@@ -1,0 +1,102 @@
+import { play, settled } from '../../../testkit/quality';
+import { referenceFloor } from '../../../testkit/reference';
+import { Rig } from '../../../testkit/rig';
+import { mhz, noise } from '../../../testkit/scenes';
+import { occupiedBand, oneRowShare, stage } from '../../../testkit/signalQuality';
+import { PLUS } from '../../services/serial/standIn/personalities';
+import { NOISE_DBM, noisyScene } from '../../services/serial/standIn/scenes';
+
+const isFormulas = ({ noiseFloorDbm, smoothDbm }) =>
+  Math.abs(noiseFloorDbm - referenceFloor([...smoothDbm])) < 1e-3;
+const floorsOf = (frames) => frames.map(({ noiseFloorDbm }) => noiseFloorDbm);
+const within = (bin, ...ranges) => ranges.some(([first, last]) => bin >= first && bin <= last);
+
+function expectAllNear(floors, dbm, reachDb) {
+  expect(Math.min(...floors)).toBeGreaterThan(dbm - reachDb);
+  expect(Math.max(...floors)).toBeLessThan(dbm + reachDb);
+}
+
+test('with 21 of 23 TV channels on, the floor is the noise and microphones are listed', async () => {
+  const starts = Array.from({ length: 23 }, (_, index) => 470 + 6 * index).filter(
+    (it) => it !== 518 && it !== 566,
+  );
+  const channels = starts.map((start, index) => ({
+    ...mhz(start + 0.3, start + 5.7),
+    levelDbm: -87 + ((index * 7) % 25),
+  }));
+  const carriers = [
+    { freqHz: 520.4e6, levelDbm: -90 },
+    { freqHz: 568.1e6, levelDbm: -85 },
+  ];
+  const rig = new Rig({ span: mhz(470, 608) });
+  rig.standIn.plugIn({ ...PLUS, inputStage: 0 }, noisyScene({ channels, carriers }));
+  const frames = [];
+  while (frames.length < 20) frames.push(await rig.nextFrame());
+  expectAllNear(floorsOf(frames), NOISE_DBM, 2);
+  for (const carrier of carriers) {
+    expect(oneRowShare(frames, carrier)).toBe(1);
+    const { snrDb } = frames[19].peaks.find(
+      ({ freqHz }) => Math.abs(freqHz - carrier.freqHz) < 25e3,
+    );
+    expect(Math.abs(snrDb - (carrier.levelDbm - NOISE_DBM))).toBeLessThan(1.5);
+  }
+  expect([frames[19].peaks.length, frames[19].allPeaks.length]).toEqual([20, 23]);
+});
+
+test.each([
+  ['a dip of 6 dB', (bin) => (within(bin, [40, 49]) ? -106 : -100)],
+  ['a band change of 5 dB near one end', (bin) => (bin < 12 ? -105 : -100)],
+  ['one deep notch of 4 bins', (bin) => (within(bin, [40, 43]) ? -120 : -100)],
+  ['single bins that read far too low', (bin) => (bin % 16 === 0 ? -120 : -100)],
+  ['TV over two thirds of the span', (bin) => (bin < 74 ? -70 : -100)],
+])("the floor stays the formula's beside %s", async (_, ground) => {
+  expect((await play(noise({ ground, frames: 60 }))).every(isFormulas)).toBe(true);
+});
+
+test.each([0.72, 0.74, 0.76, 0.78])('at an occupancy of %d it does not hop', async (occupied) => {
+  const frames = settled((await stage(occupiedBand(112, occupied, 3), { frames: 300 })).frames);
+  const hops = frames.slice(1).filter((frame, at) => {
+    const jumpDb = Math.abs(frame.noiseFloorDbm - frames[at].noiseFloorDbm);
+    return isFormulas(frame) !== isFormulas(frames[at]) && jumpDb > 1.5;
+  });
+  expect(hops.length).toBeLessThanOrEqual(2);
+});
+
+test('a window that fills the gaps in does not lift the floor', async () => {
+  const ground = (bin) => (bin % 18 < 6 ? -100 : -70);
+  expectAllNear(floorsOf(await play(noise({ ground, frames: 30 }), { smoothWindow: 15 })), -100, 2);
+});
+
+test('wide bursts that fill the span do not move it, even in their own frame', async () => {
+  const ground = (bin, frame) => (frame % 5 === 4 && within(bin, [5, 106]) ? -70 : -100);
+  expectAllNear(floorsOf(await play(noise({ ground, frames: 40 }))), -100.5, 2);
+});
+
+test.each([20, -20])('it follows at once when every level moves by %d dB', async (db) => {
+  const frames = await play(
+    noise({ ground: (_, frame) => (frame < 20 ? -90 : db - 90), frames: 30 }),
+  );
+  expectAllNear(floorsOf(frames.slice(20)), db - 91, 2);
+  expect(frames.some(({ floorOnSignals }) => floorOnSignals)).toBe(false);
+});
+
+test("once the signals go, it is soon the formula's again", async () => {
+  const ground = (bin, frame) => (frame < 30 && within(bin, [5, 106]) ? -70 : -100);
+  const frames = await play(noise({ ground, frames: 40 }));
+  expect(frames.slice(0, 30).some(isFormulas)).toBe(false);
+  expect(frames.slice(35).every(isFormulas)).toBe(true);
+});
+
+test('it warns where gaps show that there is noise, but too little of it', async () => {
+  const warns = async (...gaps) => {
+    const ground = (bin) => (within(bin, ...gaps) ? -100 : -70);
+    return (await play(noise({ ground, frames: 20 }))).map(({ floorOnSignals }) => floorOnSignals);
+  };
+  expect(await warns([50, 53])).toEqual(Array(20).fill(true));
+  expect(await warns([20, 22], [80, 82])).toEqual(Array(20).fill(false));
+});
+
+test('the deep fades of one frame of noise raise no warning', async () => {
+  const { frames } = await stage({}, { bins: 5000, frames: 2 });
+  expect(frames.map(({ floorOnSignals }) => floorOnSignals)).toEqual([false, false]);
+});

@@ -1,0 +1,39 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { useScanStore, type ScanState } from '../store/scanStore';
+
+/** Quick enough that a carrier is listed within half a second, and slow enough to be read. */
+const READ_OUT_MS = 250;
+/** An update that is held back usually goes with the next one, and otherwise after this share more. */
+const GRACE = 0.6;
+
+/** Follows the scan a few times a second, for what is read and not watched. */
+export function useCalmScan<Value>(
+  select: (state: ScanState) => Value,
+  periodMs = READ_OUT_MS,
+): Value {
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      let shownAt = -Infinity;
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const show = (): void => {
+        clearTimeout(timer);
+        timer = undefined;
+        shownAt = Date.now();
+        onChange();
+      };
+      const unsubscribe = useScanStore.subscribe((state, before) => {
+        const sinceMs = Math.abs(Date.now() - shownAt);
+        // Only the stream of frames is calmed: what the user or the link did shows at once.
+        const isNextFrame = state.frame !== before.frame && state.waterfall === before.waterfall;
+        if (!isNextFrame || !before.frame || sinceMs >= periodMs) return show();
+        timer ??= setTimeout(show, periodMs * (1 + GRACE) - sinceMs);
+      });
+      return () => {
+        unsubscribe();
+        clearTimeout(timer);
+      };
+    },
+    [periodMs],
+  );
+  return useSyncExternalStore(subscribe, () => select(useScanStore.getState()));
+}

@@ -1,37 +1,84 @@
-import { existsSync, readFileSync } from 'node:fs';
 import { Framer } from '../src/services/analyzer/framer';
+import { toLevels, type Receiver } from '../src/services/analyzer/levels';
 import { parseMessage } from '../src/services/analyzer/messages';
-import { UnitState } from '../src/services/analyzer/unitState';
-import { parseRecording, type Recording } from '../src/services/serial/standIn/recording';
+import { Stitcher } from '../src/services/analyzer/stitcher';
+import type { Bins } from '../src/services/analyzer/subBand';
+import type { Recording } from '../src/services/serial/standIn/recording';
+
+export interface Capture {
+  /** Absent when the bytes hold no sweep whose frequencies are known. */
+  recording?: Recording;
+  /** How many lines it holds of each kind. */
+  lines: Record<string, number>;
+  /** Whole sweeps that are part of no frame: stale ones, and those of other ranges. */
+  sweepsLeftOut: number;
+}
+
+interface Range extends Bins {
+  sweeps: number;
+}
+
+const lastHz = ({ startHz, stepHz, points }: Bins): number => startHz + stepHz * (points - 1);
 
 /**
- * Reads an analyzer's own bytes. Sweeps carry no frequencies, so these come from a configuration
- * line in the capture, or else from a JSON recording of the same name.
+ * Reads an analyzer's own bytes. Sweeps carry no frequencies, so these come from the configuration
+ * line before them, or else from `assumed`. The sub-bands of a wide scan are stitched.
  */
-export function recordingFromCapture(path: string): Recording {
-  const unit = new UnitState();
-  const sweepsDbm: number[][] = [];
-  const twinPath = path.replace(/\.bin$/i, '.json');
-  let bins: Omit<Recording, 'sweepsDbm'> | undefined;
+export function readCapture(bytes: Uint8Array, assumed?: Bins): Capture {
+  const receiver: Receiver = {};
+  const lines: Capture['lines'] = {};
+  const ranges = new Map<string, Range>();
+  const sweeps: { range: Range; levelsDbm: Float32Array }[] = [];
 
-  new Framer((line) => {
+  const take = (line: Uint8Array): void => {
     const message = parseMessage(line);
-    unit.hear(message);
-    if (message.kind !== 'sweep') return;
-    const now = unit.configuration;
-    if (now && bins && (now.startHz !== bins.startHz || now.stepHz !== bins.stepHz)) {
-      throw new Error('its range changes part of the way through');
-    }
-    bins ??=
-      now ?? (existsSync(twinPath) ? parseRecording(readFileSync(twinPath, 'utf8')) : undefined);
-    if (message.samples.length === bins?.points)
-      sweepsDbm.push([...unit.toLevels(message.samples)]);
-  }).push(readFileSync(path));
+    lines[message.kind] = (lines[message.kind] ?? 0) + 1;
+    if (message.kind === 'identity') receiver.identity = message.identity;
+    if (message.kind === 'configuration') receiver.configuration = message.configuration;
+    if (message.kind === 'calibration') receiver.isCalibrated = message.isCalibrated;
+    if (message.kind === 'inputStage') receiver.inputStage = message.value;
+    const bins = receiver.configuration ?? assumed;
+    if (message.kind !== 'sweep' || message.samples.length !== bins?.points) return;
+    const { startHz, stepHz, points } = bins;
+    const key = [startHz, stepHz, points].join();
+    const range = ranges.get(key) ?? { startHz, stepHz, points, sweeps: 0 };
+    ranges.set(key, range);
+    range.sweeps++;
+    sweeps.push({ range, levelsDbm: toLevels(message.samples, receiver) });
+  };
+  const framer = new Framer(take);
+  framer.push(bytes);
+  if (framer.unfinishedLine.length > 0) lines.unfinished = 1;
 
-  if (!bins || sweepsDbm.length === 0) {
-    throw new Error(
-      'it needs sweeps, and a configuration line or a JSON recording of the same name',
-    );
+  const layout = adjoining([...ranges.values()].filter(({ stepHz }) => stepHz > 0));
+  if (layout.length === 0) return { lines, sweepsLeftOut: lines.sweep ?? 0 };
+  const span = { startHz: layout[0].startHz, stopHz: lastHz(layout[layout.length - 1]) };
+  const stitcher = new Stitcher(layout, span);
+  const sweepsDbm: number[][] = [];
+  let frame: Float32Array[] = [];
+  for (const { range, levelsDbm } of sweeps) {
+    if (range !== layout[frame.length] || frame.push(levelsDbm) < layout.length) continue;
+    sweepsDbm.push(Array.from(stitcher.stitch(frame).rawDbm));
+    frame = [];
   }
-  return { startHz: bins.startHz, stepHz: bins.stepHz, points: bins.points, sweepsDbm };
+  const points = stitcher.freqsHz.length;
+  const stepHz = (span.stopHz - span.startHz) / (points - 1);
+  const recording =
+    sweepsDbm.length > 0 ? { startHz: span.startHz, stepHz, points, sweepsDbm } : undefined;
+  return { recording, lines, sweepsLeftOut: lines.sweep - sweepsDbm.length * layout.length };
+}
+
+/** The range that was swept most, with those of its kind that carry it on at either end. */
+function adjoining(ranges: Range[]): Range[] {
+  const byUse = ranges.sort((a, b) => b.sweeps - a.sweeps);
+  const follows = (below: Range, above: Range): boolean =>
+    above.points === below.points &&
+    Math.abs(above.stepHz - below.stepHz) < below.stepHz / 50 &&
+    above.startHz - below.startHz > below.stepHz / 2 &&
+    above.startHz - lastHz(below) < 1.5 * below.stepHz;
+  const chain = byUse.slice(0, 1);
+  for (let next; (next = byUse.find((it) => follows(chain[chain.length - 1], it)));)
+    chain.push(next);
+  for (let next; (next = byUse.find((it) => follows(it, chain[0])));) chain.unshift(next);
+  return chain;
 }

@@ -1,13 +1,13 @@
-import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { parseRecording, type Recording } from '../src/services/serial/standIn/recording';
+import { parseRecording } from '../src/services/serial/standIn/recording';
 import { biasDb } from '../src/services/spectrum/bias';
 import { mean } from '../src/services/spectrum/statistics';
 import { formatFrequency, formatLevel, formatRange } from '../src/services/units';
 import { readNumber, type NumberField } from '../src/store/numberSettings';
 import { playRecording, type Playback, type Played } from '../testkit/playRecording';
-import { recordingFromCapture } from './capture';
+import type { Capture } from './capture';
+import { loadPlayable } from './loadPlayable';
 
 const USAGE =
   'Usage: npm run replay -- FILE [--window N] [--bias K|measure] [--plain-median] [--steady] [--json]';
@@ -19,21 +19,24 @@ function setting(field: NumberField, flag: string, typed?: string): Playback {
   return { [field]: value };
 }
 
-function load(file: string): Recording {
-  // npm runs scripts in the project's root, and names the folder where it was called.
-  const path = resolve(process.env.INIT_CWD ?? '.', file);
-  if (/\.bin$/i.test(file)) return recordingFromCapture(path);
-  return parseRecording(new TextDecoder().decode(readFileSync(path)));
+function describeLines({ lines, sweepsLeftOut }: Capture): string[] {
+  const { malformed = 0, ...sound } = lines;
+  const kinds = Object.entries(sound).map(([kind, count]) => `${count} ${kind}`);
+  return [
+    `Malformed lines: ${malformed}`,
+    ...(kinds.length > 0 ? [`Other lines: ${kinds.join(', ')}`] : []),
+    ...(sweepsLeftOut > 0 ? [`Sweeps that are part of no frame: ${sweepsLeftOut}`] : []),
+  ];
 }
 
-function summarise({ frames, smoothing, malformedLines }: Played): string {
+function summarise({ frames, smoothing }: Played, capture: Capture): string {
   const { freqsHz, peaks } = frames[frames.length - 1];
   const { smoothWindow, biasConstant } = smoothing;
   const floorDbm = mean(frames.map(({ noiseFloorDbm }) => noiseFloorDbm));
   const isOnSignals = frames.filter((it) => it.floorOnSignals).length > frames.length / 2;
   return [
     `${frames.length} frames of ${freqsHz.length} bins, ${formatRange(freqsHz[0], freqsHz[freqsHz.length - 1])}`,
-    `Malformed lines: ${malformedLines}`,
+    ...describeLines(capture),
     `Window ${smoothWindow}, bias constant ${biasConstant} (+${biasDb(smoothWindow, biasConstant).toFixed(2)} dB)`,
     `Mean floor: ${formatLevel(floorDbm)} dBm${isOnSignals ? ', on signals that fill the span' : ''}`,
     `Peaks in the last frame: ${peaks.length}`,
@@ -65,16 +68,24 @@ async function main(): Promise<void> {
     steadyFloor: values.steady ?? false,
   };
 
-  let played: Played;
+  let capture: Capture;
+  let played: Played | undefined;
   try {
-    played = await playRecording(load(file), playback);
+    // npm runs scripts in the project's root, and names the folder where it was called.
+    capture = loadPlayable(resolve(process.env.INIT_CWD ?? '.', file));
+    played =
+      capture.recording && (await playRecording(parseRecording(capture.recording), playback));
   } catch (error) {
     throw new Error(`Cannot play ${file}: ${(error as Error).message}`);
   }
+  if (!played)
+    return console[values.json ? 'error' : 'log'](
+      ['No frames', ...describeLines(capture)].join('\n'),
+    );
   if (played.measurement && 'refusal' in played.measurement) {
     console.error(`The bias was not measured. ${played.measurement.refusal}`);
   }
-  if (!values.json) return console.log(summarise(played));
+  if (!values.json) return console.log(summarise(played, capture));
   for (const { freqsHz, rawDbm, smoothDbm, noiseFloorDbm, peaks } of played.frames) {
     const arrays = { freqsHz: [...freqsHz], rawDbm: [...rawDbm], smoothDbm: [...smoothDbm] };
     const listed = peaks.map(({ freqHz, levelDbm, snrDb, confidence }) => ({

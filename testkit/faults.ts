@@ -4,7 +4,7 @@ import type { Rig } from './rig';
 type Fault = (rig: Rig, random: Random) => void | Promise<void>;
 
 /** Damages the next piece from the analyzer that `isTarget` picks. */
-function damageOnce(
+export function damageOnce(
   { standIn }: Rig,
   damage: (bytes: number[]) => number[],
   isTarget: (bytes: number[]) => boolean = (bytes) => bytes.length > 8,
@@ -16,8 +16,29 @@ function damageOnce(
   };
 }
 
-const isEcho = (bytes: number[]): boolean => String.fromCharCode(...bytes.slice(0, 5)) === '#C2-F';
+const startsWith =
+  (text: string) =>
+  (bytes: number[]): boolean =>
+    String.fromCharCode(...bytes.slice(0, text.length)) === text;
+const isEcho = startsWith('#C2-F');
+const isText = (bytes: number[]): boolean => isEcho(bytes) || startsWith('RF Explorer')(bytes);
 const below = (limit: number, random: Random): number => Math.floor(limit * random());
+
+export const flipped = (bytes: number[], bit: number): number[] =>
+  bytes.map((byte, index) => (index === bit >> 3 ? byte ^ (1 << (bit & 7)) : byte));
+
+/** Until the function that it gives is called, the line loses this share of its bytes. */
+export function loseBytes({ standIn }: Rig, share: number, random: Random): () => void {
+  standIn.tamper = (bytes) => bytes.filter(() => random() >= share);
+  return () => (standIn.tamper = (bytes): number[] => bytes);
+}
+
+export async function sendJunkEachSecond({ standIn, clock }: Rig, seconds: number): Promise<void> {
+  for (let second = 0; second < seconds; second++) {
+    standIn.injectLines('#junk');
+    await clock.run(1000);
+  }
+}
 
 /** What can go wrong in mid-scan, and must pass with no help from the user. */
 export const FAULTS: Record<string, Fault> = {
@@ -62,9 +83,41 @@ export const FAULTS: Record<string, Fault> = {
     await clock.run(below(500, random));
     link.play();
   },
-  'a trip to the background': async ({ link, clock }, random) => {
-    link.setForeground(false);
-    await clock.run(below(1500, random));
-    link.setForeground(true);
+  'a trip to the background': async (rig, random) => {
+    rig.setOnScreen(false);
+    await rig.clock.run(below(1500, random));
+    rig.setOnScreen(true);
   },
+  'a flipped bit in a reply': (rig, random) =>
+    damageOnce(rig, (bytes) => flipped(bytes, below(8 * bytes.length, random)), isText),
+  'a stray line': ({ standIn }, random) => {
+    const lines = [
+      '#a2',
+      '#C3-M:060,255,01.31',
+      '#C2-M:010,255,03.40',
+      '#C+\x04',
+      'DSP:3',
+      '#BAT:87',
+    ];
+    standIn.injectLines(lines[below(lines.length, random)]);
+  },
+  'a junk line each second': (rig) => sendJunkEachSecond(rig, 5),
+  'a spell of lost bytes': async (rig, random) => {
+    const mend = loseBytes(rig, 0.003, random);
+    await rig.clock.run(6000);
+    mend();
+  },
+  'a dead line': async ({ standIn, clock }, random) => {
+    standIn.isSilent = true;
+    await clock.run(8000 + below(4000, random));
+    standIn.isSilent = false;
+  },
+  'being switched off and on': async ({ standIn, clock }) => {
+    standIn.analyzer?.switchOff();
+    await clock.run(11_000);
+    standIn.analyzer?.reboot();
+  },
+  'a stall of the app': (rig, random) => rig.stall(500 + below(4500, random)),
+  'a reader that dies': ({ standIn }) => standIn.failReading(),
+  'screen dumps': ({ standIn: { analyzer } }) => void (analyzer && (analyzer.sendsDumps = true)),
 };

@@ -21,7 +21,6 @@ export interface Played {
   readings: readonly Reading[];
   smoothing: Smoothing;
   measurement?: BiasMeasurement;
-  malformedLines: number;
 }
 
 export const TOO_SHORT = 'The recording ends before the measurement does.';
@@ -37,21 +36,21 @@ export async function playRecording(
   const meter = measures ? new BiasMeter() : undefined;
   let measurement: BiasMeasurement | undefined;
   const frames: Frame[] = [];
-  while (frames.length < recording.sweepsDbm.length) {
-    frames.push(await rig.nextFrame());
-    if (!meter || measurement) continue;
-    const { readings } = rig.snapshot;
-    measurement = meter.add(readings[readings.length - 1]);
+  rig.onFrame = (frame): void => {
+    frames.push(frame);
+    const reading = rig.snapshot.readings.at(-1);
+    if (!meter || !reading || measurement) return;
+    measurement = meter.add(reading);
     if (measurement && 'constants' in measurement) {
       rig.restart({ biasConstant: constantFor(measurement.constants, rig.settings.smoothWindow) });
     }
-  }
+  };
+  while (frames.length < recording.sweepsDbm.length) await rig.nextFrame();
   if (meter) measurement ??= { refusal: TOO_SHORT };
   return {
     frames,
     readings: rig.snapshot.readings,
     smoothing: rig.settings,
     measurement,
-    malformedLines: rig.link.malformed.total,
   };
 }

@@ -17,7 +17,7 @@ export function recordingPath(file: string): string {
 }
 
 export function loadRecording(name: string): Recording {
-  return parseRecording(readFileSync(recordingPath(`${name}.json`), 'utf8'));
+  return parseRecording(JSON.parse(readFileSync(recordingPath(`${name}.json`), 'utf8')));
 }
 
 export function binRange(first: number, last: number): number[] {

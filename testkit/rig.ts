@@ -1,5 +1,6 @@
 import type { DeviceInfo } from '../src/services/analyzer/device';
-import type { AnalyzerLink, ConnectionState } from '../src/services/analyzer/link';
+import type { AnalyzerLink } from '../src/services/analyzer/link';
+import type { ConnectionState } from '../src/services/analyzer/linkStates';
 import type { LinkError } from '../src/services/analyzer/linkErrors';
 import { LiveScan, NO_SCAN, type ScanSnapshot } from '../src/services/scan/liveScan';
 import type { ScanSettings } from '../src/services/scan/measurement';
@@ -8,6 +9,7 @@ import { StandIn } from '../src/services/serial/standIn/standIn';
 import { VirtualClock } from '../src/services/serial/standIn/virtualClock';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { DEFAULT_SAVED_STATE, scanSettingsOf } from '../src/store/savedState';
+import { AppTimers } from './appTimers';
 
 export interface TimedFrame extends Frame {
   completedAt: number;
@@ -19,6 +21,7 @@ const PATIENCE_MS = 120_000;
 export class Rig {
   readonly clock = new VirtualClock();
   readonly standIn = new StandIn(this.clock);
+  readonly timers = new AppTimers(this.clock);
   readonly scan: LiveScan;
   readonly states: ConnectionState[] = [];
   settings: ScanSettings;
@@ -32,7 +35,7 @@ export class Rig {
   /** Takes the settings that differ from the app's defaults. */
   constructor(settings: Partial<ScanSettings> = {}) {
     this.settings = { ...scanSettingsOf(DEFAULT_SAVED_STATE.lastConfig), ...settings };
-    this.scan = new LiveScan(new FramedPort(this.standIn), this.clock, this.settings, {
+    this.scan = new LiveScan(new FramedPort(this.standIn), this.timers, this.settings, {
       onSnapshot: (snapshot) => this.take(snapshot),
       onDevice: (device) => (this.device = device),
       onFlood: () => this.floods++,
@@ -57,12 +60,36 @@ export class Rig {
     this.scan.restart(this.settings, () => undefined);
   }
 
-  /** Throws when the link fails or stays silent instead. */
+  /** As Android does it, with the app's timers stopped meanwhile. */
+  setOnScreen(isOnScreen: boolean): void {
+    if (isOnScreen) this.timers.resume();
+    this.link.setForeground(isOnScreen);
+    if (!isOnScreen) this.timers.stop();
+  }
+
+  /** The app's thread stands still, and then fires its timers before it reads what has piled up. */
+  async stall(ms: number): Promise<void> {
+    this.timers.stop();
+    this.standIn.hold(true);
+    await this.clock.run(ms);
+    this.timers.resume();
+    this.standIn.hold(false);
+  }
+
+  /** Throws when the link comes to an error or stays silent instead. */
   async nextFrame(): Promise<TimedFrame> {
-    const before = this.wholeFrame;
-    await this.clock.run(PATIENCE_MS, () => this.wholeFrame !== before || this.state === 'error');
+    const [before, { error }] = [this.wholeFrame, this];
+    const hasFailed = (): boolean => this.error !== undefined && this.error !== error;
+    await this.clock.run(PATIENCE_MS, () => this.wholeFrame !== before || hasFailed());
     if (this.wholeFrame && this.wholeFrame !== before) return this.wholeFrame;
     throw new Error(this.error?.text ?? `No frame came, and the link is ${this.state}`);
+  }
+
+  /** Whether a whole frame comes within `ms`, whatever errors show meanwhile. */
+  async heals(ms: number): Promise<boolean> {
+    const before = this.wholeFrame;
+    await this.clock.run(ms, () => this.wholeFrame !== before);
+    return this.wholeFrame !== before && this.state === 'scanning';
   }
 
   private take(snapshot: ScanSnapshot): void {

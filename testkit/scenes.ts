@@ -19,7 +19,9 @@ export const signatureScene: Scene = ({ startHz, stepHz, points }) =>
 
 /** The bins whose level is not the signature's, beyond the wire's half-dB steps. */
 export function misplacedBins({ freqsHz, rawDbm }: Frame): number[] {
-  return [...freqsHz].filter((hz, bin) => Math.abs(rawDbm[bin] - signatureDbm(hz)) > 0.4);
+  return [...freqsHz.subarray(0, rawDbm.length)].filter(
+    (hz, bin) => Math.abs(rawDbm[bin] - signatureDbm(hz)) > 0.4,
+  );
 }
 
 /** Gaussian noise around `ground(bin, frame)`. */

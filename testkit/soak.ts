@@ -9,6 +9,8 @@ import { FAULTS } from './faults';
 export interface Soak {
   frames: number;
   faults: number;
+  /** Faults after which no frame came in time, and errors that showed with no fault to explain them. */
+  unhealed: number;
   errors: number;
   overflows: number;
   /** Against a tally kept apart from the scan's own. */
@@ -23,8 +25,9 @@ export interface Soak {
 
 const HOUR_MS = 3_600_000;
 const REPLUGS_PER_FAULT = 2;
+const HEALING_MS = 10_000;
 
-/** Scans for hours of virtual time, with evenly spaced replugs and a random fault after every second. */
+/** Scans for hours of virtual time, with evenly spaced replugs and each fault in turn after every second one. */
 export async function soak(hours: number, replugs: number, seed: number): Promise<Soak> {
   const random = seededRandom(seed);
   const rig = new Rig({ span: { startHz: 95e6, stopHz: 105e6 }, fineResolution: true });
@@ -35,7 +38,7 @@ export async function soak(hours: number, replugs: number, seed: number): Promis
   rig.scan.reset('density');
   const highest = Array.from(freqsHz, () => -Infinity);
   const tally = new Float64Array(freqsHz.length * LEVEL_BUCKETS);
-  const result = { frames: 0, faults: 0, errors: 0, listeners: 0, timers: 0 };
+  const result = { frames: 0, faults: 0, unhealed: 0, errors: 0, listeners: 0, timers: 0 };
   const memoryBytes: number[] = [];
 
   rig.onFrame = ({ smoothDbm }): void => {
@@ -53,15 +56,14 @@ export async function soak(hours: number, replugs: number, seed: number): Promis
   for (let replug = 1; replug <= replugs; replug++) {
     standIn.replug();
     await clock.run((random() * periodMs) / 2);
+    result.errors += rig.states.filter((it) => it === 'error').length;
     if (replug % REPLUGS_PER_FAULT === 0) {
-      await faults[Math.floor(random() * faults.length)](rig, random);
-      result.faults++;
+      await faults[result.faults++ % faults.length](rig, random);
+      if (!(await rig.heals(HEALING_MS))) result.unhealed++;
     }
-    await clock.run(replug * periodMs - clock.now());
     // The rig's own records must not pass for a leak.
-    result.errors += rig.states
-      .splice(0, rig.states.length - 1)
-      .filter((it) => it === 'error').length;
+    rig.states.length = 0;
+    await clock.run(Math.max(0, replug * periodMs - clock.now()));
     unit.commands.length = 0;
     if (clock.now() + 1 >= (memoryBytes.length + 1) * HOUR_MS) memoryBytes.push(memoryInUse());
   }

@@ -3,16 +3,25 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { recordingPath } from '../../testkit/recordings';
+import { Rig } from '../../testkit/rig';
+import { mhz } from '../../testkit/scenes';
+import { COMBO, PLUS } from '../services/serial/standIn/personalities';
+import { noisyScene } from '../services/serial/standIn/scenes';
+import { lineBytes } from '../services/serial/standIn/simulatedAnalyzer';
 import { withRecordings } from './support/sweeps';
 
 const folder = mkdtempSync(join(tmpdir(), 'replay-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 const replay = (...args) =>
-  spawnSync(process.execPath, [require.resolve('tsx/cli'), 'scripts/replay.ts', ...args], {
-    encoding: 'utf8',
-    maxBuffer: 1e8,
-  });
+  spawnSync(
+    process.execPath,
+    ['--max-old-space-size=512', '--import', 'tsx', 'scripts/replay.ts', ...args],
+    {
+      encoding: 'utf8',
+      maxBuffer: 1e8,
+    },
+  );
 
 function saved(change = {}) {
   const path = join(folder, 'recording.json');
@@ -53,4 +62,64 @@ withRecordings("an analyzer's own bytes replay like their JSON twin", () => {
   );
   expect(bytes.trim().split('\n')).toHaveLength(200);
   expect(bytes === json).toBe(true);
+});
+
+function written(name, content) {
+  writeFileSync(join(folder, name), content);
+  return join(folder, name);
+}
+
+test('damaged sweeps in a capture are counted', () => {
+  const configuration = '#C2-F:0470000,0100000,-010,-120,0112,0,000,0240000,0960000,0300000';
+  const sweeps = Array.from({ length: 200 }, (_, at) => [
+    0x24,
+    0x53,
+    112,
+    ...Array(at % 4 === 1 ? 109 : 112).fill(200),
+    13,
+    10,
+  ]);
+  const { stdout } = replay(
+    written('damaged.bin', Buffer.from([...lineBytes(configuration), ...sweeps.flat()])),
+  );
+  expect(stdout).toMatch(/^150 frames of 112 bins.*\nMalformed lines: 50\n/);
+});
+
+test('15 MB of quoted levels are refused at the first, and a larger file by its size', () => {
+  const sweepsDbm = Array(16_000).fill(Array(112).fill('-100.5'));
+  expect(replay(saved({ points: 112, sweepsDbm })).stderr).toContain(
+    'sweepsDbm.0: level 0 is "-100.5", and not a number',
+  );
+  expect(replay(written('large.bin', Buffer.alloc(33e6))).stderr).toContain(
+    'over the limit of 32 MB',
+  );
+});
+
+test.each([
+  ['a wide scan', COMBO, mhz(470, 698), /^\d+ frames of 2332 bins, 470–/],
+  [
+    'one sub-band whose configuration is long past',
+    PLUS,
+    mhz(515, 525),
+    /^5\d\d frames of 112 bins, 515–/,
+  ],
+])('the connection report of %s plays', async (_, personality, span, summary) => {
+  const rig = new Rig({ span });
+  rig.standIn.plugIn(personality, noisyScene({ carriers: [{ freqHz: 520e6, levelDbm: -35 }] }));
+  await rig.clock.run(200_000);
+  const { stdout } = replay(written('report.json', JSON.stringify(rig.link.report())));
+  expect(stdout).toMatch(summary);
+  expect(stdout).toMatch(/520\.00 MHz +-3[5-7]\.\d dBm/);
+});
+
+test('a report with no sweeps tells what its lines were', async () => {
+  const rig = new Rig();
+  rig.standIn.plugIn(COMBO, noisyScene());
+  rig.standIn.tamper = () => lineBytes('$GPGGA,123519,4807.038,N');
+  await rig.clock.run(1000);
+  const { status, stdout } = replay(written('report.json', JSON.stringify(rig.link.report())));
+  expect([status, stdout]).toEqual([
+    0,
+    expect.stringMatching(/^No frames\nMalformed lines: [1-9]/),
+  ]);
 });

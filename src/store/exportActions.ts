@@ -1,10 +1,10 @@
 import { toWorkbenchCsv } from '../services/files/csv';
 import { exportName } from '../services/files/fileNames';
-import { shareCsv } from '../services/files/share';
 import { exportFolder as folder, newestFirst, recordOf } from './exportFolder';
 import type { ExportRecord } from './savedState';
 import { useSavedStore } from './savedStore';
 import { selectHasWholeFrame, useScanStore } from './scanStore';
+import { shareFrom } from './sharing';
 import { shieldFromSecondTap } from './shieldStore';
 import { offerUndo, showToast } from './toastStore';
 
@@ -28,13 +28,8 @@ export async function exportCsv(typedName: string, source: ExportSource): Promis
   await shareExport(record);
 }
 
-export async function shareExport({ fileName }: ExportRecord): Promise<void> {
-  try {
-    const isShared = await shareCsv(folder, fileName);
-    if (!isShared) showToast('Sharing is unavailable on this device. The file is kept.');
-  } catch {
-    showToast('The share sheet could not be opened. The file is kept.');
-  }
+export function shareExport({ fileName }: ExportRecord): Promise<void> {
+  return shareFrom(folder, fileName, 'text/csv');
 }
 
 export function deleteExport(record: ExportRecord): void {

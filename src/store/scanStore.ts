@@ -23,5 +23,5 @@ export function selectHasWholeFrame({ wholeFrames }: ScanState): boolean {
 }
 
 export function selectIsGreyed(state: ScanState): boolean {
-  return state.isStale || !selectIsConnected(state);
+  return state.liveBins === 0 || !selectIsConnected(state);
 }

@@ -1,4 +1,4 @@
-import { FAMILY_LIMITS, reaches, tunersOf } from '../services/analyzer/device';
+import { FAMILY_LIMITS, reaches, tunerFor, tunersOf } from '../services/analyzer/device';
 import type { DeviceInfo, Tuner } from '../services/analyzer/device';
 import { TOO_MANY_BINS_ADVICE } from '../services/analyzer/linkErrors';
 import { planRefusal, planScan, type ScanPlan } from '../services/analyzer/scanPlan';
@@ -69,9 +69,7 @@ export function draftOf(saved: SavedState, edits: Edits = {}, scanned?: Span): D
 /** The range is the saved one, unless the analyzer cannot reach that and scans `scanned` instead. */
 function savedDraft({ lastConfig, lastDevice }: SavedState, scanned?: Span): Draft {
   const { span = PLACEHOLDER_SPAN, ...config } = lastConfig;
-  const tuners = lastDevice ? tunersOf(lastDevice) : [];
-  const able = tuners.filter((tuner) => reaches(tuner, span));
-  const tuner = able.find(({ module }) => module === config.module) ?? able[0];
+  const tuner = lastDevice && tunerFor(lastDevice, span, config.module);
   return {
     ...config,
     module: lastDevice?.otherModule && (tuner ?? lastDevice).module,

@@ -93,7 +93,7 @@ class Socket extends EventTarget {
     const usual = PERSONALITIES[personality];
     const scene = flatDbm === undefined ? noisyScene(air) : flatScene(flatDbm);
     const modules = home ? [{ ...usual.modules[0], home }] : usual.modules;
-    const sweepMs = (points: number): number => this.sweepMs ?? usual.sweepMs(points);
+    const sweepMs = (bins: Bins): number => this.sweepMs ?? usual.sweepMs(bins);
     this.standIn.plugIn({ ...usual, modules, sweepMs }, (bins) => {
       this.sweeps++;
       return scene(bins);

@@ -17,7 +17,7 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
       const { freqsHz } = await rig.nextFrame();
       await rig.clock.run(130);
       await FAULTS[fault](rig, seededRandom(3));
-      await rig.nextFrame();
+      expect(await rig.heals(15_000)).toBe(true);
       expect((await rig.nextFrame()).freqsHz).toEqual(freqsHz);
       expect([rig.state, misplaced, unit.overflows]).toEqual(['scanning', [], 0]);
     }
@@ -83,7 +83,7 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
     unit.switchOff();
     await rig.clock.run(3000);
     expect(rig.state).toBe('configuring');
-    await rig.clock.run(9000);
+    await rig.clock.run(7000);
     expect(rig.error).toBe(LINK_ERRORS.noResponse);
     // Switched on again, it is picked up with no tap.
     unit.reboot();
@@ -91,17 +91,15 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
     expect([rig.state, standIn.isOpen]).toEqual(['scanning', true]);
   });
 
-  test('writes that keep failing end in an error, and Retry recovers', async () => {
-    const { rig, standIn } = plugged(personality);
+  test('writes that keep failing end in an error, which passes with them', async () => {
+    const { rig, standIn } = plugged({ ...personality, isOnHold: true });
     standIn.failingWrites = 3;
     await expect(rig.nextFrame()).rejects.toThrow(LINK_ERRORS.cannotWrite.text);
-    rig.link.connect();
-    await rig.clock.run(0);
-    expect((await rig.nextFrame()).freqsHz[0]).toBe(470e6);
+    expect(await rig.heals(10_000)).toBe(true);
   });
 
   test('a detach in any state leaves it disconnected, with no timer running', async () => {
-    const steps = [...Array(12).keys()].map((turns) => async () => {
+    const steps = [...Array(24).keys()].map((turns) => async () => {
       while (turns-- > 0) await undefined;
     });
     const later = (ms, then) => (rig) => rig.clock.run(ms).then(() => then?.(rig));
@@ -142,10 +140,11 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
     await rig.nextFrame();
     rig.link.pause();
     standIn.isSilent = true;
-    rig.link.setForeground(false);
+    rig.setOnScreen(false);
     await rig.clock.run(600_000);
+    expect(standIn.isOpen).toBe(false);
     standIn.isSilent = false;
-    rig.link.setForeground(true);
+    rig.setOnScreen(true);
     await rig.clock.run(10_000);
     expect(rig.state).toBe('paused');
     expect(rig.states).not.toContain('error');
@@ -167,7 +166,7 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
     standIn.tamper = (bytes) =>
       text(bytes).endsWith('\r\n') ? [...bytes, ...lineBytes('?')] : bytes;
     for (let frame = 0; frame < 5; frame++) await rig.nextFrame();
-    expect([misplaced, rig.link.malformed.total > 4]).toEqual([[], true]);
+    expect([misplaced, rig.link.quality.malformedLines > 4]).toEqual([[], true]);
   });
 });
 
@@ -190,7 +189,7 @@ test('a restart whose greeting is lost does not leave the flat line of the fast 
 
 test('a DSP mode that the unit reported is put back', async () => {
   const { rig, standIn, unit } = plugged(PLUS);
-  damageNext(standIn, 'RF Explorer', (bytes) => [...bytes, ...lineBytes('DSP:2')]);
+  damageNext(standIn, 'RF Explorer', (bytes) => [...bytes, ...lineBytes('DSP:2')], 2);
   await rig.nextFrame();
   expect(unit.settings.dsp).toBe(1);
   rig.link.setForeground(false);
@@ -274,11 +273,9 @@ test('under any run of faults, no level is misplaced and no command overflows', 
           if (typeof step === 'string') await FAULTS[step](rig, random);
           else rig.restart({ span: (span = step) });
         }
-        await rig.clock.run(20_000);
-        // Faults piled on one another may end in a stated error, from which Retry must recover.
-        if (rig.error) rig.link.connect();
-        await rig.clock.run(0);
-        expect((await rig.nextFrame()).freqsHz[0]).toBe(span.startHz);
+        await rig.clock.run(25_000);
+        const { freqsHz } = await rig.nextFrame();
+        expect([freqsHz[0], rig.state]).toEqual([span.startHz, 'scanning']);
         expect([misplaced, unit.overflows, unit.rangesRefused]).toEqual([[], 0, 0]);
       },
     ),

@@ -41,24 +41,12 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
   test('470-698 MHz has 100 kHz bins, and takes no more than the unit needs', async () => {
     const { rig, misplaced } = plugged(personality, { span: mhz(470, 698) });
     const [first, second] = [await rig.nextFrame(), await rig.nextFrame()];
-    expect(Math.min(...stepsOf(second.freqsHz))).toBeGreaterThan(95e3);
-    expect(Math.max(...stepsOf(second.freqsHz))).toBeLessThan(101e3);
+    expect([...second.freqsHz]).toEqual(
+      Array.from({ length: 2281 }, (_, bin) => 470e6 + bin * 100e3),
+    );
     // Virtual time: this counts the analyzer's waits, not the speed of the machine.
-    expect(second.completedAt - first.completedAt).toBeLessThan(personality.isPlus ? 5600 : 6200);
-    expect([misplaced, rig.link.malformed.total]).toEqual([[], 0]);
-  });
-
-  test('a slow first frame fills in, starting within 3 s, and later ones come whole', async () => {
-    const { rig } = plugged(personality, { span: mhz(470, 698) });
-    const frames = [];
-    rig.onFrame = (frame) => frames.push(frame);
-    await rig.nextFrame();
-    const lengths = frames.map(({ rawDbm }) => rawDbm.length);
-    expect(frames[0].completedAt).toBeLessThan(3000);
-    expect(lengths.length).toBeGreaterThan(2);
-    expect(lengths).toEqual([...new Set(lengths)].sort((a, b) => a - b));
-    await rig.nextFrame();
-    expect(frames).toHaveLength(lengths.length + 1);
+    expect(second.completedAt - first.completedAt).toBeLessThan(personality.isPlus ? 5200 : 5700);
+    expect([misplaced, rig.link.quality.malformedLines]).toEqual([[], 0]);
   });
 
   test('a span under its minimum is swept wider and cropped', async () => {
@@ -76,8 +64,10 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
     const found = unit.settings.configurationLine();
     await rig.nextFrame();
     expect(unit.settings.configurationLine()).not.toBe(found);
-    rig.link.setForeground(false);
+    rig.setOnScreen(false);
     await rig.clock.run(5000);
+    expect(standIn.isOpen).toBe(false);
+    await rig.clock.run(15_000);
     expect(unit.settings.configurationLine()).toBe(found);
     expect([unit.commands.at(-1), standIn.isOpen, rig.clock.pendingTimers]).toEqual([
       'CH',
@@ -142,6 +132,7 @@ test('bins are 500 kHz above 1 GHz, and a huge span stays at 112 points a sweep'
 
 test('a unit that sweeps far slower than most is scanned at its own pace', async () => {
   const { rig, unit } = plugged({ ...COMBO, sweepMs: () => 1200 }, {});
+  await rig.clock.run(8000);
   await rig.nextFrame();
   const sent = unit.commands.length;
   const [first, second] = [await rig.nextFrame(), await rig.nextFrame()];
@@ -170,7 +161,7 @@ test.each([
 ])('the step formula is learnt from the echo: %s', async (_, personality) => {
   const { rig, misplaced } = plugged(personality);
   const { freqsHz } = await rig.nextFrame();
-  expect(Math.abs(freqsHz.at(-1) - 500e6)).toBeLessThan(1000);
+  expect(freqsHz.at(-1)).toBe(500e6);
   expect(misplaced).toEqual([]);
 });
 
@@ -179,7 +170,7 @@ test.each([
   ['the DSP mode', { ...PLUS, dsp: undefined }],
 ])('a unit that ignores %s is scanned at 112 points', async (_, personality) => {
   const { rig, unit, misplaced } = plugged(personality);
-  expect((await rig.nextFrame()).freqsHz).toHaveLength(334);
+  expect((await rig.nextFrame()).freqsHz).toHaveLength(301);
   expect([unit.settings.bins.points, misplaced]).toEqual([112, []]);
 });
 
@@ -218,4 +209,32 @@ test('a unit set to more bins than the limit is refused, until Fine resolution i
   rig.restart({ span: mhz(470, 500), fineResolution: true });
   await rig.clock.run(0);
   expect((await rig.nextFrame()).freqsHz).toHaveLength(301);
+});
+
+test('old firmware reaches the stop of a span that is just three of its widest', async () => {
+  const { rig, misplaced } = plugged(OLD_STANDARD, { span: mhz(500, 800), fineResolution: false });
+  expect([(await rig.nextFrame()).freqsHz.at(-1), misplaced]).toEqual([800e6, []]);
+});
+
+test.each([
+  [COMBO, 470.03, 500, 470, 100, 3],
+  [COMBO, 88, 108, 88, 100, 2],
+  [COMBO, 2400, 2500, 2400, 500, 2],
+  [PLUS, 50, 900, 50, 375, 3],
+  // The last sub-band is moved down to stay within the unit's limit.
+  [OLD_STANDARD, 930, 959.9, 930, 100, 3],
+])(
+  'several fine sub-bands have round bins: case %#',
+  async (personality, start, stop, first, binKhz, count) => {
+    const { rig, unit, misplaced } = plugged(personality, { span: mhz(start, stop) });
+    const { freqsHz } = await rig.nextFrame();
+    expect([freqsHz[0], ...new Set(stepsOf(freqsHz))]).toEqual([first * 1e6, binKhz * 1e3]);
+    expect([new Set(retunes(unit)).size, misplaced, unit.rangesRefused]).toEqual([count, [], 0]);
+  },
+);
+
+test('bins are not round where that would cost a sweep', async () => {
+  const { rig, unit } = plugged(COMBO, { span: mhz(470.01, 492.21) });
+  expect((await rig.nextFrame()).freqsHz[0]).toBe(470.01e6);
+  expect(new Set(retunes(unit)).size).toBe(2);
 });

@@ -27,9 +27,13 @@ const kinds = (...pieces) => frame(pieces.flat(), 7).map(({ kind }) => kind);
 describe('configuration lines', () => {
   test.each([
     ['', { offsetDb: 0, calculator: undefined }],
-    [',00110', { offsetDb: 0, calculator: undefined }],
-    [',00110,-001', { offsetDb: -1, calculator: undefined }],
-    [',00110,0003,004', { offsetDb: 3, calculator: 4 }],
+    [',00110', { rbwHz: 110e3, offsetDb: 0, calculator: undefined }],
+    [',00110,-001', { rbwHz: 110e3, offsetDb: -1, calculator: undefined }],
+    ...['', ',', ',017', ',-01,A5,'].map((more) => [
+      `,00110,0003,004${more}`,
+      { rbwHz: 110e3, offsetDb: 3, calculator: 4 },
+    ]),
+    [',00110,-001,', { rbwHz: 110e3, offsetDb: -1, calculator: undefined }],
   ])('may end in "%s"', (tail, expected) => {
     expect(parse(configuration('0112', tail)).configuration).toEqual({
       ...{ startHz: 470e6, stepHz: 100e3, points: 112, topDbm: -10, bottomDbm: -120, mode: 0 },
@@ -56,7 +60,7 @@ test('commands are built as bytes, with their length', () => {
   expect(text(setRange(now, band, true))).toBe('#\x20C2-F:0087500,0108000,-010,-120');
   expect(text(setPoints(now, 761))).toBe('#\x06Cj\x02\xf9');
   expect(text(setCalculator(now, 0))).toBe('#\x05C+\x00');
-  expect(text(setDsp(now, undefined, 1))).toBe('#\x05Cp1');
+  expect(text(setDsp(undefined, 1))).toBe('#\x05Cp1');
 });
 
 describe('the framer', () => {
@@ -114,6 +118,8 @@ describe('the framer', () => {
     );
     fc.assert(
       fc.property(fc.array(piece), fc.integer({ min: 1, max: 300 }), (junk, chunkSize) => {
+        // The start of a screen dump holds the framer up for a dump's length.
+        fc.pre(!String.fromCharCode(...junk.flat()).includes('$D'));
         const sweeps = [101, 102, 103].flatMap((sample) => sweep(filled(112, sample)));
         const last = frame([...junk.flat(), ...sweeps], chunkSize).slice(-2);
         expect(last.map(({ samples }) => samples?.[0])).toEqual([102, 103]);
@@ -127,8 +133,8 @@ describe('the framer', () => {
     const framer = new Framer((line) => lines.push(line));
     for (let chunk = 0; chunk < 1000; chunk++) framer.push(new Uint8Array(1000).fill(0x41));
     framer.push(Uint8Array.of(13, 10));
-    expect(lines).toHaveLength(1);
-    expect(lines[0].length).toBeLessThan(520);
+    expect(Math.max(...lines.map(({ length }) => length))).toBeLessThan(4100);
+    expect(lines.reduce((sum, { length }) => sum + length, 0)).toBe(1_000_002);
   });
 });
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Modal from 'react-native-modal';
 import { OLD_STANDARD } from '../../services/serial/standIn/personalities';
-import { flatScene, noisyScene } from '../../services/serial/standIn/scenes';
+import { noisyScene } from '../../services/serial/standIn/scenes';
 import {
   apply,
   chipText,

@@ -14,7 +14,7 @@ describe('a scan', () => {
         freqsHz,
         rawDbm: Float32Array.from(raw),
         fromBin: 0,
-        isWhole: true,
+        progress: 1,
         completedAt,
       });
       return scan.results.frame;

@@ -14,11 +14,14 @@ import {
 } from '../../../testkit/signalQuality';
 import { COMBO } from '../../services/serial/standIn/personalities';
 import { noisyScene } from '../../services/serial/standIn/scenes';
-import { toDb, toPower } from '../../services/spectrum/statistics';
+import { mean, toDb, toPower } from '../../services/spectrum/statistics';
 import { formatFrequency } from '../../services/units';
 
 const rowCounts = (frames) => new Set(settled(frames).map(({ peaks }) => peaks.length));
 const binsOf = ({ peaks }) => peaks.map(({ freqHz }) => Math.round(binOf(freqHz)));
+
+const onEachSeed = (scene) =>
+  Promise.all(Array.from({ length: 20 }, (_, seed) => play(noise({ seed, ...scene }))));
 
 async function scanned(span, air) {
   const rig = new Rig({ span });
@@ -125,7 +128,7 @@ test.each([
 });
 
 test('a floor that rises and falls slowly is no peak', async () => {
-  const ground = (bin) => -100 + 9 * Math.sin((Math.PI * bin) / 600);
+  const ground = (bin) => -100 + 16 * Math.sin((Math.PI * bin) / 600);
   const frames = await play(noise({ ground, bins: 600, frames: 40 }));
   expect(shareOfFrames(frames, ({ peaks }) => peaks.length > 0)).toBeLessThanOrEqual(0.05);
 });
@@ -235,4 +238,78 @@ test("on any crowded band, peaks keep the formula's rules", async () => {
       }
     }),
   );
+});
+
+test('a wide signal keeps its identity when an edge moves', async () => {
+  const ground = (bin, at) => (bin >= 20 && bin < (at < 15 ? 70 : 80) ? -70 : -100);
+  const frames = await play(noise({ ground, frames: 25 }));
+  expect(new Set(frames.flatMap(({ peaks }) => peaks.map(({ id }) => id))).size).toBe(1);
+});
+
+test('a noise-like signal at the limit of narrow is one row, on any noise', async () => {
+  const signal = signalAt(20.25, 10, 10);
+  const ground = (bin) => (bin === 20 ? -96 : bin > 20 && bin <= 30 ? -90 : -100);
+  const runs = await onEachSeed({ ground, bins: 60, frames: 14, sigma: 3 });
+  expect(mean(runs.map((frames) => oneRowShare(frames, signal)))).toBeGreaterThanOrEqual(0.98);
+});
+
+test('a microphone whose top has a dip of 3 dB is one row, however long it is watched', async () => {
+  const ground = (bin) => (bin === 53 ? -78 : bin >= 50 && bin <= 56 ? -75 : -100);
+  expect(rowCounts(await play(noise({ ground, frames: 120, sigma: 1.8 })))).toEqual(new Set([1]));
+});
+
+test('a faint signal with gentle flanks is one row', async () => {
+  const ground = (bin) => -100 + Math.max(0, 11 - Math.abs(bin - 56) / 3.5);
+  const frames = await play(noise({ ground, frames: 80, sigma: 1.8 }));
+  expect(shareOfFrames(frames.slice(30), ({ peaks }) => peaks.length === 1)).toBeGreaterThanOrEqual(
+    0.95,
+  );
+});
+
+test('a band change near an end of the span is seldom a peak, even in the first frames', async () => {
+  const ground = (bin) => (bin > 90 ? -95 : -100);
+  const frames = (await onEachSeed({ ground, frames: 14, sigma: 3.3 })).flatMap((it) =>
+    it.slice(4),
+  );
+  expect(
+    frames.filter(({ peaks }) => peaks.some(({ signal }) => signal.isWide)).length,
+  ).toBeLessThanOrEqual(6);
+});
+
+test('one carrier of a rack that goes off loses its row, though its skirts are filled by others', async () => {
+  const rack = [40, 43, 46].map((bin) => signalAt(bin, 1, 35));
+  const frames = await play([
+    ...sweepsOfAir({ carriers: rack }),
+    ...sweepsOfAir({ carriers: [rack[0], rack[2]] }),
+  ]);
+  expect([29, 30, 31].map((at) => binsOf(frames[at]))).toEqual([
+    [40, 43, 46],
+    [40, 46],
+    [40, 46],
+  ]);
+});
+
+test('a TV channel on raised ground loses its row in the frame that it goes off', async () => {
+  const ground = (bin, at) => (at < 30 && bin > 150 && bin < 200 ? -70 : -100 + bin / 16);
+  const frames = await play(noise({ ground, bins: 230, frames: 31 }));
+  expect([29, 30].map((at) => frames[at].peaks.length)).toEqual([1, 0]);
+});
+
+test('past 20, narrow signals go before stronger wide ones', async () => {
+  const narrow = Array.from({ length: 20 }, (_, index) => signalAt(80 + 8 * index, 1, 15));
+  const { frames } = await stage({ carriers: [signalAt(10, 50, 45), ...narrow] }, { bins: 250 });
+  expect(binsOf(frames.at(-1))).toEqual(narrow.map(({ freqHz }) => binOf(freqHz)));
+});
+
+test('a weak TV channel is one row in a first frame, and about one while the average catches up', async () => {
+  const channel = (bin) => (bin >= 30 && bin < 85 ? -85 : -100);
+  const first = await onEachSeed({ ground: channel, frames: 1, sigma: 3 });
+  expect(first.map(([{ peaks }]) => peaks.length)).toEqual(Array(20).fill(1));
+  const later = await onEachSeed({
+    ground: (bin, at) => (at < 20 ? -100 : channel(bin)),
+    frames: 24,
+    sigma: 3,
+  });
+  const rows = later.flatMap((frames) => frames.slice(20).map(({ peaks }) => peaks.length));
+  expect([Math.min(...rows), mean(rows) <= 1.25]).toEqual([1, true]);
 });

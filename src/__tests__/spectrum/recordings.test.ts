@@ -44,3 +44,8 @@ withRecordings("no floor is said to lie on signals, but the formula's on TV", as
   const plain = await play(sweepsOf('dtv-845-855'), { keepNarrowSignals: false });
   expect(plain.every((it) => it.floorOnSignals)).toBe(true);
 });
+
+withRecordings('the swings and fades of fm-93m9 seldom cost or add a row', async () => {
+  const frames = await play(sweepsOf('fm-93m9'));
+  expect(shareOfFrames(frames, ({ peaks }) => peaks.length === 1)).toBeGreaterThanOrEqual(0.975);
+});

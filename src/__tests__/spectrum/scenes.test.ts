@@ -2,8 +2,10 @@ import * as quality from '../../../testkit/quality';
 import { binRange } from '../../../testkit/recordings';
 import { referenceTrace } from '../../../testkit/reference';
 import { playRecording } from '../../../testkit/playRecording';
-import { BIAS_REFUSALS } from '../../services/spectrum/noiseSurvey';
+import { BIAS_REFUSALS, NoiseSurvey } from '../../services/spectrum/noiseSurvey';
 import { noise, raise } from '../../../testkit/scenes';
+import { signalAt, stage } from '../../../testkit/signalQuality';
+import { NOISE_DBM } from '../../services/serial/standIn/scenes';
 import { largestGap } from '../support/sweeps';
 
 const { play, keptShare } = quality;
@@ -97,7 +99,56 @@ test.each([
   },
 );
 
+test('a noise-like carrier that lifts its bin by 3 dB reads as measured', async () => {
+  const bins = [20, 50, 80];
+  const frames = await play(noise({ ground: (bin) => (bins.includes(bin) ? -97 : -100) }));
+  expect(quality.takenForSignalShare(frames.slice(50), bins)).toBeGreaterThanOrEqual(0.9);
+});
+
+test('the high end of a steep slope is not taken for a faint carrier', async () => {
+  const frames = await play(noise({ ground: (bin) => -120 + bin / 3, sigma: 1.8, frames: 400 }));
+  expect(quality.takenForSignalShare(frames, binRange(108, 111))).toBeLessThanOrEqual(0.005);
+});
+
+test('the calm carriers of a rack do not make the noise between them look calm', async () => {
+  const isCarrier = (bin) => bin % 8 < 4;
+  const frames = await play(
+    raise(noise({ sigma: 3.3 }), (bin) => (isCarrier(bin) ? -60 : undefined)),
+  );
+  expect(
+    quality.takenForSignalShare(
+      frames,
+      ALL.filter((bin) => !isCarrier(bin)),
+    ),
+  ).toBeLessThanOrEqual(0.002);
+});
+
+describe('the mean noise power', () => {
+  const errorOf = ({ readings }) => Math.abs(new NoiseSurvey(readings).meanPowerDbm - NOISE_DBM);
+
+  test('is right from the first frame of a wide scan', async () => {
+    expect(errorOf(await stage({}, { bins: 2281, frames: 1 }))).toBeLessThan(0.15);
+  });
+
+  test('leaves out faint carriers and their skirts', async () => {
+    const carriers = Array.from({ length: 16 }, (_, index) => signalAt(3 + 7 * index, 1, 5));
+    expect(errorOf(await stage({ carriers }, { frames: 60 }))).toBeLessThan(0.15);
+  });
+
+  test('leaves out bursts', async () => {
+    const carriers = [{ ...signalAt(30, 40, 25), duty: 0.1 }];
+    expect(errorOf(await stage({ carriers }, { frames: 60 }))).toBeLessThan(0.15);
+  });
+});
+
 describe('Steady the floor', () => {
+  test('lets a burst through that is too short for its neighbourhood to notice', async () => {
+    const ground = (bin, at) => (at === 12 && bin >= 50 && bin <= 51 ? -88 : -100);
+    const settings = { steadyFloor: true, keepNarrowSignals: false, smoothWindow: 3 };
+    const frames = await play(noise({ ground, frames: 13, sigma: 1.8 }), settings);
+    expect(frames[12].smoothDbm[50]).toBeGreaterThan(-92);
+  });
+
   test('calms the noise 3 times, where the median alone gives 1.8', async () => {
     expect(quality.rippleGain(await play(noise()), ALL)).toBeGreaterThanOrEqual(1.8);
     expect(
@@ -136,6 +187,11 @@ describe('Measure', () => {
     // Gaussian noise in dB has a mean power of sigma² × ln(10) / 20 above its median: 1.04 dB.
     const { constants } = await measure(noise({ bins: 2400, frames: 5, sigma: 3 }));
     expect(constants.at(-1)).toBeCloseTo(1.04, 1);
+  });
+
+  test('is not misled by a slope', async () => {
+    const { constants } = await measure(noise({ ground: (bin) => -104 + bin / 14, sigma: 2 }));
+    expect(constants.at(-1)).toBeCloseTo(0.46, 0.7);
   });
 
   test('says why it cannot', async () => {

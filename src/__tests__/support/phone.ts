@@ -10,7 +10,15 @@ jest.mock('../../../modules/usb-serial', () => {
     /** The process has ended. */
     forgetListeners: () => removals.splice(0).forEach((remove) => remove()),
   };
-  for (const call of ['list', 'requestPermission', 'open', 'write', 'close']) {
+  for (const call of [
+    'list',
+    'hasPermission',
+    'requestPermission',
+    'open',
+    'write',
+    'close',
+    'closeAfter',
+  ]) {
     usbSerial[call] = (...parts) => usbSerial.standIn[call](...parts);
   }
   return { usbSerial };

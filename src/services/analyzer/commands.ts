@@ -1,30 +1,24 @@
 import { KHZ } from '../units';
-import { typicalSweepMs } from './cadence';
-import {
-  MODE,
-  STANDARD_POINTS,
-  TEXT_MARK,
-  type Configuration,
-  type Message,
-  type ModuleSlot,
-} from './messages';
-import { isTunedTo, type SubBand } from './subBand';
+import { MODE, TEXT_MARK, type Configuration, type Message, type ModuleSlot } from './messages';
+import { binsOf, isTunedTo, type SubBand } from './subBand';
 
 // Each `set` function gives the command that makes a setting so, or nothing when it already is:
 // a request that changes nothing gets no reply.
 
-export type Setting = 'report' | 'mode' | 'module' | 'calculator' | 'dsp' | 'points' | 'range';
+export type Setting = 'mode' | 'module' | 'calculator' | 'dsp' | 'points' | 'range';
 
 export interface Command {
   setting: Setting;
   bytes: Uint8Array;
-  timeoutMs: number;
+  /** How long the unit may take over it, once it has read it. */
+  workMs: number;
   isReply(message: Message): boolean;
+  /** True for a reply that says just what was foreseen. Any other has to be confirmed. */
+  isForeseen(reply: Message): boolean;
 }
 
-const REPORT_TIMEOUT_MS = 3000;
-const REPLY_TIMEOUT_MS = 1500;
-const MODULE_TIMEOUT_MS = 8000;
+export const WORK_MS = 1500;
+const MODULE_WORK_MS = 8000;
 const WIFI_5_GHZ_FROM_HZ = 4e9;
 
 function encode(text: string, ...binary: number[]): Uint8Array {
@@ -32,25 +26,36 @@ function encode(text: string, ...binary: number[]): Uint8Array {
   return Uint8Array.from([TEXT_MARK, body.length + 2, ...body]);
 }
 
-/** Generous, and more so for narrow steps, which take up to three times as long. */
-export function sweepTimeoutMs(now: Configuration): number {
-  return REPLY_TIMEOUT_MS + typicalSweepMs(now) * (now.stepHz < 78 * KHZ ? 3.2 : 1.6);
-}
-
-/** Standard units finish the running sweep before they read a command. */
-function replyTimeoutMs(now: Configuration): number {
-  return now.points > STANDARD_POINTS ? REPLY_TIMEOUT_MS : sweepTimeoutMs(now);
-}
-
-function echoes(test: (echo: Configuration) => boolean): Command['isReply'] {
-  return (message) => message.kind === 'configuration' && test(message.configuration);
-}
-
+export const REQUEST_REPORT = encode('C0');
 export const HOLD = encode('CH');
+export const STOP_SCREEN_DUMPS = encode('D0');
 
-export function requestReport(isKnown: () => boolean): Command {
-  const isReply = echoes(isKnown);
-  return { setting: 'report', bytes: encode('C0'), timeoutMs: REPORT_TIMEOUT_MS, isReply };
+export function isSameLine(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
+/** One that a changed configuration line answers. `foresee` gives what that should change. */
+function echoed(
+  setting: Setting,
+  bytes: Uint8Array,
+  now: Configuration,
+  foresee?: (echo: Configuration) => Partial<Configuration>,
+): Command {
+  return {
+    setting,
+    bytes,
+    workMs: setting === 'module' ? MODULE_WORK_MS : WORK_MS,
+    isReply: (it) => it.kind === 'configuration' && !isSameLine(it.configuration, now),
+    isForeseen: (it) =>
+      it.kind === 'configuration' &&
+      foresee !== undefined &&
+      isSameLine(it.configuration, { ...now, ...foresee(it.configuration) }),
+  };
+}
+
+function acknowledged(setting: 'calculator' | 'dsp', bytes: Uint8Array, value: number): Command {
+  const isReply = (it: Message): boolean => it.kind === setting && it.value === value;
+  return { setting, bytes, workMs: WORK_MS, isReply, isForeseen: isReply };
 }
 
 /** Moves between the analyzer and its Wi-Fi mode, on the band where `wanted` was. */
@@ -60,53 +65,37 @@ export function setMode(
 ): Command | undefined {
   if (now.mode === wanted.mode) return undefined;
   const wifiBand = wanted.startHz < WIFI_5_GHZ_FROM_HZ ? 1 : 2;
-  return {
-    setting: 'mode',
-    bytes: encode(`CW${wanted.mode === MODE.wifi ? wifiBand : 0}`),
-    timeoutMs: REPORT_TIMEOUT_MS,
-    isReply: echoes(({ mode }) => mode === wanted.mode),
-  };
+  if (wanted.mode !== MODE.wifi) return echoed('mode', encode('CW0'), now);
+  // Nothing is read from the unit after this, so the rest of its echo does not matter.
+  return echoed('mode', encode(`CW${wifiBand}`), now, (echo) => ({ ...echo, mode: MODE.wifi }));
 }
 
 export function setModule(now: Configuration, module: ModuleSlot): Command | undefined {
   if (now.module === module) return undefined;
-  return {
-    setting: 'module',
-    bytes: encode('CM', module === 'main' ? 0 : 1),
-    timeoutMs: MODULE_TIMEOUT_MS,
-    isReply: echoes((echo) => echo.module === module),
-  };
+  return echoed('module', encode('CM', module === 'main' ? 0 : 1), now);
 }
 
 export function setCalculator(now: Configuration, wanted?: number): Command | undefined {
   if (wanted === undefined || (now.calculator ?? wanted) === wanted) return undefined;
-  return {
-    setting: 'calculator',
-    bytes: encode('C+', wanted),
-    timeoutMs: replyTimeoutMs(now),
-    isReply: ({ kind }) => kind === 'calculator',
-  };
+  return acknowledged('calculator', encode('C+', wanted), wanted);
 }
 
-export function setDsp(now: Configuration, dsp?: number, wanted?: number): Command | undefined {
+export function setDsp(dsp?: number, wanted?: number): Command | undefined {
   if (wanted === undefined || dsp === wanted) return undefined;
-  return {
-    setting: 'dsp',
-    bytes: encode(`Cp${wanted}`),
-    timeoutMs: replyTimeoutMs(now),
-    isReply: ({ kind }) => kind === 'dsp',
-  };
+  return acknowledged('dsp', encode(`Cp${wanted}`), wanted);
 }
 
-/** The unit resets its range on this, so it goes before `setRange`. */
+/** The unit resets its range on this, so it goes before `setRange`, whose echo vouches for the rest. */
 export function setPoints(now: Configuration, points: number): Command | undefined {
   if (now.points === points) return undefined;
-  return {
-    setting: 'points',
-    bytes: encode('Cj', points >> 8, points & 0xff),
-    timeoutMs: replyTimeoutMs(now),
-    isReply: echoes((echo) => echo.points === points),
-  };
+  const bytes = encode('Cj', points >> 8, points & 0xff);
+  return echoed('points', bytes, now, ({ startHz, stepHz, maxSpanHz, rbwHz }) => ({
+    startHz,
+    stepHz,
+    maxSpanHz,
+    rbwHz,
+    points,
+  }));
 }
 
 export function setRange(
@@ -120,10 +109,6 @@ export function setRange(
     (level < 0 ? '-' : '0') + String(Math.abs(level)).padStart(3, '0');
   // The amplitudes only scale the unit's display, so it gets its own back.
   const fields = [khz(band.startHz), khz(band.stopHz), dbm(now.topDbm), dbm(now.bottomDbm)];
-  return {
-    setting: 'range',
-    bytes: encode(`C2-F:${fields.join(',')}`),
-    timeoutMs: replyTimeoutMs(now),
-    isReply: echoes((echo) => isTunedTo(echo, band, true) || isTunedTo(echo, band, false)),
-  };
+  const bytes = encode(`C2-F:${fields.join(',')}`);
+  return echoed('range', bytes, now, () => band.echoed ?? binsOf(band, lastBinAtStop));
 }

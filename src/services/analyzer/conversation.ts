@@ -1,201 +1,271 @@
 import type { Clock } from '../clock';
 import { Cadence } from './cadence';
-import { requestReport, sweepTimeoutMs, type Command, type Setting } from './commands';
-import { Deadline } from './deadline';
+import { isSameLine, REQUEST_REPORT, STOP_SCREEN_DUMPS, type Setting } from './commands';
+import { toLevels, type Receiver } from './levels';
 import { LINK_ERRORS, type LinkError } from './linkErrors';
-import type { Configuration, Identity, Message } from './messages';
-import { UnitState } from './unitState';
+import { isSweepHeader, STANDARD_POINTS, type Message } from './messages';
+import type { Step } from './nextStep';
+import type { Outbox, Request } from './outbox';
+import { Trouble } from './trouble';
+import { UnitState, type KnownUnit } from './unitState';
+import { Watchdog } from './watchdog';
+
+export interface Wire {
+  write(bytes: Uint8Array): Promise<void>;
+  /** What has come of a line that has not ended yet. */
+  unfinishedLine(): Uint8Array;
+}
 
 /** Says what the analyzer should be doing, and takes what it sends. */
 export interface Agenda {
-  /** The next command, or nothing once the unit is as wanted. */
-  nextCommand(now: Configuration, identity: Identity): Command | undefined;
-  onRangeEcho(echo: Configuration): void;
-  /** A sweep on the bins of `now`, made while the unit was as wanted. */
-  onSweep(levelsDbm: Float32Array, now: Configuration): void;
+  /** `isRetuned` says that the unit has done what it will about the last retune. */
+  onKnown(unit: KnownUnit, isRetuned: boolean): void;
+  /** Changes nothing. */
+  nextStep(unit: KnownUnit): Step;
+  onReady(): void;
+  /** A sweep that was made while the unit was as wanted. */
+  onSweep(levelsDbm: Float32Array, unit: KnownUnit): void;
+  /** The unit is silent, or switching its module. */
   onStall(): void;
   /** The unit keeps ignoring a setting. True when the agenda can do without it. */
-  onIgnored(setting: Setting, now: Configuration): boolean;
+  onIgnored(setting: Setting, unit: KnownUnit): boolean;
+  /** The conversation goes on after it, at a slow pace. */
   onFailure(error: LinkError): void;
 }
 
-export interface SentCommand {
-  command: Command;
-  dueAt: number;
-}
-
-const TRIES = 3;
-/** Bounds a unit that answers everything and yet never settles. */
-const MAX_COMMANDS_PER_SWEEP = 40;
-/** Bounds the rechecks for junk between two sweeps: a noisy line slows a scan, but no more. */
-const MAX_DOUBTS = 2;
+/** A standard unit reads no command until its sweep ends, and may be found on a very slow one. */
+const UNKNOWN_PACE_MS = 8000;
+const TRICKLE_MS = 400;
+const REST_MS = 5000;
+const DUMP_STOP_EVERY_MS = 3000;
+const MAX_HELD_SWEEPS = 64;
 
 /**
- * Brings the analyzer to what the agenda wants: one command at a time, each paced by its reply,
- * since the unit's buffer holds only two. A missing reply is settled by asking for a full report.
+ * Brings the analyzer to what the agenda wants, one command at a time. Sweeps carry no frequency,
+ * so after any break in the stream they are held until a report vouches for them.
  */
 export class Conversation {
-  readonly unit = new UnitState();
-  readonly deadline: Deadline;
-  private readonly cadence = new Cadence();
-  private pending?: SentCommand;
-  private isPaused = false;
-  /** These count from the last good sweep. */
-  private misses = new Map<Setting | 'sweep', number>();
-  private commands = 0;
-  private doubts = 0;
-  private askedForInputStage = false;
-  private lastWriteFailed = false;
-  private heard: 'nothing' | 'gibberish' | 'analyzer' = 'nothing';
+  private readonly unit = new UnitState();
+  private readonly trouble = new Trouble();
+  private readonly cadence: Cadence;
+  private readonly watchdog: Watchdog;
+  private held: { samples: Uint8Array; receiver: Receiver }[] = [];
+  /** After a failure it rests before it tries again. */
+  private pace: 'talking' | 'resting' | 'paused' = 'paused';
+  private isRetuneEchoed = false;
+  private wasHeard = false;
+  private dumpStoppedAt = -Infinity;
 
   constructor(
-    private readonly write: (bytes: Uint8Array) => Promise<void>,
+    private readonly wire: Wire,
     private readonly clock: Clock,
     private readonly agenda: Agenda,
-    inherited?: SentCommand,
+    private readonly outbox: Outbox,
   ) {
-    this.deadline = new Deadline(clock);
-    if (inherited && inherited.dueAt > clock.now()) this.awaitReply(inherited);
+    this.cadence = new Cadence(clock.now());
+    this.watchdog = new Watchdog(clock);
   }
 
-  /** A retune fills half of the unit's buffer, and may still lie there after a quick replug. */
-  get unansweredRetune(): SentCommand | undefined {
-    return this.pending?.command.setting === 'range' ? this.pending : undefined;
+  get mayAnswer(): boolean {
+    return !this.trouble.isGivenUpOn;
   }
 
   /** Starts, resumes, or takes up a changed agenda once the command in flight is answered. */
   proceed(): void {
-    if (this.isPaused) this.unit.isCurrent = false;
-    this.isPaused = false;
-    this.cadence.forget();
-    this.resetCounts();
-    this.advance();
+    if (this.pace !== 'talking') this.unit.suspectRestart();
+    this.pace = 'talking';
+    this.held = [];
+    this.isRetuneEchoed = false;
+    this.trouble.startAfresh();
+    this.watch();
+    if (this.wasHeard) this.advance();
+    else this.ask();
   }
 
   pause(): void {
-    this.isPaused = true;
-    if (!this.pending) this.deadline.clear();
-  }
-
-  end(): void {
-    this.isPaused = true;
-    this.deadline.clear();
+    this.pace = 'paused';
+    this.watchdog.clear();
   }
 
   hear(message: Message): void {
-    this.unit.hear(message);
-    if (message.kind === 'malformed') {
-      if (this.heard === 'nothing') this.heard = 'gibberish';
-      if (this.doubts < MAX_DOUBTS) this.doubt();
-      return;
+    switch (message.kind) {
+      case 'harmless':
+        return;
+      case 'screenDump':
+        return this.stopDumps();
+      case 'earlyEnd':
+        // A command of ours cuts a sweep short, and so does the keypad.
+        return this.outbox.isEmpty ? this.unit.doubt() : undefined;
+      case 'malformed':
+        this.trouble.countJunk();
+        this.unit.doubt();
+        return message.isSweep ? this.countSweep() : undefined;
+      case 'sweep':
+        this.unit.hear(message, false);
+        return this.takeSweep(message.samples);
+      default:
+        return this.takeLine(message);
     }
-    if (message.kind !== 'harmless') this.heard = 'analyzer';
-    if (message.kind === 'earlyEnd') return this.doubt();
-    if (message.kind === 'sweep') return this.takeSweep(message.samples);
-
-    const asked = this.pending?.command;
-    const answered = asked?.isReply(message) ? asked.setting : undefined;
-    if (answered) {
-      this.pending = undefined;
-      this.deadline.clear();
-      this.misses.delete('report');
-    }
-    if (message.kind === 'configuration') {
-      if (answered === 'range') this.agenda.onRangeEcho(message.configuration);
-      // Any line but an echo may follow a restart, which resets the DSP mode without a word.
-      else if (answered !== 'points') this.unit.dsp = undefined;
-    }
-    if (answered || message.kind === 'configuration') this.advance();
   }
 
-  /** Something broke the stream unasked, and a configuration line may have been lost in it. */
-  private doubt(): void {
-    if (this.pending || !this.unit.isCurrent) return;
-    this.doubts++;
-    this.unit.isCurrent = false;
-    this.advance();
+  private takeLine(message: Message): void {
+    const request = this.outbox.answer(message, this.clock.now());
+    const command = request === 'report' ? undefined : request;
+    const isForeseen = command?.isForeseen(message) ?? false;
+    this.unit.hear(message, isForeseen);
+    if (command && isForeseen) this.trouble.countObeyed(command.setting);
+    if (command?.setting === 'range') this.isRetuneEchoed = true;
+    const wasSilent = this.noteHeard();
+    if (this.pace === 'resting' && (wasSilent || message.kind === 'restart')) return this.proceed();
+    if (request) this.watch();
+    // The rest of a report is on its way behind these two.
+    if (message.kind !== 'identity' && message.kind !== 'restart') this.advance();
   }
 
   private takeSweep(samples: Uint8Array): void {
-    const { unit } = this;
-    if (this.pending || this.isPaused) return;
-    if (unit.isCurrent && unit.configuration) {
-      if (samples.length !== unit.configuration.points) return;
-      if (this.cadence.isLate(this.clock.now(), unit.configuration)) this.doubt();
-    }
-    if (unit.owesInputStage && !this.askedForInputStage) {
-      this.askedForInputStage = true;
-      unit.isCurrent = false;
-    }
-    const now = this.advance();
-    if (!now) return;
-    this.resetCounts();
-    this.agenda.onSweep(unit.toLevels(samples), now);
+    const receiver = this.unit.latest;
+    const { configuration } = receiver;
+    if (configuration && samples.length !== configuration.points) return this.countSweep();
+    if (configuration && this.cadence.time(this.clock.now(), configuration)) this.unit.doubt();
+    const wasSilent = this.noteHeard();
+    if (this.pace === 'resting' && wasSilent) this.proceed();
+    if (this.pace !== 'talking') return;
+
+    if (!this.outbox.command)
+      this.held = [...this.held.slice(1 - MAX_HELD_SWEEPS), { samples, receiver }];
+    this.watch();
+    this.countSweep();
+    if (this.held.length > 0 && !this.outbox.awaitsReport) this.ask();
   }
 
-  /** Sends the next command if one is due. Gives the configuration if sweeps are now wanted. */
-  advance(): Configuration | undefined {
-    if (this.pending || this.isPaused) return undefined;
-    const { unit } = this;
-    const now = unit.isCurrent ? unit.configuration : undefined;
-    const command =
-      now && unit.identity
-        ? this.agenda.nextCommand(now, unit.identity)
-        : requestReport(() => unit.identity !== undefined);
-    // The agenda may have ended the conversation.
-    if (this.isPaused) return undefined;
-    if (command) this.send(command);
-    else if (now) this.awaitSweep(now);
-    return command ? undefined : now;
-  }
-
-  private awaitSweep(now: Configuration): void {
+  /** True when the unit had been silent. */
+  private noteHeard(): boolean {
+    const wasSilent = this.trouble.silentMs > 0;
+    this.wasHeard = true;
+    this.trouble.countHeard();
     this.cadence.mark(this.clock.now());
-    this.deadline.set(sweepTimeoutMs(now), () => this.miss('sweep'));
+    return wasSilent;
   }
 
-  private send(command: Command): void {
-    if (++this.commands > MAX_COMMANDS_PER_SWEEP) return this.agenda.onFailure(LINK_ERRORS.refused);
-    this.awaitReply({ command, dueAt: this.clock.now() + command.timeoutMs });
-    // A failed write is a command that gets no reply, and is tried again as one.
-    this.write(command.bytes).then(
-      () => (this.lastWriteFailed = false),
-      () => (this.lastWriteFailed = true),
+  private countSweep(): void {
+    const points = this.unit.latest.configuration?.points ?? STANDARD_POINTS;
+    if (this.outbox.isPassedBy(points, this.clock.now())) {
+      this.outbox.clear();
+      this.unit.suspectRestart();
+      this.ask();
+    }
+    if (this.held.length > 0) this.advance();
+  }
+
+  /** Hands over the sweeps that are vouched for, and sends the next request if one is due. */
+  private advance(): void {
+    const { agenda, trouble } = this;
+    while (this.pace === 'talking' && !this.outbox.command) {
+      const role = this.unit.otherRole;
+      if (role)
+        return this.fail(role === 'generator' ? LINK_ERRORS.generator : LINK_ERRORS.wrongMode);
+      const unit = this.unit.known;
+      if (!unit) return this.outbox.awaitsReport ? undefined : this.ask();
+
+      // A retune that changes nothing has no echo, but neither has one that was lost.
+      agenda.onKnown(unit, this.isRetuneEchoed || trouble.triesOf('range') > 1);
+      this.isRetuneEchoed = false;
+      const step = agenda.nextStep(unit);
+      if (step.kind === 'fail') return this.fail(step.error);
+      if (step.kind === 'ready') {
+        agenda.onReady();
+        if (this.release(unit)) continue;
+        return;
+      }
+      // Only the report's arrival shows that the unit's buffer is empty.
+      if (this.outbox.awaitsReport) return;
+      const { setting } = step.command;
+      if (!trouble.isIgnored(setting)) return this.ask(step.command);
+      const error = trouble.blame(LINK_ERRORS.refused);
+      if (error !== LINK_ERRORS.refused || !agenda.onIgnored(setting, unit))
+        return this.fail(error);
+      trouble.countObeyed(setting);
+    }
+  }
+
+  /** Takes up the oldest held sweep. False when there is none to take up yet. */
+  private release(unit: KnownUnit): boolean {
+    const sweep =
+      this.pace === 'talking' && this.unit.areLevelsKnown ? this.held.shift() : undefined;
+    if (!sweep) return false;
+    if (isSameLine(sweep.receiver, this.unit.latest)) {
+      this.trouble.startAfresh();
+      this.agenda.onSweep(toLevels(sweep.samples, unit), unit);
+    }
+    return true;
+  }
+
+  private ask(request: Request = 'report'): void {
+    if (this.pace !== 'talking') return;
+    const command = request === 'report' ? undefined : request;
+    const error = this.trouble.countRequest(command?.setting);
+    if (error) return this.fail(error);
+    if (command) this.held = [];
+    if (command?.setting === 'module') this.agenda.onStall();
+    this.outbox.add(request, this.clock.now());
+    this.watch();
+    this.write(command?.bytes ?? REQUEST_REPORT);
+  }
+
+  /** A failed write is a request that gets no reply, and is tried again as one. */
+  private write(bytes: Uint8Array): void {
+    this.wire.write(bytes).then(
+      () => (this.trouble.lastWriteFailed = false),
+      () => (this.trouble.lastWriteFailed = true),
     );
   }
 
-  private awaitReply(sent: SentCommand): void {
-    const { setting, timeoutMs } = sent.command;
-    this.pending = sent;
-    this.deadline.set(Math.min(timeoutMs, sent.dueAt - this.clock.now()), () => this.miss(setting));
+  /** Dumps take two thirds of a unit's time. The command has no reply. */
+  private stopDumps(): void {
+    const now = this.clock.now();
+    if (this.pace !== 'talking' || now - this.dumpStoppedAt < DUMP_STOP_EVERY_MS) return;
+    this.dumpStoppedAt = now;
+    this.write(STOP_SCREEN_DUMPS);
   }
 
-  private miss(awaited: Setting | 'sweep'): void {
-    const { unit, agenda } = this;
-    this.pending = undefined;
-    unit.isCurrent = false;
-    if (this.isPaused) return;
-    const misses = (this.misses.get(awaited) ?? 0) + 1;
-    this.misses.set(awaited, misses);
-    agenda.onStall();
-    if (misses >= TRIES) {
-      if (awaited === 'sweep') return agenda.onFailure(LINK_ERRORS.noSweeps);
-      if (awaited === 'report') return agenda.onFailure(this.silenceError());
-      if (!unit.configuration || !agenda.onIgnored(awaited, unit.configuration)) {
-        return agenda.onFailure(LINK_ERRORS.refused);
-      }
+  private watch(): void {
+    if (this.pace !== 'talking') return;
+    const { unit, trouble } = this;
+    const { configuration } = unit.latest;
+    const waitMs =
+      !this.wasHeard || trouble.silentMs > 0
+        ? trouble.nextWaitMs
+        : Math.max(
+            configuration && unit.wasEverKnown
+              ? this.cadence.patienceMs(configuration)
+              : UNKNOWN_PACE_MS,
+            this.outbox.command?.workMs ?? 0,
+          );
+    this.watchdog.set(waitMs, () => this.onSilence(waitMs));
+  }
+
+  private onSilence(waitedMs: number, trickled = 0): void {
+    const { trouble, outbox } = this;
+    const unfinished = this.wire.unfinishedLine();
+    // A request would cut short a sweep that is still trickling in.
+    if (trouble.silentMs === 0 && isSweepHeader(unfinished) && unfinished.length > trickled) {
+      return this.watchdog.set(TRICKLE_MS, () =>
+        this.onSilence(waitedMs + TRICKLE_MS, unfinished.length),
+      );
     }
-    this.advance();
+    const error = outbox.awaitsReport
+      ? trouble.countWaitForReport(waitedMs, this.wasHeard)
+      : trouble.countFirstWait(waitedMs, outbox.isEmpty);
+    this.unit.suspectRestart();
+    this.agenda.onStall();
+    if (error) this.fail(error);
+    else this.ask();
   }
 
-  private silenceError(): LinkError {
-    if (this.lastWriteFailed) return LINK_ERRORS.cannotWrite;
-    return this.heard === 'gibberish' ? LINK_ERRORS.foreignDevice : LINK_ERRORS.noResponse;
-  }
-
-  private resetCounts(): void {
-    this.misses.clear();
-    this.commands = 0;
-    this.doubts = 0;
+  private fail(error: LinkError): void {
+    this.pace = 'resting';
+    this.outbox.clear();
+    this.watchdog.set(REST_MS, () => this.proceed());
+    this.agenda.onFailure(error);
   }
 }

@@ -1,5 +1,6 @@
 import { clamp, KHZ, MHZ, type Span } from '../units';
 import { STANDARD_POINTS, type Configuration, type Identity, type ModuleSlot } from './messages';
+import { modelOf, NO_MODULE } from './models';
 import { stepsPerSweep } from './subBand';
 
 export interface FrequencyLimits {
@@ -26,47 +27,21 @@ export interface DeviceInfo extends Tuner {
 }
 
 export const FAMILY_LIMITS: FrequencyLimits = { minFreqHz: 50 * KHZ, maxFreqHz: 6100 * MHZ };
-const NO_MODULE = 255;
 const LAST_OLD_STEP_FIRMWARE = 1.12;
-
-type Model = [name: string, minMhz: number, maxMhz: number, maxSpanMhz: number];
-const MODELS: Record<number, Model | undefined> = {
-  0: ['433M', 430, 440, 10],
-  1: ['868M', 860, 870, 10],
-  2: ['915M', 910, 920, 10],
-  3: ['WSUB1G', 240, 960, 300],
-  4: ['2.4G', 2350, 2550, 85],
-  5: ['WSUB3G', 15, 2700, 600],
-  6: ['6G', 4850, 6100, 600],
-  10: ['WSUB1G+', 0.05, 960, 959.95],
-  11: ['Pro Audio', 15, 2700, 600],
-  12: ['2.4G+', 2350, 2550, 85],
-  13: ['4G+', 240, 4000, 960],
-  14: ['6G+', 240, 6100, 960],
-  16: ['MW5G 3G', 15, 3000, 600],
-  17: ['MW5G 4G', 15, 4000, 600],
-  18: ['MW5G 5G', 15, 5000, 600],
-};
-const MANY_POINT_MODELS = [10, 11, 13, 14, 16, 17, 18];
-const WIDE_STEP_MODELS = [4, 6];
-
-/** The IoT board and the Pro Audio, which report as a lone 3 GHz module. */
-export function isLone3gBoard({ models }: Identity): boolean {
-  return [5, 11].includes(models.main) && models.expansion === NO_MODULE;
-}
+/** A unit can be found stuck on a zero span, which no command can ask for. */
+const IN_PLACE_OF_ZERO_SPAN_HZ = 10 * MHZ;
 
 export function catalogueTuner(identity: Identity, module: ModuleSlot): Tuner {
-  const code = identity.models[module];
-  const [model, minMhz, maxMhz, maxSpanMhz] = MODELS[code] ?? [`model ${code}`, 0.05, 6100, 100];
+  const model = modelOf(identity, module);
   return {
-    model,
+    model: model.name,
     module,
-    minFreqHz: Math.round(minMhz * MHZ),
-    maxFreqHz: Math.round(maxMhz * MHZ),
-    minSpanHz: WIDE_STEP_MODELS.includes(code) ? 2 * MHZ : STANDARD_POINTS * KHZ,
-    maxSpanHz: Math.round(maxSpanMhz * MHZ),
+    minFreqHz: Math.round(model.minMhz * MHZ),
+    maxFreqHz: Math.round(model.maxMhz * MHZ),
+    minSpanHz: model.minSpanMhz ? model.minSpanMhz * MHZ : STANDARD_POINTS * KHZ,
+    maxSpanHz: Math.round(model.maxSpanMhz * MHZ),
     sweepPoints: STANDARD_POINTS,
-    takesMorePoints: MANY_POINT_MODELS.includes(code) || isLone3gBoard(identity),
+    takesMorePoints: model.takesMorePoints ?? false,
     lastBinAtStop: parseFloat(identity.firmware) > LAST_OLD_STEP_FIRMWARE,
   };
 }
@@ -100,10 +75,17 @@ export function reaches(limits: FrequencyLimits, { startHz, stopHz }: Span): boo
   return startHz >= limits.minFreqHz && stopHz <= limits.maxFreqHz;
 }
 
+/** The module asked for if it reaches the span, or else whichever does. */
+export function tunerFor(device: DeviceInfo, span: Span, module?: ModuleSlot): Tuner | undefined {
+  const able = tunersOf(device).filter((tuner) => reaches(tuner, span));
+  return able.find((tuner) => tuner.module === module) ?? able[0];
+}
+
 /** From the first bin over `steps` steps, in the whole kHz that commands take, within limits. */
 export function sweptSpan(configuration: Configuration, steps = configuration.points - 1): Span {
   const { startHz, stepHz, minFreqHz, maxFreqHz } = configuration;
-  const widthHz = Math.min(Math.round((stepHz * steps) / KHZ) * KHZ, maxFreqHz - minFreqHz);
+  const sweptHz = Math.round((stepHz * steps) / KHZ) * KHZ || IN_PLACE_OF_ZERO_SPAN_HZ;
+  const widthHz = Math.min(sweptHz, maxFreqHz - minFreqHz);
   const start = clamp(startHz, minFreqHz, maxFreqHz - widthHz);
   return { startHz: start, stopHz: start + widthHz };
 }

@@ -1,49 +1,18 @@
-import {
-  setCalculator,
-  setDsp,
-  setMode,
-  setModule,
-  setPoints,
-  setRange,
-  type Command,
-} from './commands';
-import { sweptSpan } from './device';
-import { MODE, type Configuration, type Identity, type ModuleSlot } from './messages';
-import { stepsPerSweep } from './subBand';
+import { MODE, type Configuration, type ModuleSlot } from './messages';
+import type { KnownUnit } from './unitState';
 
-/** How an analyzer was set before the app changed anything, and the way back there. */
+/** How an analyzer was set before the app changed anything, and how each module was left since. */
 export class FoundSettings {
-  private readonly byModule: Partial<Record<ModuleSlot, Configuration>> = {};
   /** Units report it only once it has been set, so it is often never known. */
   dsp?: number;
+  /** In analyzer mode. */
+  readonly modules: Partial<Record<ModuleSlot, { found: Configuration; last: Configuration }>> = {};
 
-  constructor(
-    readonly identity: Identity,
-    private readonly first: Configuration,
-  ) {}
+  constructor(readonly first: Configuration) {}
 
-  /** The active module's first analyzer-mode configuration, which `now` becomes if it is that. */
-  of(now: Configuration): Configuration {
-    return (this.byModule[now.module] ??= now);
-  }
-
-  /** The next command towards the settings as found, or nothing once they are back. */
-  restore(
-    now: Configuration,
-    dsp: number | undefined,
-    lastBinAtStop: boolean,
-  ): Command | undefined {
-    if (now.mode !== MODE.analyzer) return undefined;
-    const found = this.of(now);
-    const { points } = found;
-    const span = sweptSpan(found, stepsPerSweep(points, lastBinAtStop));
-    return (
-      setPoints(now, points) ??
-      setRange(now, { ...span, points, index: 0 }, lastBinAtStop) ??
-      setDsp(now, dsp, this.dsp) ??
-      setModule(now, this.first.module) ??
-      setCalculator(now, this.first.calculator) ??
-      setMode(now, this.first)
-    );
+  note({ configuration: last, reportedDsp }: KnownUnit): void {
+    this.dsp ??= reportedDsp;
+    if (last.mode !== MODE.analyzer) return;
+    this.modules[last.module] = { found: this.modules[last.module]?.found ?? last, last };
   }
 }

@@ -1,5 +1,6 @@
 import {
   announces,
+  DUMP,
   EARLY_END,
   endsWith,
   greetingStart,
@@ -23,8 +24,8 @@ interface TextLine {
 const NEEDS_MORE = -1;
 const NOT_A_SWEEP = 0;
 const LINE_FEED = 0x0a;
-/** Room for any `$S` sweep, so that one of the wrong length still comes out whole. */
-const MAX_LOOSE_BYTES = 512;
+/** Room for any sweep that the app asks for, so that a damaged one comes out as one line. */
+const MAX_LOOSE_BYTES = 4096;
 
 /**
  * Cuts the byte stream into lines: whole messages, or runs of bytes that fit none. A sweep is
@@ -41,6 +42,10 @@ export class Framer {
   private points = STANDARD_POINTS;
 
   constructor(private readonly onLine: (line: Uint8Array) => void) {}
+
+  get unfinishedLine(): Uint8Array {
+    return this.buffer.slice(this.lineStart, this.end);
+  }
 
   push(chunk: Uint8Array): void {
     this.append(chunk);
@@ -71,17 +76,20 @@ export class Framer {
     this.end += chunk.length;
   }
 
+  /** Of the sweep or screen dump at `cursor`. */
   private sweepLength(): number {
     const { buffer, cursor } = this;
     const available = this.end - cursor;
     if (available < 2) return NEEDS_MORE;
-    const header = sweepHeaderLength(buffer[cursor + 1]);
+    const isDump = buffer[cursor + 1] === DUMP.type;
+    const header = isDump ? DUMP.headerBytes : sweepHeaderLength(buffer[cursor + 1]);
     if (header === 0) return NOT_A_SWEEP;
     if (available < header) return NEEDS_MORE;
-    if (!announces(buffer, cursor, this.points)) return NOT_A_SWEEP;
+    if (!isDump && !announces(buffer, cursor, this.points)) return NOT_A_SWEEP;
 
-    const whole = header + this.points + LINE_END.length;
-    const longest = header + this.points + EARLY_END.length;
+    const body = header + (isDump ? DUMP.bytes : this.points);
+    const whole = body + LINE_END.length;
+    const longest = body + EARLY_END.length;
     const limit = Math.min(available, longest);
     for (let length = Math.max(header, this.searched) + 1; length <= limit; length++) {
       const last = buffer[cursor + length - 1];
@@ -108,7 +116,8 @@ export class Framer {
     } else if (last === 0 && endsWith(buffer, this.cursor, EARLY_END)) {
       this.emitUpTo(this.cursor);
     } else if (length > MAX_LOOSE_BYTES) {
-      this.lineStart++;
+      // A sound line may be beginning in its tail.
+      this.emitUpTo(this.cursor - MAX_TEXT_BYTES);
     }
   }
 

@@ -1,184 +1,237 @@
-import type { Clock } from '../clock';
+import type { Cancel, Clock } from '../clock';
 import type { SerialPort } from '../serial/serialPort';
-import { LINK_ERRORS, type LinkError } from './linkErrors';
-import { MalformedCounter } from './malformedCounter';
+import { ConnectionLog, type ConnectionReport } from './connectionLog';
+import { LineQuality } from './lineQuality';
+import type { LinkError } from './linkErrors';
+import {
+  connectionOf,
+  errorOf,
+  FIRST_STATE,
+  hasSession,
+  transition,
+  type ConnectionState,
+  type LinkEvent,
+  type Phase,
+} from './linkStates';
 import { parseMessage } from './messages';
-import { Session, type Legacy, type ScanRequest, type SessionListener } from './session';
+import { Session, type Continuity, type ScanRequest, type SessionListener } from './session';
 
-export type ConnectionState =
-  | 'disconnected'
-  | 'permissionPending'
-  | 'connecting'
-  | 'configuring'
-  | 'scanning'
-  | 'paused'
-  | 'error';
+export interface LinkStatus {
+  connection: ConnectionState;
+  error?: LinkError;
+  /** Damage is costing sweeps. */
+  isUnstable: boolean;
+}
 
 export interface LinkListener extends Pick<SessionListener, 'onScan' | 'onUpdate'> {
-  onState(state: ConnectionState, error?: LinkError): void;
+  onStatus(status: LinkStatus): void;
+  /** More than 50 malformed lines in 10 s. */
   onFlood(): void;
 }
 
 const BAUD = 500_000;
+const REOPEN_MS = 2000;
+/** Long enough to put both modules of a combo back. */
+const HAND_BACK_LIMIT_MS = 20_000;
 
-/** The connection's states, from the plug to a running session. */
+/** Runs the state machine of `linkStates`: feeds it events, and does what each phase calls for. */
 export class AnalyzerLink {
-  readonly malformed = new MalformedCounter();
-  private state: ConnectionState = 'disconnected';
-  private error?: LinkError;
+  readonly quality = new LineQuality();
+  private readonly log: ConnectionLog;
+  private readonly kept: Continuity;
+  private state = FIRST_STATE;
   private session?: Session;
-  private legacy: Legacy = {};
-  /** Raised whenever the connection is dropped, so that steps still under way give up. */
-  private generation = 0;
-  private isForeground = true;
-  private isHandingBack = false;
-  private isPausedByUser = false;
-  private isAskingPermission = false;
+  private cancelReopen?: Cancel;
 
   constructor(
     private readonly port: SerialPort,
     private readonly clock: Clock,
     private readonly listener: LinkListener,
-    private request: ScanRequest,
+    request: ScanRequest,
   ) {
+    this.kept = { request };
+    this.log = new ConnectionLog(clock);
     port.onLine((line) => this.hear(line));
-    port.onAttach(() => {
-      if (this.state === 'disconnected' || this.state === 'error') this.connect();
-    });
-    port.onDetach(() => {
-      this.isPausedByUser = false;
-      this.drop();
-      this.setState('disconnected');
+    port.onAttach(() => this.dispatch({ kind: 'attached' }));
+    port.onDetach(() => this.dispatch({ kind: 'detached' }));
+    port.onFailure((cause) => {
+      this.log.fault('Reading', cause);
+      this.dispatch({ kind: 'readFailed' });
     });
   }
 
-  /** Starts over with whatever is plugged in. `isUserAction` lets a browser show its port chooser. */
+  /** Looks for an analyzer. `isUserAction` lets a browser show its port chooser. */
   connect(isUserAction = false): void {
-    this.drop();
-    const { generation } = this;
-    if (!this.isForeground) return this.setState('disconnected');
-    this.open(isUserAction, () => generation !== this.generation).catch(() => {
-      if (generation === this.generation) this.setState('error', LINK_ERRORS.cannotOpen);
-    });
+    this.dispatch({ kind: 'retry', mayPrompt: isUserAction });
   }
 
   pause(): void {
-    if (this.state !== 'scanning') return;
-    this.isPausedByUser = true;
-    this.session?.pause();
-    this.setState('paused');
+    this.dispatch({ kind: 'pause' });
   }
 
   play(): void {
-    if (this.state !== 'paused') return;
-    this.isPausedByUser = false;
-    this.setState('scanning');
-    this.session?.play();
+    this.dispatch({ kind: 'play' });
   }
 
   restartScan(request: ScanRequest): void {
-    this.request = request;
-    this.isPausedByUser = false;
-    if (this.session) this.session.restart(request);
-    else if (this.state === 'error' && this.error !== LINK_ERRORS.denied) this.connect();
+    Object.assign(this.kept, { request, module: undefined, scan: undefined });
+    const { isPaused, isOnScreen } = this.state;
+    this.dispatch({ kind: 'restart' });
+    if (isOnScreen && !isPaused) this.session?.play();
   }
 
   /** Leaving the screen is the last moment that Android offers to put the analyzer back. */
   setForeground(isForeground: boolean): void {
-    if (isForeground === this.isForeground) return;
-    this.isForeground = isForeground;
-    this.session?.holdTimers(!isForeground);
-    // The permission prompt itself sends the app to the background.
-    if (this.isHandingBack || this.isAskingPermission || this.state === 'error') return;
-    if (isForeground) this.connect();
-    else this.handBack();
+    this.dispatch({ kind: isForeground ? 'returned' : 'left' });
+    const { phase } = this.state;
+    // Android's own dialog for a new device grants access too, and says nothing to the app.
+    if (!isForeground || (phase.kind !== 'asking' && phase.kind !== 'denied')) return;
+    this.during(phase, 'Checking permission', this.port.hasPermission(phase.id), (isGranted) => {
+      if (isGranted) this.dispatch({ kind: 'granted' });
+    });
   }
 
-  private async open(isUserAction: boolean, isStale: () => boolean): Promise<void> {
-    const [id] = await this.port.list(isUserAction);
-    if (isStale()) return;
-    if (id === undefined) return this.setState('disconnected');
+  report(): ConnectionReport {
+    return this.log.report(this.port.unfinishedLine());
+  }
 
-    this.setState('permissionPending');
-    this.isAskingPermission = true;
-    const isGranted = await this.port.requestPermission(id).catch(() => false);
-    if (isStale()) return;
-    this.isAskingPermission = false;
-    if (!isGranted) return this.setState('error', LINK_ERRORS.denied);
+  private dispatch(event: LinkEvent): void {
+    const before = this.state;
+    const after = (this.state = transition(before, event));
+    if (after === before) return;
+    const { phase, isPaused } = after;
+    this.log.state(event.kind, phase.kind, errorOf(phase));
+    if (!hasSession(phase)) this.quality.forgetLosses();
+    this.publish();
+    if (phase !== before.phase) this.enter(phase);
+    if (isPaused === before.isPaused || phase.kind === 'handingBack') return;
+    if (isPaused) this.session?.pause();
+    else this.session?.play();
+  }
 
-    this.setState('connecting');
-    if (!this.isForeground) return;
-    await this.port.open(BAUD);
-    if (isStale()) return;
-    this.setState('configuring');
-    this.session = this.createSession();
-    this.session.play();
+  private enter(phase: Phase): void {
+    const { port } = this;
+    this.cancelReopen?.();
+    if (!hasSession(phase)) {
+      this.session?.pause();
+      this.session = undefined;
+    }
+    switch (phase.kind) {
+      case 'absent':
+      case 'away':
+        return this.close();
+      case 'looking':
+        this.close();
+        return this.during(phase, 'Listing devices', this.look(phase.mayPrompt), (found) => {
+          this.dispatch(found ? { kind: 'found', id: found.id } : { kind: 'notFound' });
+          if (found?.isGranted) this.dispatch({ kind: 'granted' });
+        });
+      case 'asking':
+        return this.during(
+          phase,
+          'Asking permission',
+          port.requestPermission(phase.id),
+          (isGranted) => this.dispatch({ kind: isGranted ? 'granted' : 'denied' }),
+        );
+      case 'opening':
+        return this.open(phase);
+      case 'blocked':
+        this.close();
+        this.cancelReopen = this.clock.after(REOPEN_MS, () => this.open(phase));
+        return;
+      case 'configuring':
+        if (this.session) return;
+        this.session = this.createSession();
+        return this.state.isPaused ? undefined : this.session.play();
+      case 'handingBack':
+        // With a silent unit nothing would wake the app again, since its timers have stopped.
+        port.closeAfter(HAND_BACK_LIMIT_MS).catch((cause) => this.log.fault('Closing', cause));
+        return this.session?.handBack();
+    }
+  }
+
+  /** Takes up the result of some work, or nothing if it failed, unless the link has moved on. */
+  private during<Result>(
+    phase: Phase,
+    doing: string,
+    work: Promise<Result>,
+    then: (result?: Result) => void,
+  ): void {
+    work
+      .catch((cause) => void this.log.fault(doing, cause))
+      .then((result) => this.state.phase === phase && then(result));
+  }
+
+  private async look(mayPrompt: boolean): Promise<{ id: string; isGranted: boolean } | undefined> {
+    const [id] = await this.port.list(mayPrompt);
+    return id === undefined ? undefined : { id, isGranted: await this.port.hasPermission(id) };
+  }
+
+  private open(phase: Phase): void {
+    this.during(
+      phase,
+      'Opening',
+      this.port.open(BAUD).then(() => true),
+      (isOpen) => this.dispatch({ kind: isOpen ? 'opened' : 'notOpened' }),
+    );
+  }
+
+  private close(): void {
+    this.port.close().catch((cause) => this.log.fault('Closing', cause));
   }
 
   private createSession(): Session {
-    const listener: SessionListener = {
-      onScan: (device, span, freqsHz) => {
-        this.listener.onScan(device, span, freqsHz);
-        if (!this.request.span) this.request = { ...this.request, span, module: device.module };
-        this.setState('scanning');
-        if (this.isPausedByUser) this.pause();
-      },
-      onLive: (isLive) => {
-        if (this.session) this.setState(isLive ? 'scanning' : 'configuring');
-      },
-      onUpdate: (update) => this.listener.onUpdate(update),
-      onFailure: (error) => {
-        this.endSession();
-        this.setState('error', error);
+    const { port, log } = this;
+    const wire = {
+      unfinishedLine: () => port.unfinishedLine(),
+      write(bytes: Uint8Array): Promise<void> {
+        log.sent(bytes);
+        const written = port.write(bytes);
+        written.catch((cause) => log.fault('Writing', cause));
+        return written;
       },
     };
-    const write = (bytes: Uint8Array): Promise<void> => this.port.write(bytes);
-    return new Session(write, this.clock, listener, this.request, this.legacy);
+    const whileCurrent = (event: LinkEvent): void => {
+      if (this.session === session) this.dispatch(event);
+    };
+    const session: Session = new Session(
+      wire,
+      this.clock,
+      {
+        onScan: (device, span, freqsHz) => {
+          const { request } = this.kept;
+          if (!request.span) this.kept.request = { ...request, span, module: device.module };
+          this.listener.onScan(device, span, freqsHz);
+        },
+        onUpdate: (update) => this.listener.onUpdate(update),
+        onLive: (isLive) => whileCurrent({ kind: isLive ? 'live' : 'stalled' }),
+        onFailure: (error) => whileCurrent({ kind: 'failed', error }),
+        onHandedBack: () => whileCurrent({ kind: 'handedBack' }),
+      },
+      this.kept,
+    );
+    return session;
   }
 
   private hear(line: Uint8Array): void {
     const message = parseMessage(line);
-    if (this.session) {
-      if (message.kind === 'malformed' && this.malformed.count(this.clock.now())) {
-        this.listener.onFlood();
-      }
-      this.session.hear(message);
-    } else if (this.error === LINK_ERRORS.noResponse && message.kind === 'configuration') {
-      // The port stays open after silence, so a unit that is switched on late is picked up.
-      this.connect();
+    const { quality } = this;
+    const wasUnstable = quality.isUnstable;
+    this.log.received(line, message);
+    if (quality.count(message, this.clock.now())) this.listener.onFlood();
+    if (quality.isUnstable !== wasUnstable) {
+      this.log.note(quality.isUnstable ? 'Damage is costing sweeps' : 'The line is clean again');
+      this.publish();
     }
+    this.session?.hear(message);
   }
 
-  /** Ends in `connect`, which closes the port and reopens it only if the app is back on screen. */
-  private handBack(): void {
-    const { session, generation } = this;
-    if (!session) return this.connect();
-    if (this.isHandingBack) return;
-    this.isHandingBack = true;
-    this.setState('configuring');
-    session.handBack(() => {
-      if (generation === this.generation) this.connect();
+  private publish(): void {
+    const { state, quality } = this;
+    this.listener.onStatus({
+      connection: connectionOf(state),
+      error: errorOf(state.phase),
+      isUnstable: quality.isUnstable,
     });
-  }
-
-  private endSession(): void {
-    this.legacy = this.session?.end() ?? this.legacy;
-    this.session = undefined;
-  }
-
-  private drop(): void {
-    this.generation++;
-    this.isHandingBack = false;
-    this.isAskingPermission = false;
-    this.endSession();
-    // A port that is already gone cannot be closed, and need not be.
-    this.port.close().catch(() => undefined);
-  }
-
-  private setState(state: ConnectionState, error?: LinkError): void {
-    if (state === this.state && error === this.error) return;
-    this.state = state;
-    this.error = error;
-    this.listener.onState(state, error);
   }
 }

@@ -20,6 +20,11 @@ export const LINK_ERRORS = {
     text: 'Commands could not be sent to the analyzer',
     advice: 'Check the cable, or plug the analyzer in again.',
   },
+  unstable: {
+    text: 'Link unstable',
+    advice:
+      'Try a shorter cable, further from transmitters. Damaged levels are not hidden, so some may be wrong.',
+  },
   foreignDevice: {
     text: 'This device does not answer like an RF Explorer',
     advice: 'If it is one, set its USB speed to 500 kbps.',

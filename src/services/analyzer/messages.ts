@@ -15,7 +15,8 @@ export interface Configuration {
   maxFreqHz: number;
   maxSpanHz: number;
   offsetDb: number;
-  /** Older firmware does not report it. */
+  /** Older firmware does not report these two. */
+  rbwHz?: number;
   calculator?: number;
 }
 
@@ -30,7 +31,8 @@ export type Message =
   | { kind: 'identity'; identity: Identity }
   | { kind: 'calibration'; isCalibrated: Record<ModuleSlot, boolean> }
   | { kind: 'inputStage' | 'calculator' | 'dsp'; value: number }
-  | { kind: 'restart' | 'generator' | 'sniffer' | 'earlyEnd' | 'harmless' | 'malformed' };
+  | { kind: 'malformed'; isSweep?: boolean }
+  | { kind: 'restart' | 'generator' | 'sniffer' | 'earlyEnd' | 'screenDump' | 'harmless' };
 
 export const STANDARD_POINTS = 112;
 export const MODE = { analyzer: 0, wifi: 2 };
@@ -43,15 +45,17 @@ export const LINE_END = [0x0d, 0x0a];
 /** Sent in place of the rest of a sweep that a command cut short. */
 export const EARLY_END = [0xff, 0xfe, 0xff, 0xfe, 0x00];
 export const MAX_TEXT_BYTES = 128;
+/** `$D`, then the unit's display of 128 by 64 pixels. */
+export const DUMP = { type: 0x44, headerBytes: 2, bytes: 1024 };
 
 const LEVEL = '[-+\\d]\\d{3}';
-// Fixed widths, so that a line that lost a digit is refused and not misread.
+// Fixed widths, so that a line that lost a digit is refused and not misread. Later fields are ignored.
 const CONFIGURATION = new RegExp(
   `^#C2-[Ff]:\\d{7},\\d{7,8},${LEVEL},${LEVEL},\\d{4,5},[01],\\d{3},\\d{7},\\d{7},\\d{7}` +
-    `(,\\d{5}(,${LEVEL}(,\\d{3})?)?)?$`,
+    `(,\\d{5}(,${LEVEL}(,\\d{3}(,[-+.\\w]+)*)?)?)?,?$`,
 );
 const IDENTITY = /^#C2-M:(\d{3}),(\d{3}),(\d\d\.\d\d\w*)$/;
-const HARMLESS = /^(RF Explorer|#(Sn|Se|QA:|ACK|K[01]|G:|C1-F:|\t)|$)/;
+const HARMLESS = /^(RF Explorer|HWSTATUS:|#(Sn|Se|BAT:|LFLO|QA:|ACK|K[01]|G:|C1-F:|\t)|$)/;
 
 const GREETING = /(\(C\) Ariel Rocholl|RF Explorer \d\d|#C2-M:\d{3},)[ -~]*\r\n$/;
 
@@ -71,6 +75,10 @@ export function sweepHeaderLength(type: number): number {
   return type === 0x53 || type === 0x73 ? 3 : 0;
 }
 
+export function isSweepHeader(line: Uint8Array): boolean {
+  return line[0] === SWEEP_MARK && sweepHeaderLength(line[1]) > 0;
+}
+
 /** Whether the sweep header at `at` announces this many points. */
 export function announces(bytes: Uint8Array, at: number, points: number): boolean {
   const [type, count] = [bytes[at + 1], bytes[at + 2]];
@@ -83,12 +91,17 @@ export function announces(bytes: Uint8Array, at: number, points: number): boolea
 /** Reads one whole message, its ending included. */
 export function parseMessage(line: Uint8Array): Message {
   if (endsWith(line, line.length, EARLY_END)) return { kind: 'earlyEnd' };
-  if (!endsWith(line, line.length, LINE_END)) return { kind: 'malformed' };
+  const isSweep = isSweepHeader(line);
+  if (!endsWith(line, line.length, LINE_END)) return { kind: 'malformed', isSweep };
   const body = line.subarray(0, -LINE_END.length);
-  const header = body[0] === SWEEP_MARK ? sweepHeaderLength(body[1]) : 0;
-  if (header > 0 && announces(body, 0, body.length - header)) {
-    return { kind: 'sweep', samples: body.subarray(header) };
+  if (isSweep) {
+    const samples = body.subarray(sweepHeaderLength(body[1]));
+    return announces(body, 0, samples.length)
+      ? { kind: 'sweep', samples }
+      : { kind: 'malformed', isSweep };
   }
+  const isDump = body[0] === SWEEP_MARK && body[1] === DUMP.type;
+  if (isDump && body.length === DUMP.headerBytes + DUMP.bytes) return { kind: 'screenDump' };
   return body.length > MAX_TEXT_BYTES
     ? { kind: 'malformed' }
     : parseText(String.fromCharCode(...body));
@@ -115,10 +128,10 @@ function parseText(text: string): Message {
 }
 
 function parseConfiguration(text: string): Message {
-  const fields = text.slice('#C2-F:'.length).split(',').map(Number);
+  const fields = text.slice('#C2-F:'.length).split(',').filter(Boolean).map(Number);
   const [startKhz, stepHz, topDbm, bottomDbm, points, expansion, mode, ...rest] = fields;
-  const [minKhz, maxKhz, maxSpanKhz, , offsetDb = 0, calculator] = rest;
-  if (stepHz === 0 || points < 2 || minKhz >= maxKhz || maxSpanKhz === 0) {
+  const [minKhz, maxKhz, maxSpanKhz, rbwKhz, offsetDb = 0, calculator] = rest;
+  if (points < 2 || minKhz >= maxKhz || maxSpanKhz === 0) {
     return { kind: 'malformed' };
   }
   const configuration: Configuration = {
@@ -133,6 +146,7 @@ function parseConfiguration(text: string): Message {
     maxFreqHz: maxKhz * KHZ,
     maxSpanHz: maxSpanKhz * KHZ,
     offsetDb,
+    rbwHz: rbwKhz ? rbwKhz * KHZ : undefined,
     calculator,
   };
   return { kind: 'configuration', configuration };

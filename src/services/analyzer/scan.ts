@@ -1,10 +1,17 @@
-import type { Span } from '../units';
-import { setCalculator, setDsp, setPoints, setRange, type Command, type Setting } from './commands';
+import { KHZ, MHZ, type Span } from '../units';
+import type { Setting } from './commands';
 import type { DeviceInfo } from './device';
-import { CALCULATOR_NORMAL, DSP_FILTER, STANDARD_POINTS, type Configuration } from './messages';
+import { STANDARD_POINTS, type Configuration } from './messages';
 import { planScan, type ScanPlan } from './scanPlan';
 import { Stitcher } from './stitcher';
-import { areSameBins, binsOf, isTunedTo, type SubBand } from './subBand';
+import { areSameBins, binsOf, isTunedTo, stepsPerSweep, type Bins, type SubBand } from './subBand';
+import type { KnownUnit } from './unitState';
+
+/** What the levels were measured with. */
+export interface Conditions {
+  rbwHz?: number;
+  inputStage?: number;
+}
 
 /** The frame under way, after one more sub-band. */
 export interface ScanUpdate {
@@ -13,52 +20,63 @@ export interface ScanUpdate {
   rawDbm: Float32Array;
   /** Where the newest sub-band begins. */
   fromBin: number;
-  isWhole: boolean;
+  /** The share of its sub-bands that it has. */
+  progress: number;
   completedAt: number;
+  conditions: Conditions;
 }
+
+/** The widest minimum span that any model is said to have. */
+const WIDEST_MIN_SPAN_HZ = 2 * MHZ;
+/** An echo may miss the start of what it should cover by one step, and the stop by two. */
+const SLACK_STEPS = { start: 1, stop: 2 };
 
 /** Cycles through the sub-bands of one span, and plans anew when the unit proves different. */
 export class Scan {
   plan: ScanPlan;
-  stitcher: Stitcher;
+  private stitcher: Stitcher;
   private sweeps: Float32Array[] = [];
 
   constructor(
     public device: DeviceInfo,
-    private readonly span: Span,
+    readonly span: Span,
     private readonly fineResolution: boolean,
   ) {
     this.plan = planScan(span, device, fineResolution);
-    this.stitcher = this.plannedStitcher();
+    this.stitcher = this.newStitcher();
   }
 
-  private get band(): SubBand {
+  get freqsHz(): Float64Array {
+    return this.stitcher.freqsHz;
+  }
+
+  /** The sub-band whose sweep is next. */
+  get band(): SubBand {
     return this.plan.subBands[this.sweeps.length];
   }
 
-  /** What the unit must be told before its sweeps are the next sub-band's. */
-  nextCommand(now: Configuration, dsp: number | undefined): Command | undefined {
-    const { band, device } = this;
-    // In its fast mode a unit streams a flat line above 112 points.
-    const needsFilter = device.takesMorePoints && band.points > STANDARD_POINTS;
-    const preparation =
-      setCalculator(now, CALCULATOR_NORMAL) ??
-      setDsp(now, dsp, needsFilter ? DSP_FILTER : undefined) ??
-      setPoints(now, band.points);
-    if (preparation) return preparation;
-    if (band.stopHz - band.startHz > now.maxSpanHz && now.maxSpanHz < device.maxSpanHz) {
-      this.replan({ maxSpanHz: now.maxSpanHz });
-      return this.plan.subBands.length > 0 ? this.nextCommand(now, dsp) : undefined;
-    }
-    return setRange(now, band, device.lastBinAtStop);
-  }
+  /** Takes the unit as it is, where its confirmed answer to a retune differs from the request. */
+  learnFrom(echo: Configuration): void {
+    const { band, span } = this;
+    const { lastBinAtStop, minSpanHz } = this.device;
+    if (echo.points !== band.points || isTunedTo(echo, band, lastBinAtStop)) return;
+    const { startHz, stepHz, points } = echo;
+    const [askedHz, sweptHz] = [
+      band.stopHz - band.startHz,
+      stepHz * stepsPerSweep(points, lastBinAtStop),
+    ];
+    const isStartCovered =
+      startHz - SLACK_STEPS.start * stepHz <= Math.max(band.startHz, span.startHz);
+    const isStopCovered =
+      startHz + sweptHz + SLACK_STEPS.stop * stepHz >= Math.min(band.stopHz, span.stopHz);
 
-  /** The firmware version only hints at the step formula. The echo of a retune shows it. */
-  learnFromEcho(echo: Configuration): void {
-    const { band } = this;
-    const { lastBinAtStop } = this.device;
-    if (!isTunedTo(echo, band, lastBinAtStop) && isTunedTo(echo, band, !lastBinAtStop)) {
+    // The firmware version only hints at the step formula.
+    if (isTunedTo(echo, band, !lastBinAtStop)) {
       this.replan({ lastBinAtStop: !lastBinAtStop });
+    } else if (isStartCovered && isStopCovered) {
+      if (sweptHz <= Math.max(2 * askedHz, WIDEST_MIN_SPAN_HZ)) this.adopt(echo);
+    } else if (startHz === band.startHz && sweptHz >= Math.max(minSpanHz, askedHz / 8)) {
+      this.replan({ maxSpanHz: Math.round(sweptHz / KHZ) * KHZ });
     }
   }
 
@@ -70,21 +88,19 @@ export class Scan {
     return true;
   }
 
-  /** Takes the current sub-band's sweep, on the bins that the analyzer echoed. */
-  add(levelsDbm: Float32Array, echo: Configuration, completedAt: number): ScanUpdate {
+  /** Takes the current sub-band's sweep, on the bins that the unit echoed. */
+  add(levelsDbm: Float32Array, { configuration, inputStage }: KnownUnit, now: number): ScanUpdate {
     const { sweeps } = this;
-    const { layout } = this.stitcher;
-    if (!areSameBins(layout[sweeps.length], echo)) {
-      const echoed = layout.map((bins, index) => (index === sweeps.length ? echo : bins));
-      this.stitcher = new Stitcher(echoed, this.span);
-    }
-    const isWhole = sweeps.push(levelsDbm) === layout.length;
-    if (isWhole) this.restartFrame();
+    this.adopt(configuration);
+    const progress = sweeps.push(levelsDbm) / this.plan.subBands.length;
+    if (progress === 1) this.restartFrame();
+    const conditions = { rbwHz: configuration.rbwHz, inputStage };
     return {
-      freqsHz: this.stitcher.freqsHz,
+      freqsHz: this.freqsHz,
       ...this.stitcher.stitch(sweeps),
-      isWhole,
-      completedAt,
+      progress,
+      completedAt: now,
+      conditions,
     };
   }
 
@@ -92,15 +108,26 @@ export class Scan {
     this.sweeps = [];
   }
 
+  private adopt({ startHz, stepHz, points }: Bins): void {
+    const { band } = this;
+    const echoed = { startHz, stepHz, points };
+    if (areSameBins(this.stitcher.layout[band.index], echoed)) return;
+    band.echoed = echoed;
+    this.stitcher = this.newStitcher();
+  }
+
   private replan(learnt: Partial<DeviceInfo>): void {
     this.device = { ...this.device, ...learnt };
     this.plan = planScan(this.span, this.device, this.fineResolution);
-    this.stitcher = this.plannedStitcher();
+    this.stitcher = this.newStitcher();
     this.restartFrame();
   }
 
-  private plannedStitcher(): Stitcher {
-    const layout = this.plan.subBands.map((band) => binsOf(band, this.device.lastBinAtStop));
-    return new Stitcher(layout, this.span);
+  private newStitcher(): Stitcher {
+    const { lastBinAtStop } = this.device;
+    return new Stitcher(
+      this.plan.subBands.map((it) => it.echoed ?? binsOf(it, lastBinAtStop)),
+      this.span,
+    );
   }
 }

@@ -1,21 +1,22 @@
 import type { Clock } from '../clock';
 import type { Span } from '../units';
-import { HOLD, setMode, setModule, type Command, type Setting } from './commands';
-import { Conversation, type Agenda, type SentCommand } from './conversation';
-import { catalogueTuner, describeDevice, reaches, sweptSpan, tunersOf } from './device';
-import type { DeviceInfo } from './device';
-import { FoundSettings } from './foundSettings';
-import { LINK_ERRORS, TOO_MANY_BINS_ADVICE, type LinkError } from './linkErrors';
+import { HOLD, isSameLine, type Setting } from './commands';
+import { Conversation, type Agenda, type Wire } from './conversation';
 import {
-  DSP_FILTER,
-  MODE,
-  type Configuration,
-  type Identity,
-  type Message,
-  type ModuleSlot,
-} from './messages';
+  catalogueTuner,
+  describeDevice,
+  reaches,
+  sweptSpan,
+  tunerFor,
+  type DeviceInfo,
+} from './device';
+import { FoundSettings } from './foundSettings';
+import type { LinkError } from './linkErrors';
+import { MODE, type Identity, type Message, type ModuleSlot } from './messages';
+import { stepToRestore, stepToScan, type Step } from './nextStep';
+import { Outbox } from './outbox';
 import { Scan, type ScanUpdate } from './scan';
-import { planRefusal } from './scanPlan';
+import type { KnownUnit } from './unitState';
 
 export interface ScanRequest {
   /** Without one, or with one out of reach, the analyzer's own span is scanned. */
@@ -25,49 +26,57 @@ export interface ScanRequest {
 }
 
 export interface SessionListener {
-  /** The unit was identified and a scan of `span` begins. */
+  /** The unit was identified, and a scan of `span` begins on these bins. */
   onScan(device: DeviceInfo, span: Span, freqsHz: Float64Array): void;
-  /** Whether the analyzer is answering. */
-  onLive(isLive: boolean): void;
   onUpdate(update: ScanUpdate): void;
+  /** Whether the analyzer is answering, on the module that the scan needs. */
+  onLive(isLive: boolean): void;
   onFailure(error: LinkError): void;
+  onHandedBack(): void;
 }
 
-/** What a session that was cut off leaves to the next one. */
-export interface Legacy {
+/** What outlasts a session, so that the next one on the same analyzer carries on. */
+export interface Continuity {
+  request: ScanRequest;
+  identity?: Identity;
+  outbox?: Outbox;
   found?: FoundSettings;
-  retune?: SentCommand;
+  module?: ModuleSlot;
+  scan?: Scan;
 }
 
 /** One analyzer on one open port: scans it, and at the end hands it back as it was found. */
 export class Session implements Agenda {
   private readonly conversation: Conversation;
-  private found?: FoundSettings;
-  private usersDsp?: number;
-  private scan?: Scan;
-  private module?: ModuleSlot;
-  private onHandedBack?: () => void;
+  private readonly updates: ScanUpdate[] = [];
+  private isAnnounced = false;
+  /** Present while handing back: the settings that the unit will not take. */
+  private givenUp?: Set<Setting>;
 
   constructor(
-    private readonly write: (bytes: Uint8Array) => Promise<void>,
+    private readonly wire: Wire,
     private readonly clock: Clock,
     private readonly listener: SessionListener,
-    private request: ScanRequest,
-    legacy: Legacy,
+    private readonly kept: Continuity,
   ) {
-    this.conversation = new Conversation(write, clock, this, legacy.retune);
-    this.found = legacy.found;
+    // After a quick replug the last session's requests still lie in the unit's buffer.
+    if (!kept.outbox?.isRecent(clock.now())) kept.outbox = new Outbox();
+    this.conversation = new Conversation(wire, clock, this, kept.outbox);
   }
 
   hear(message: Message): void {
-    if (message.kind === 'generator') return this.onFailure(LINK_ERRORS.generator);
-    if (message.kind === 'sniffer') return this.onFailure(LINK_ERRORS.wrongMode);
-    if (message.kind === 'dsp' && message.value !== DSP_FILTER) this.usersDsp = message.value;
     this.conversation.hear(message);
+    // Any retune has gone out by now, so the analyzer works while these are processed.
+    for (const update of this.updates.splice(0)) {
+      this.listener.onLive(true);
+      this.listener.onUpdate(update);
+    }
   }
 
+  /** Starts a fresh frame of whatever is now requested. */
   play(): void {
-    this.scan?.restartFrame();
+    this.isAnnounced = false;
+    this.kept.scan?.restartFrame();
     this.conversation.proceed();
   }
 
@@ -75,103 +84,81 @@ export class Session implements Agenda {
     this.conversation.pause();
   }
 
-  restart(request: ScanRequest): void {
-    this.request = request;
-    if (this.onHandedBack) return;
-    this.scan = undefined;
-    this.module = undefined;
-    this.play();
+  handBack(): void {
+    this.givenUp = new Set();
+    if (this.kept.found && this.conversation.mayAnswer) this.conversation.proceed();
+    else this.finish();
   }
 
-  holdTimers(isHeld: boolean): void {
-    this.conversation.deadline.hold(isHeld);
-  }
-
-  handBack(onDone: () => void): void {
-    this.onHandedBack = onDone;
-    if (this.conversation.unit.identity) this.conversation.proceed();
-    else this.finishHandBack();
-  }
-
-  end(): Legacy {
-    this.onHandedBack = undefined;
-    this.conversation.end();
-    return { found: this.found, retune: this.conversation.unansweredRetune };
-  }
-
-  nextCommand(now: Configuration, identity: Identity): Command | undefined {
-    const { dsp } = this.conversation.unit;
-    if (!this.found || JSON.stringify(this.found.identity) !== JSON.stringify(identity)) {
-      this.found = new FoundSettings(identity, now);
-      this.scan = undefined;
+  onKnown(unit: KnownUnit, isRetuned: boolean): void {
+    const { kept } = this;
+    const { identity, configuration: now } = unit;
+    if (!isSameLine(identity, kept.identity)) {
+      Object.assign(kept, { identity, found: undefined, module: undefined, scan: undefined });
     }
-    if (this.onHandedBack) {
-      const { lastBinAtStop } = this.scan?.device ?? catalogueTuner(identity, now.module);
-      const command = this.found.restore(now, dsp, lastBinAtStop);
-      if (!command) this.found = undefined;
-      return command ?? this.finishHandBack();
+    const found = (kept.found ??= new FoundSettings(now));
+    found.note(unit);
+    const own = found.modules[now.module]?.found;
+    if (this.givenUp || !own || now.mode !== MODE.analyzer) return;
+
+    const { span, module, fineResolution } = kept.request;
+    kept.module ??= ((span && tunerFor(describeDevice(identity, own), span, module)) || own).module;
+    if (now.module !== kept.module) return;
+    if (!kept.scan) {
+      const device = describeDevice(identity, own);
+      kept.scan = new Scan(
+        device,
+        span && reaches(device, span) ? span : sweptSpan(own),
+        fineResolution,
+      );
+      this.listener.onScan(device, kept.scan.span, kept.scan.freqsHz);
+    } else if (isRetuned) {
+      kept.scan.learnFrom(now);
     }
-
-    if (now.mode === MODE.wifi) return setMode(now, { ...now, mode: MODE.analyzer });
-    if (now.mode !== MODE.analyzer) return this.onFailure(LINK_ERRORS.wrongMode);
-    const found = this.found.of(now);
-    this.found.dsp = this.usersDsp ?? this.found.dsp;
-    this.module ??= this.chooseModule(describeDevice(identity, found));
-    if (now.module !== this.module) return setModule(now, this.module);
-
-    const scan = this.scan ?? this.beginScan(describeDevice(identity, found), found);
-    const command = planRefusal(scan.plan) ? undefined : scan.nextCommand(now, dsp);
-    const refusal = planRefusal(scan.plan);
-    return refusal ? this.onFailure({ text: refusal, advice: TOO_MANY_BINS_ADVICE }) : command;
+    if (!this.isAnnounced) this.listener.onLive(true);
+    this.isAnnounced = true;
   }
 
-  onRangeEcho(echo: Configuration): void {
-    if (!this.onHandedBack) this.scan?.learnFromEcho(echo);
+  nextStep(unit: KnownUnit): Step {
+    const { found, module, scan } = this.kept;
+    if (!this.givenUp || !found) return stepToScan(unit, module, scan);
+    const { lastBinAtStop } =
+      scan?.device ?? catalogueTuner(unit.identity, unit.configuration.module);
+    return stepToRestore(unit, found, lastBinAtStop, this.givenUp);
   }
 
-  onSweep(levelsDbm: Float32Array, now: Configuration): void {
-    const update = this.scan?.add(levelsDbm, now, this.clock.now());
-    // The retune goes out first, so that the analyzer works while the frame is processed.
-    this.conversation.advance();
-    this.listener.onLive(true);
-    if (update) this.listener.onUpdate(update);
+  onReady(): void {
+    if (!this.givenUp) return;
+    this.kept.found = undefined;
+    this.finish();
+  }
+
+  onSweep(levelsDbm: Float32Array, unit: KnownUnit): void {
+    const update = this.kept.scan?.add(levelsDbm, unit, this.clock.now());
+    if (update) this.updates.push(update);
   }
 
   onStall(): void {
-    if (!this.onHandedBack) this.listener.onLive(false);
+    this.listener.onLive(false);
   }
 
-  onIgnored(setting: Setting, now: Configuration): boolean {
-    return !this.onHandedBack && (this.scan?.doWithout(setting, now) ?? false);
+  onIgnored(setting: Setting, { configuration }: KnownUnit): boolean {
+    this.givenUp?.add(setting);
+    return (
+      this.givenUp !== undefined || (this.kept.scan?.doWithout(setting, configuration) ?? false)
+    );
   }
 
-  onFailure(error: LinkError): undefined {
-    if (this.onHandedBack) return this.finishHandBack();
-    this.end();
-    this.listener.onFailure(error);
+  onFailure(error: LinkError): void {
+    if (this.givenUp) this.finish();
+    else this.listener.onFailure(error);
   }
 
-  /** The module asked for if it reaches the span, or else whichever does. */
-  private chooseModule(device: DeviceInfo): ModuleSlot {
-    const { module, span } = this.request;
-    const able = tunersOf(device).filter((tuner) => span && reaches(tuner, span));
-    return (able.find((tuner) => tuner.module === module) ?? able[0] ?? device).module;
-  }
-
-  private beginScan(device: DeviceInfo, found: Configuration): Scan {
-    const wanted = this.request.span;
-    const span = wanted && reaches(device, wanted) ? wanted : sweptSpan(found);
-    const scan = new Scan(device, span, this.request.fineResolution);
-    this.scan = scan;
-    this.listener.onScan(device, span, scan.stitcher.freqsHz);
-    return scan;
-  }
-
-  private finishHandBack(): undefined {
-    const onDone = this.onHandedBack ?? ((): void => undefined);
-    const isAnalyzer = this.conversation.unit.identity !== undefined;
-    this.end();
-    if (isAnalyzer) this.write(HOLD).then(onDone, onDone);
-    else onDone();
+  /** The hold goes out even to a unit that has fallen silent, since it may still be listening. */
+  private finish(): void {
+    const done = (): void => this.listener.onHandedBack();
+    this.conversation.pause();
+    if (this.kept.identity) this.wire.write(HOLD).then(done, done);
+    else done();
   }
 }

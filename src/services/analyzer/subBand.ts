@@ -11,6 +11,8 @@ export interface Bins {
 export interface SubBand extends Span {
   index: number;
   points: number;
+  /** The bins that the unit really sweeps for it, where they are not the expected ones. */
+  echoed?: Bins;
 }
 
 /** How many steps the analyzer divides a sub-band into. */

@@ -1,83 +1,126 @@
-import { isLone3gBoard } from './device';
+import { Fact } from './fact';
+import type { Receiver } from './levels';
 import type { Configuration, Identity, Message, ModuleSlot } from './messages';
+import { modelOf } from './models';
 
-/** Direct, 30 dB attenuator, LNA, 60 dB attenuator. */
-const INPUT_STAGE_DB = [0, 30, -25, 60];
-const SELF_COMPENSATING_MODEL = 12;
-const INPUT_STAGE_MODELS = [10, 13, 14];
-
-/** What the analyzer has said about itself so far. */
-export class UnitState {
-  identity?: Identity;
-  configuration?: Configuration;
-  /** False while a configuration line may have been lost or damaged. Sweeps then have no bins. */
-  isCurrent = false;
+/** An analyzer whose identity and configuration are both confirmed and current. */
+export interface KnownUnit extends Receiver {
+  identity: Identity;
+  configuration: Configuration;
+  /** The DSP mode that it is in, and the one that it reported unasked. Most report none. */
   dsp?: number;
-  private inputStage?: number;
-  private isCalibrated?: Record<ModuleSlot, boolean>;
+  reportedDsp?: number;
+}
 
-  hear(message: Message): void {
+/** What the unit has said about itself so far, and how much of that is believed. */
+export class UnitState {
+  private readonly identity = new Fact<Identity>();
+  private readonly configuration = new Fact<Configuration>();
+  private readonly inputStage = new Fact<number>();
+  private readonly isCalibrated = new Fact<Record<ModuleSlot, boolean>>();
+  private readonly reportedDsp = new Fact<number>();
+  private readonly role = new Fact<'generator' | 'sniffer'>();
+  private dsp?: number;
+  /** From a report's identity line to the next sweep. */
+  private isInReport = false;
+
+  get known(): KnownUnit | undefined {
+    const { identity, configuration, dsp } = this;
+    if (!identity.believed || !configuration.believed) return undefined;
+    if (!identity.isSettled || !configuration.isSettled) return undefined;
+    const receiver = {
+      ...this.latest,
+      identity: identity.believed,
+      configuration: configuration.believed,
+    };
+    return { ...receiver, dsp, reportedDsp: this.reportedDsp.believed };
+  }
+
+  /** As last heard, believed or not. */
+  get latest(): Receiver {
+    return {
+      identity: this.identity.latest,
+      configuration: this.configuration.latest,
+      inputStage: this.inputStage.latest,
+      isCalibrated: this.isCalibrated.latest,
+    };
+  }
+
+  get wasEverKnown(): boolean {
+    return this.configuration.believed !== undefined;
+  }
+
+  /** These lines follow the configuration in a report. Commands can do without them; levels cannot. */
+  get areLevelsKnown(): boolean {
+    return this.inputStage.isSettled && this.isCalibrated.isSettled;
+  }
+
+  /** What it has proved to be, if not a spectrum analyzer. */
+  get otherRole(): 'generator' | 'sniffer' | undefined {
+    return this.role.isSettled ? this.role.believed : undefined;
+  }
+
+  hear(message: Message, isForeseen: boolean): void {
     switch (message.kind) {
+      case 'sweep':
+        this.isInReport = false;
+        return;
       case 'identity':
-        this.identity = message.identity;
-        // A unit that introduces itself may have just restarted, on its own settings.
-        this.isCurrent = false;
-        return;
+        this.isInReport = true;
+        this.identity.hear(message.identity);
+        for (const fact of [this.inputStage, this.isCalibrated]) fact.countReport();
+        // It may have just restarted, on its own settings.
+        return this.configuration.doubt();
       case 'restart':
-        this.isCurrent = false;
-        return;
+        return this.suspectRestart();
       case 'configuration':
-        return this.configure(message.configuration);
-      case 'calculator':
-        this.configuration &&= { ...this.configuration, calculator: message.value };
+        return this.configure(message.configuration, isForeseen);
+      case 'calculator': {
+        const { believed } = this.configuration;
+        if (!isForeseen || !believed) return this.configuration.doubt();
+        this.configuration.believed = { ...believed, calculator: message.value };
         return;
+      }
       case 'calibration':
-        this.isCalibrated = message.isCalibrated;
-        return;
+        return this.isCalibrated.hear(message.isCalibrated, this.isInReport);
       case 'inputStage':
-        this.inputStage = message.value;
-        return;
+        return this.inputStage.hear(message.value, this.isInReport);
       case 'dsp':
+        if (!isForeseen) return this.reportedDsp.hear(message.value, this.isInReport);
         this.dsp = message.value;
+        return;
+      case 'generator':
+      case 'sniffer':
+        this.role.hear(message.kind);
+        return this.configuration.doubt();
     }
   }
 
-  /** True when the model has an attenuator whose position has not been heard. */
-  get owesInputStage(): boolean {
-    return this.inputStage === undefined && INPUT_STAGE_MODELS.includes(this.activeModel);
+  /** The stream was broken, and a line may have been lost in it. */
+  doubt(): void {
+    this.role.doubt();
+    this.configuration.doubt();
+    if (this.inputStage.believed !== undefined) this.inputStage.doubt();
   }
 
-  toLevels(samples: Uint8Array): Float32Array {
-    const offsetDb = (this.configuration?.offsetDb ?? 0) + this.inputStageDb;
-    const levelsDbm = new Float32Array(samples.length);
-    for (let i = 0; i < samples.length; i++) levelsDbm[i] = offsetDb - samples[i] / 2;
-    return levelsDbm;
+  /** A restart also resets the DSP mode, which no report shows. */
+  suspectRestart(): void {
+    this.dsp = undefined;
+    this.doubt();
   }
 
-  private get module(): ModuleSlot {
-    return this.configuration?.module ?? 'main';
-  }
-
-  private get activeModel(): number {
-    return this.identity?.models[this.module] ?? NaN;
-  }
-
-  private get inputStageDb(): number {
-    const compensatesItself =
-      this.activeModel === SELF_COMPENSATING_MODEL ||
-      this.isCalibrated?.[this.module] === false ||
-      (this.identity !== undefined && isLone3gBoard(this.identity));
-    return compensatesItself ? 0 : INPUT_STAGE_DB[this.inputStage ?? 0];
-  }
-
-  private configure(configuration: Configuration): void {
-    const before = this.configuration ?? configuration;
-    this.configuration = configuration;
-    // The line has no checksum, so a new offset counts once it has been heard twice.
-    this.isCurrent = this.identity !== undefined && before.offsetDb === configuration.offsetDb;
-    if (before.module !== configuration.module) {
-      this.inputStage = undefined;
-      this.isCurrent = false;
-    }
+  private configure(configuration: Configuration, isForeseen: boolean): void {
+    const before = this.configuration.believed;
+    if (isForeseen) this.configuration.settle(configuration);
+    else this.configuration.hear(configuration);
+    this.role.settle(undefined);
+    const now = this.configuration.believed;
+    if (!now || isForeseen) return;
+    // Only a restart takes back the point count unasked.
+    if (before && now.points !== before.points) this.dsp = undefined;
+    if (now.module === before?.module) return;
+    if (before) this.inputStage.settle(undefined);
+    const { latest } = this.identity;
+    if (latest && modelOf(latest, now.module).reportsInputStage) this.inputStage.doubt();
   }
 }

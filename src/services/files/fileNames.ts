@@ -2,11 +2,15 @@ export const MAX_NAME_LENGTH = 80;
 // Path marks, what Windows forbids, and the brackets and caret that Android's file URIs reject.
 const UNSAFE = /[\u0000-\u001f\u007f/\\:*?"<>|[\]^]/g;
 
-export function defaultExportName(at: Date): string {
+export function timestampOf(at: Date): string {
   const two = (...parts: number[]): string =>
     parts.map((part) => String(part).padStart(2, '0')).join('');
   const date = two(at.getFullYear(), at.getMonth() + 1, at.getDate());
-  return `scan_${date}_${two(at.getHours(), at.getMinutes(), at.getSeconds())}.csv`;
+  return `${date}_${two(at.getHours(), at.getMinutes(), at.getSeconds())}`;
+}
+
+export function defaultExportName(at: Date): string {
+  return `scan_${timestampOf(at)}.csv`;
 }
 
 export function unusedName(

@@ -2,8 +2,8 @@ import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import type { Folder } from './folder.types';
 
 /** False where sharing is unavailable. A cancelled share counts as done. */
-export async function shareCsv(folder: Folder, name: string): Promise<boolean> {
+export async function shareFile(folder: Folder, name: string, mimeType: string): Promise<boolean> {
   if (!(await isAvailableAsync())) return false;
-  await shareAsync(folder.uri(name), { mimeType: 'text/csv', dialogTitle: name });
+  await shareAsync(folder.uri(name), { mimeType, dialogTitle: name });
   return true;
 }

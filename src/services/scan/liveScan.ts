@@ -1,6 +1,5 @@
 import type { DeviceInfo } from '../analyzer/device';
-import { AnalyzerLink, type ConnectionState } from '../analyzer/link';
-import type { LinkError } from '../analyzer/linkErrors';
+import { AnalyzerLink, type LinkStatus } from '../analyzer/link';
 import type { ScanUpdate } from '../analyzer/scan';
 import type { Clock } from '../clock';
 import type { SerialPort } from '../serial/serialPort';
@@ -8,12 +7,7 @@ import { isSameSpan, type Span } from '../units';
 import { markersWithin, type Marker } from './markers';
 import { Measurement, type Results, type ScanSettings, type Undo } from './measurement';
 
-export interface ScanSnapshot extends Results {
-  connection: ConnectionState;
-  error?: LinkError;
-  /** The scan has been interrupted since `frame` was measured. */
-  isStale: boolean;
-}
+export interface ScanSnapshot extends Results, LinkStatus {}
 
 export interface ScanListener {
   onSnapshot(snapshot: ScanSnapshot): void;
@@ -28,7 +22,8 @@ export type OnSetAside = (settings: ScanSettings, undo: Undo) => void;
 
 export const NO_SCAN: ScanSnapshot = {
   connection: 'disconnected',
-  isStale: false,
+  isUnstable: false,
+  liveBins: 0,
   wholeFrames: 0,
   readings: [],
   markers: [],
@@ -42,10 +37,7 @@ const analyzerOf = ({ model, module, firmware }: DeviceInfo): string =>
 /** The one owner of the live scan: the link, and what has been measured through it. */
 export class LiveScan {
   readonly link: AnalyzerLink;
-  private status: Omit<ScanSnapshot, keyof Results> = {
-    connection: 'disconnected',
-    isStale: false,
-  };
+  private status: LinkStatus = { connection: 'disconnected', isUnstable: false };
   private current?: Measurement;
   /** Each analyzer's scan since the last restart, which resumes when that analyzer is back. */
   private readonly byAnalyzer = new Map<string, Measurement>();
@@ -62,7 +54,7 @@ export class LiveScan {
       port,
       clock,
       {
-        onState: (connection, error) => this.takeState(connection, error),
+        onStatus: (status) => this.takeStatus(status),
         onScan: (device, span, freqsHz) => this.begin(device, span, freqsHz),
         onUpdate: (update) => this.take(update),
         onFlood: () => listener.onFlood(),
@@ -110,9 +102,9 @@ export class LiveScan {
 
   private replace(next: Measurement, onSetAside: OnSetAside): void {
     const before = this.current;
+    before?.interrupt(true);
     this.current = next;
     this.dueRestart = undefined;
-    this.status = { ...this.status, isStale: true };
     this.publish();
     if (!before?.results.frame || this.clock.now() - before.startedAt < WORTH_AN_UNDO_MS) return;
     onSetAside(before.settings, () => {
@@ -133,6 +125,7 @@ export class LiveScan {
     const isOwn = (it?: Measurement): boolean =>
       it !== undefined && analyzerOf(it.device ?? device) === analyzer && isSameSpan(it.span, span);
     const known = [this.current, this.byAnalyzer.get(analyzer)];
+    this.current?.interrupt(true);
     const measurement = (this.current = known.find(isOwn) ?? this.newMeasurement(span));
     this.byAnalyzer.set(analyzer, measurement);
     measurement.device = device;
@@ -142,14 +135,17 @@ export class LiveScan {
   }
 
   private take(update: ScanUpdate): void {
-    if (this.current?.take(update)) this.status = { ...this.status, isStale: false };
+    this.current?.take(update);
     this.publish();
   }
 
-  private takeState(connection: ConnectionState, error?: LinkError): void {
-    const isLost = ['disconnected', 'permissionPending', 'error'].includes(connection);
-    const isStale = this.status.isStale || isLost || this.status.connection === 'paused';
-    this.status = { ...this.status, connection, error, isStale };
+  private takeStatus(status: LinkStatus): void {
+    const { connection } = status;
+    const isResumed = this.status.connection === 'paused' && connection !== 'paused';
+    const isRunning = connection === 'scanning' || connection === 'configuring';
+    // A paused trace stays in colour, and is old from the moment that the scan goes on.
+    if (!isRunning || isResumed) this.current?.interrupt(connection !== 'paused');
+    this.status = status;
     this.publish();
   }
 

@@ -1,7 +1,7 @@
 import type { DeviceInfo } from '../analyzer/device';
-import type { ScanUpdate } from '../analyzer/scan';
+import type { Conditions, ScanUpdate } from '../analyzer/scan';
 import type { ScanRequest } from '../analyzer/session';
-import { regrid } from '../spectrum/bins';
+import { nearestBin, regrid } from '../spectrum/bins';
 import { Density } from '../spectrum/density';
 import { holdMaximum } from '../spectrum/maxHold';
 import { framesToSurvey } from '../spectrum/noiseSurvey';
@@ -10,6 +10,7 @@ import type { Reading } from '../spectrum/signalDetector';
 import type { Smoothing } from '../spectrum/traceSmoother';
 import { WaterfallHistory } from '../spectrum/waterfallHistory';
 import type { Span } from '../units';
+import { FrameTimer } from './frameTimer';
 import type { Marker } from './markers';
 
 /** All that decides what is measured. How it is shown is no part of it. */
@@ -25,7 +26,12 @@ export interface Results {
   frame?: Frame;
   /** How far the frame under way has come. Absent between frames. */
   sweptBins?: number;
+  /** The bins before this one have been measured since the scan was last interrupted. */
+  liveBins: number;
   wholeFrames: number;
+  conditions?: Conditions;
+  /** How long a frame has lately taken. */
+  frameMs?: number;
   maxHoldDbm?: Float32Array;
   /** These two grow in place, with `wholeFrames`. */
   density?: Density;
@@ -42,6 +48,11 @@ export class Measurement {
   private processor?: ScanProcessor;
   private frame?: Frame;
   private sweptBins?: number;
+  private liveBins = 0;
+  private conditions?: Conditions;
+  private readonly frameTimer = new FrameTimer();
+  /** Over whole frames, and over those and the frame under way. */
+  private heldDbm?: Float32Array;
   private maxHoldDbm?: Float32Array;
   private density?: Density;
   private readings: readonly Reading[] = [];
@@ -55,48 +66,68 @@ export class Measurement {
   ) {}
 
   get results(): Results {
-    const { span, frame, sweptBins, maxHoldDbm, density, waterfall, readings, markers } = this;
-    const freqsHz = this.processor?.freqsHz;
-    const wholeFrames = waterfall.total;
-    const layers = { maxHoldDbm, density, waterfall };
-    return { span, freqsHz, frame, sweptBins, wholeFrames, ...layers, readings, markers };
+    const { span, frame, sweptBins, conditions, maxHoldDbm, density, waterfall } = this;
+    return {
+      ...{ span, frame, sweptBins, conditions, maxHoldDbm, density, waterfall },
+      freqsHz: this.processor?.freqsHz,
+      liveBins: this.liveBins,
+      wholeFrames: waterfall.total,
+      frameMs: this.frameTimer.usualMs,
+      readings: this.readings,
+      markers: this.markers,
+    };
   }
 
   /** The grid follows what the analyzer proves to sweep, until a whole frame has fixed it. */
   useGrid(freqsHz: Float64Array): ScanProcessor {
     const { processor } = this;
     if (processor && (processor.freqsHz === freqsHz || this.waterfall.total > 0)) return processor;
-    this.frame = this.maxHoldDbm = undefined;
+    this.frame = this.heldDbm = this.maxHoldDbm = undefined;
     return (this.processor = new ScanProcessor(freqsHz, this.settings));
   }
 
-  /** True when the update changed the frame. */
-  take(update: ScanUpdate): boolean {
+  take(update: ScanUpdate): void {
     const processor = this.useGrid(update.freqsHz);
     const { freqsHz } = processor;
     const isOnGrid = update.freqsHz === freqsHz;
     const rawDbm = isOnGrid ? update.rawDbm : regrid(update.rawDbm, update.freqsHz, freqsHz);
-    if (!update.isWhole) {
+    this.conditions = update.conditions;
+    this.liveBins = Math.max(this.liveBins, rawDbm.length);
+    this.frameTimer.time(update.completedAt, update.progress);
+    if (update.progress < 1) {
+      if (rawDbm.length === 0) return;
+      const fromBin = nearestBin(freqsHz, update.freqsHz[update.fromBin]);
+      this.frame = processor.preview(rawDbm, Math.min(fromBin, rawDbm.length - 1));
       this.sweptBins = rawDbm.length;
-      if (this.waterfall.total > 0) return false;
-      this.frame = processor.preview(rawDbm, update.fromBin);
-      return true;
+      this.maxHoldDbm = holdMaximum(this.heldDbm, this.frame.smoothDbm);
+      return;
     }
     const { frame, reading } = processor.process(rawDbm);
     const { smoothDbm } = (this.frame = frame);
     this.readings = [...this.readings.slice(1 - framesToSurvey(freqsHz.length)), reading];
     this.sweptBins = undefined;
-    this.maxHoldDbm = holdMaximum(this.maxHoldDbm, smoothDbm);
+    this.maxHoldDbm = this.heldDbm = holdMaximum(this.heldDbm, smoothDbm);
     (this.density ??= new Density(freqsHz.length)).add(smoothDbm);
     this.waterfall.add(smoothDbm, update.completedAt);
-    return true;
+  }
+
+  /** The frame under way will not be finished. What it showed stays in max hold. */
+  interrupt(isStale: boolean): void {
+    if (isStale) this.liveBins = 0;
+    this.heldDbm = this.maxHoldDbm;
+    this.sweptBins = undefined;
+    this.frameTimer.interrupt();
+    this.waterfall.interrupt();
   }
 
   /** Its Undo keeps what was measured meanwhile too. */
   resetMaxHold(): Undo {
     const { maxHoldDbm } = this;
-    this.maxHoldDbm = undefined;
-    return () => (this.maxHoldDbm = holdMaximum(maxHoldDbm, this.maxHoldDbm));
+    this.heldDbm = this.maxHoldDbm = undefined;
+    return () => {
+      this.heldDbm = holdMaximum(maxHoldDbm, this.heldDbm);
+      this.maxHoldDbm = holdMaximum(maxHoldDbm, this.maxHoldDbm);
+    };
   }
 
   resetDensity(): Undo {

@@ -5,18 +5,26 @@ import type { Transport, Unsubscribe } from './transport.types';
 /** A serial device in whole messages. A line is bytes, since sweeps are binary. */
 export interface SerialPort {
   list(mayPrompt?: boolean): Promise<string[]>;
+  hasPermission(id: string): Promise<boolean>;
   /** Also chooses the device that `open` opens. */
   requestPermission(id: string): Promise<boolean>;
   open(baud: number): Promise<void>;
   write(line: Uint8Array): Promise<void>;
   onLine(listener: (line: Uint8Array) => void): Unsubscribe;
+  /** What has come of a line that has not ended yet. */
+  unfinishedLine(): Uint8Array;
   onAttach(listener: () => void): Unsubscribe;
   onDetach(listener: () => void): Unsubscribe;
+  /** Reading has stopped, though the device is still there. */
+  onFailure(listener: (cause: string) => void): Unsubscribe;
   close(): Promise<void>;
+  /** Makes sure that it closes, even if the app's timers have stopped by then. */
+  closeAfter(ms: number): Promise<void>;
 }
 
 export class FramedPort extends Emitter<{ line: Uint8Array }> implements SerialPort {
   private id?: string;
+  private framer?: Framer;
   private stopReading?: Unsubscribe;
   /** Opens and closes run in order, however quickly the cable goes in and out. */
   private lastStep: Promise<unknown> = Promise.resolve();
@@ -30,6 +38,10 @@ export class FramedPort extends Emitter<{ line: Uint8Array }> implements SerialP
     return this.transport.list(mayPrompt);
   }
 
+  hasPermission(id: string): Promise<boolean> {
+    return this.transport.hasPermission(id);
+  }
+
   requestPermission(id: string): Promise<boolean> {
     this.id = id;
     return this.transport.requestPermission(id);
@@ -39,7 +51,7 @@ export class FramedPort extends Emitter<{ line: Uint8Array }> implements SerialP
     const { id } = this;
     return this.inTurn(() => {
       if (id === undefined) throw new Error('No device was chosen');
-      const framer = new Framer((line) => this.emit('line', line));
+      const framer = (this.framer = new Framer((line) => this.emit('line', line)));
       this.stopReading = this.transport.on('data', (chunk) => framer.push(chunk));
       return this.transport.open(id, baud);
     });
@@ -51,6 +63,14 @@ export class FramedPort extends Emitter<{ line: Uint8Array }> implements SerialP
 
   onLine(listener: (line: Uint8Array) => void): Unsubscribe {
     return this.on('line', listener);
+  }
+
+  unfinishedLine(): Uint8Array {
+    return this.framer?.unfinishedLine ?? new Uint8Array();
+  }
+
+  onFailure(listener: (cause: string) => void): Unsubscribe {
+    return this.transport.on('failure', listener);
   }
 
   onAttach(listener: () => void): Unsubscribe {
@@ -68,6 +88,10 @@ export class FramedPort extends Emitter<{ line: Uint8Array }> implements SerialP
       this.stopReading?.();
       return this.transport.close();
     });
+  }
+
+  async closeAfter(ms: number): Promise<void> {
+    await this.transport.closeAfter?.(ms);
   }
 
   private inTurn(step: () => Promise<void>): Promise<void> {

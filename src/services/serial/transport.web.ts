@@ -32,8 +32,12 @@ class WebSerialTransport extends Emitter<TransportEvents> implements Transport {
   }
 
   /** A browser lists only the ports that the user has granted. */
-  async requestPermission(id: string): Promise<boolean> {
+  async hasPermission(id: string): Promise<boolean> {
     return this.ports.has(id);
+  }
+
+  requestPermission(id: string): Promise<boolean> {
+    return this.hasPermission(id);
   }
 
   async open(id: string, baudRate: number): Promise<void> {
@@ -63,6 +67,7 @@ class WebSerialTransport extends Emitter<TransportEvents> implements Transport {
   /** After a framing error or an overrun the port offers a new stream; after a loss, none. */
   private async read(id: string, port: SerialPort): Promise<void> {
     let failed: ReadableStream<Uint8Array> | undefined;
+    let cause: unknown;
     while (port.readable && port.readable !== failed) {
       const stream = port.readable;
       const reader = (this.reader = stream.getReader());
@@ -71,14 +76,16 @@ class WebSerialTransport extends Emitter<TransportEvents> implements Transport {
           this.emit('data', next.value);
         }
         return;
-      } catch {
-        failed = stream;
+      } catch (error) {
+        [failed, cause] = [stream, error];
       } finally {
         reader.releaseLock();
       }
     }
     // The disconnect event may have come first, and the port be back under a new id.
-    if (this.ports.has(id)) this.forget(port);
+    if (!this.ports.has(id)) return;
+    this.emit('failure', String(cause));
+    this.forget(port);
   }
 
   private forget(port: SerialPort): void {

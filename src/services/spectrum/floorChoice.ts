@@ -23,8 +23,6 @@ export const FIRST_CHOICE: FloorChoice = { isBetweenSignals: false, liftDb: 0 };
 const GIVEN_UP_DB = 2.2;
 const TAKEN_BACK_DB = 1;
 const NEWEST_SHARE = 0.35;
-/** Signals that switch on or off move the percentile further than this, and count at once. */
-const MAX_LIFT_DB = 7;
 
 /** The trace's 20th percentile, or the noise between the signals where that would lie on them. */
 export function chooseFloor(
@@ -37,7 +35,7 @@ export function chooseFloor(
   let choice = before;
   if (keepNarrowSignals) {
     const betweenDbm = noiseLevel(reading) + biasDb(smoothWindow, biasConstant);
-    const liftNowDb = Math.min(MAX_LIFT_DB, Math.max(0, noiseFloorDbm - betweenDbm));
+    const liftNowDb = Math.max(0, noiseFloorDbm - betweenDbm);
     const liftDb = before.liftDb + NEWEST_SHARE * (liftNowDb - before.liftDb);
     const isBetweenSignals = liftDb > (before.isBetweenSignals ? TAKEN_BACK_DB : GIVEN_UP_DB);
     choice = { isBetweenSignals, liftDb };

@@ -17,7 +17,7 @@ const WANTED_SAMPLES = 12_000;
 const SAMPLES_PER_GROUP = 200;
 /** A carrier's skirt can pass for noise, so bins beside a signal count only where noise is scarce. */
 const SCARCE_BINS = 12;
-/** Noise never reads this far over its average. A wide burst does. */
+/** Noise never reads this far over its average. A burst does, and spoils the bins beside it too. */
 const BURST_DB = 13;
 /** Free noise seldom lands on its lowest reading; clamped noise does so all the time. */
 const CLAMPED_SHARE = 0.2;
@@ -41,10 +41,13 @@ export class NoiseSurvey {
     const clear = bins.filter(
       (bin, at) => (bins[at - 1] ?? bin - 1) === bin - 1 && (bins[at + 1] ?? bin + 1) === bin + 1,
     );
+    const isBurst = (rawDbm: Float32Array, bin: number): boolean =>
+      rawDbm[bin] >= groundDbm[bin] + BURST_DB;
     let group: number[] = [];
     for (const bin of clear.length < SCARCE_BINS ? bins : clear) {
-      for (const { rawDbm, isSignal } of frames) {
-        if (isSignal[bin] === 0 && rawDbm[bin] < groundDbm[bin] + BURST_DB) group.push(rawDbm[bin]);
+      for (const { rawDbm } of frames) {
+        if (!isBurst(rawDbm, bin - 1) && !isBurst(rawDbm, bin) && !isBurst(rawDbm, bin + 1))
+          group.push(rawDbm[bin]);
       }
       if (group.length < SAMPLES_PER_GROUP) continue;
       this.addGroup(group);

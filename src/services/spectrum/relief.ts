@@ -11,11 +11,7 @@ const GROUND_ABOVE = 4;
 export class Relief {
   readonly envelope: Float32Array;
 
-  /** `wasSignal` flags bins that held a signal a frame ago: a weak one can lie as low as noise. */
-  constructor(
-    private readonly levels: Float32Array,
-    private readonly wasSignal: Uint8Array,
-  ) {
+  constructor(private readonly levels: Float32Array) {
     this.envelope = lowerEnvelope(levels, NARROW_REACH);
   }
 
@@ -24,7 +20,7 @@ export class Relief {
    * the envelope. Other carriers and the far side of a step lie off that stretch, and have no say.
    */
   groundAt(bin: number, sigmaDb: number): number {
-    const { levels, wasSignal } = this;
+    const { levels } = this;
     const base = this.envelope[bin];
     const lowest = base - GROUND_BELOW * sigmaDb;
     const highest = base + GROUND_ABOVE * sigmaDb;
@@ -33,7 +29,7 @@ export class Relief {
     let count = 0;
     for (let other = bin > GROUND_REACH ? bin - GROUND_REACH : 0; other <= last; other++) {
       const level = levels[other];
-      if (level <= highest && level >= lowest && other !== bin && wasSignal[other] === 0) {
+      if (level <= highest && level >= lowest && other !== bin) {
         sum += level;
         count++;
       }

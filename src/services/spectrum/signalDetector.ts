@@ -21,7 +21,8 @@ const STRONG_HEIGHT = 3.9;
 /** A spike this tall and this steep is kept whatever the noise is thought to be. */
 const SPIKE_DB = 15;
 const SPIKE_REACH = 3;
-const NEW_GROUND_HEIGHT = 2.5;
+const NEW_GROUND_HEIGHT = 1.5;
+/** An average that has started again is unsettled for this many frames. */
 const SETTLED_FRAMES = 5;
 
 /** In sigmas of the average. */
@@ -35,19 +36,19 @@ const END_MIN_DB = 3.2;
 const SAME_SIGNAL_DB = 4;
 /** A bin that varies this much holds a signal that comes and goes. Its average is neither state. */
 const FITFUL_DB = 5.2;
-/** A lasting signal is off when it reads under half its height, and this far under its average. */
+/** A lasting signal is off when it reads this far under its average. */
 const OFF_DEPTH = 2.2;
 /** It is also off once the last frames together have read this far under it. */
 const OFF_DRIFT = 2.6;
 
-type Past = Pick<Reading, 'frame' | 'memory' | 'isSignal'>;
+type Past = Pick<Reading, 'frame' | 'memory'>;
 
 export function emptyPast(bins: number): Past {
-  return { frame: 0, memory: emptyMemory(bins), isSignal: new Uint8Array(bins) };
+  return { frame: 0, memory: emptyMemory(bins) };
 }
 
-export function slicePast({ frame, memory, isSignal }: Past, from: number, to: number): Past {
-  return { frame, memory: sliceMemory(memory, from, to), isSignal: isSignal.subarray(from, to) };
+export function slicePast({ frame, memory }: Past, from: number, to: number): Past {
+  return { frame, memory: sliceMemory(memory, from, to) };
 }
 
 /** Finds a frame's narrow signals: strong ones at once, faint ones over time. It changes nothing. */
@@ -56,8 +57,8 @@ export function readFrame(rawDbm: Float32Array, past: Past): Reading {
   const { sigmaDb, variationDb } = past.memory;
   const average = averageWith(past.memory, rawDbm);
   const { averageDbm, weight, drift } = average;
-  const now = new Relief(rawDbm, past.isSignal);
-  const overTime = new Relief(averageDbm, past.isSignal);
+  const now = new Relief(rawDbm);
+  const overTime = new Relief(averageDbm);
   const isSignal = findStrong(rawDbm, sigmaDb, now);
   const isLasting = findLasting({ ...past.memory, ...average }, overTime);
   const groundDbm = averageDbm.slice();
@@ -67,8 +68,8 @@ export function readFrame(rawDbm: Float32Array, past: Past): Reading {
   for (let bin = 0; bin < rawDbm.length; bin++) {
     const sigma = sigmaDb[bin];
     if (isLasting[bin] === 1) {
-      const offDepthDb = Math.max((averageDbm[bin] - envelope[bin]) / 2, OFF_DEPTH * sigma);
-      if (rawDbm[bin] >= averageDbm[bin] - offDepthDb && drift[bin] > -OFF_DRIFT) isSignal[bin] = 1;
+      if (rawDbm[bin] >= averageDbm[bin] - OFF_DEPTH * sigma && drift[bin] > -OFF_DRIFT)
+        isSignal[bin] = 1;
       groundDbm[bin] = envelope[bin];
     } else if (variationDb[bin] > FITFUL_DB || weight[bin] < settledWeight) {
       // This average says little, so it counts only as far as its neighbours agree.

@@ -8,6 +8,8 @@ export const DB_PER_STEP = 0.75;
 export interface WaterfallRow {
   completedAt: number;
   levels: Uint8Array;
+  /** The scan was paused or cut off between the row before and this one. */
+  followsBreak: boolean;
 }
 
 /** A ring of as many rows as any depth shows, numbered from the start of the scan. */
@@ -15,6 +17,7 @@ export class WaterfallHistory {
   private readonly ring: WaterfallRow[] = [];
   /** How many rows the scan has made, dropped ones included. */
   total = 0;
+  private isInterrupted = false;
 
   add(levelsDbm: Float32Array, completedAt: number): void {
     const levels = new Uint8Array(levelsDbm.length);
@@ -22,7 +25,13 @@ export class WaterfallHistory {
       const step = (levelsDbm[bin] - LOWEST_DBM) / DB_PER_STEP + 0.5;
       levels[bin] = step < 0 ? 0 : step < LEVEL_STEPS ? step : LEVEL_STEPS - 1;
     }
-    this.ring[this.total++ % MAX_WATERFALL_ROWS] = { completedAt, levels };
+    const followsBreak = this.isInterrupted;
+    this.ring[this.total++ % MAX_WATERFALL_ROWS] = { completedAt, levels, followsBreak };
+    this.isInterrupted = false;
+  }
+
+  interrupt(): void {
+    this.isInterrupted = this.total > 0;
   }
 
   row(number: number): WaterfallRow | undefined {

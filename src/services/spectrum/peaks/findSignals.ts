@@ -8,11 +8,8 @@ import { plateaus, type Plateau } from './wideSignals';
 /** A narrow signal on a wide one must stand this far over it, or it is that signal's ripple. */
 const ON_TOP_DB = 6;
 const ON_TOP_SIGMAS = 4;
-/** With fewer bins of its own, a plateau is only the skirts of the narrow signals on it. */
-const MIN_OWN_BINS = 6;
+/** With less of its bins to itself, a plateau is only the skirts of the narrow signals on it. */
 const MIN_OWN_SHARE = 0.3;
-/** A flank reaches down to this far over the foot. */
-const FLANK_DB = 2;
 /** A carrier that leans on a wide signal's edge makes no hill, but varies far less than that signal. */
 const LEANING_REACH = 3;
 const LEANING_CALM = 3.2;
@@ -25,10 +22,12 @@ export function findSignals(reading: Reading, smoothDbm: Float32Array, floorDbm:
   const leaning: Signal[] = [];
   let next = 0;
   for (const plateau of plateaus(reading, floorDbm)) {
-    const [from, to] = [-1, 1].map((side) => flankEnd(plateau, side, reading));
-    while (next < narrow.length && narrow[next].centre < from - 0.5) signals.push(narrow[next++]);
+    // A ragged signal swings well past the edges of its average.
+    const swing = plateau.isRagged ? (plateau.last - plateau.first) / 2 : 0.5;
+    const [from, to] = [plateau.first - swing, plateau.last + swing];
+    while (next < narrow.length && narrow[next].centre < from) signals.push(narrow[next++]);
     const onIt: NarrowSignal[] = [];
-    while (next < narrow.length && narrow[next].centre <= to + 0.5) onIt.push(narrow[next++]);
+    while (next < narrow.length && narrow[next].centre <= to) onIt.push(narrow[next++]);
     signals.push(...signalsOf(plateau, onIt, reading, smoothDbm));
     leaning.push(
       ...[plateau.first, plateau.last].flatMap((edge) => leaningOn(plateau, edge, reading) ?? []),
@@ -39,21 +38,6 @@ export function findSignals(reading: Reading, smoothDbm: Float32Array, floorDbm:
   const isNew = ({ centre }: Signal): boolean =>
     found.every((it) => it.isWide || centre < it.first - 1 || centre > it.last + 1);
   return found.concat(leaning.filter(isNew));
-}
-
-function flankEnd(
-  { first, last, footDbm, isRagged }: Plateau,
-  side: number,
-  { memory }: Reading,
-): number {
-  const { averageDbm } = memory;
-  let bin = side < 0 ? first : last;
-  // A ragged signal swings well past the flanks of its average.
-  if (isRagged) return bin + (side * (last - first)) / 2;
-  while (averageDbm[bin + side] < averageDbm[bin] && averageDbm[bin + side] > footDbm + FLANK_DB) {
-    bin += side;
-  }
-  return bin;
 }
 
 /** A plateau is a wide signal, perhaps with carriers on it, or else a rack of carriers. */
@@ -81,7 +65,7 @@ function signalsOf(
     power += toPower(smoothDbm[bin]);
     if (smoothDbm[bin] > highestDbm) highestDbm = smoothDbm[bin];
   }
-  if (ownBins < Math.max(MIN_OWN_BINS, MIN_OWN_SHARE * isTaken.length)) {
+  if (ownBins < MIN_OWN_SHARE * isTaken.length) {
     return onIt.map((it) => ({
       ...it,
       heightDb: it.heightDb + reading.groundDbm[Math.round(it.centre)] - footDbm,

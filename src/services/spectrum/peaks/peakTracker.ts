@@ -88,9 +88,7 @@ export class PeakTracker {
       let best: Track | undefined;
       let leastCost = Infinity;
       for (let index = next; known[index]?.signal.centre <= centre + reach; index++) {
-        const before = known[index].signal;
-        const cost =
-          Math.abs(before.centre - centre) + Math.abs(widthOf(before) - widthOf(signal)) / 4;
+        const cost = Math.abs(known[index].signal.centre - centre);
         if (cost < leastCost && !taken.has(known[index])) [best, leastCost] = [known[index], cost];
       }
       if (!best) this.tracks.push((best = { id: ++this.lastId, signal, seen: 0 }));

@@ -23,6 +23,8 @@ const VALLEY_ERRORS = 5;
 /** Multipath puts dips in a TV channel. One that parts two goes this share of the way to the floor. */
 const VALLEY_SHARE = 0.4;
 const MIN_WIDTH_BINS = 6;
+/** Noise may take this many bins in a row under half a signal's height. */
+const MAX_HOLE_BINS = 2;
 /** An edge must fall within half the signal's width, and within these bounds, or it is a slope. */
 const MIN_EDGE_BINS = 6;
 const MAX_EDGE_BINS = 24;
@@ -65,12 +67,8 @@ function plateauOf(hill: Hill, { groundDbm, memory }: Reading): Plateau | undefi
 
   const edge = (side: number, limit: number): number => {
     let outermost = summit;
-    // It ends where three bins in a row lie under half its height.
-    for (
-      let bin = summit + side;
-      side * bin <= side * limit && side * (bin - outermost) <= 3;
-      bin += side
-    ) {
+    for (let bin = summit; bin !== limit && side * (bin - outermost) <= MAX_HOLE_BINS;) {
+      bin += side;
       if (groundDbm[bin] > halfDbm(baseDbm)) outermost = bin;
     }
     return outermost;

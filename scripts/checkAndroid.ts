@@ -20,7 +20,8 @@ function checkBundle(): void {
   const { sources, sourcesContent } = JSON.parse(read(folder, map)) as Record<string, string[]>;
   assert.ok(sources.some((path) => path.endsWith('modules/usb-serial/index.ts')));
   // Reanimated imports web files of its own on every platform, so those pass.
-  const unwanted = /^\/src\/.*(standIn|\.demo\.|\.web\.)|node_modules\/react-(native-web|dom)\//;
+  const unwanted =
+    /^\/testkit\/|^\/src\/.*(standIn|\.demo\.|\.web\.)|node_modules\/react-(native-web|dom)\//;
   const notInHermes = /\.(toSorted|toReversed|toSpliced)\(/;
   assert.ok(sources.some((path) => path.startsWith('/src/')));
   assert.deepEqual(
@@ -61,6 +62,9 @@ function checkManifests(): void {
     read(source, 'main/res/xml/device_filter.xml'),
     /vendor-id="4292" product-id="60000"/,
   );
+  // Without these, Android 7 to 11 show the template's placeholder grid at launch.
+  assert.match(read(source, 'main/res/values/styles.xml'), /parent="Theme\.SplashScreen"/);
+  assert.match(read(source, 'main/res/values/colors.xml'), /splashscreen_background">#cc0000/);
   assert.match(read(scratch, 'android/build.gradle'), /jitpack\.io/);
 
   const release = read(source, 'release/AndroidManifest.xml');

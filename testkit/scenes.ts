@@ -76,3 +76,17 @@ export function crowdedBand({ startHz, stepHz, points }: Bins, seed: number): Ai
     ],
   };
 }
+
+/** A city's UHF band: 14 TV channels, and 24 microphones in the gaps, half of them in one rack. */
+export const CROWDED_UHF: Required<Pick<Air, 'carriers' | 'channels'>> = {
+  channels: [476, 482, 494, 500, 512, 518, 536, 548, 554, 578, 584, 596, 626, 680].map(
+    (start, index) => ({
+      ...mhz(start + 0.3, start + 5.7),
+      levelDbm: -62 - ((index * 7) % 25),
+    }),
+  ),
+  carriers: [
+    ...Array.from({ length: 12 }, (_, index) => 506.3 + 0.475 * index),
+    ...[472.1, 490.35, 527.2, 532.6, 544.9, 563.4, 571.15, 592.8, 611.5, 640.2, 652.7, 671.25],
+  ].map((it, index) => ({ freqHz: Math.round(it * 1e6), levelDbm: -52 - ((index * 11) % 32) })),
+};

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, TouchableRipple } from 'react-native-paper';
 import { Colors } from '../constants/Colors';
 import { Layout } from '../constants/Layout';
+import { shielded } from '../store/shieldStore';
 
 interface Props {
   icon: string;
@@ -17,7 +18,7 @@ export function IconAction({ icon, label, color = Colors.action, onPress }: Prop
       role="button"
       accessibilityLabel={label}
       borderless
-      onPress={onPress}
+      onPress={shielded(onPress)}
       style={styles.button}
     >
       <Icon source={icon} color={color} size={24} />

@@ -27,9 +27,13 @@ export const Colors = {
   maxHold: '#a020a0',
   floor: '#444444',
   stale: '#9a9a9a',
+  staleMaxHold: '#cdb0cd',
+  staleText: '#757575',
+  cursor: '#777777',
+  waterfallBreak: 'rgba(255, 255, 255, 0.75)',
   marker: '#007c8c',
-  /** From seldom to always. */
-  density: ['#fff3cf', '#ffe3a0', '#ffcd78', '#ffb257', '#ff9440', '#f5702e'],
+  /** From seldom to always. A single cell of the first must be plain to see. */
+  density: ['#f0a500', '#f09000', '#ee7a10', '#ea651a', '#e25022', '#d63c28'],
   confidence: { high: '#1e8e3e', medium: '#e69500', low: '#808080' },
   confidenceTint: { high: '#d5f2dc', medium: '#ffe9c2', low: '#e8e8e8' },
 };

@@ -3,7 +3,8 @@ import { Platform, type ViewStyle } from 'react-native';
 export const Layout = {
   touchTarget: 44,
   barHeight: 52,
-  barButtonWidth: 50,
+  /** On average: each is as wide as its caption. */
+  barButtonWidth: 52,
   rowHeight: 55,
   radius: 10,
   gap: 8,
@@ -11,15 +12,19 @@ export const Layout = {
   /** Beside the plot and the waterfall, whose x axes must match. */
   chartGutter: 40,
   chartRightMargin: 10,
+  markerLabelHeight: 48,
   plotShare: 0.6,
 };
 
-export const FontSizes = { axis: 11, caption: 10, small: 13, body: 15, title: 18 };
+export const FontSizes = { axis: 11, caption: 12, small: 13, body: 15, title: 18 };
 
 export const Shadows = { card: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.2)' } };
 
 /** The bar and the chart have fixed room, so their text follows the system size only this far. */
 export const COMPACT_FONT_SCALE = 1.15;
+
+/** Notices, fields and the sheets' headers must leave room for what is beside them. */
+export const NOTICE_FONT_SCALE = 1.3;
 
 /** How colour layers fade when they are no longer live. */
 export const STALE_OPACITY = 0.4;

@@ -23,9 +23,11 @@ export function useCalmScan<Value>(
       };
       const unsubscribe = useScanStore.subscribe((state, before) => {
         const sinceMs = Math.abs(Date.now() - shownAt);
-        // Only the stream of frames is calmed: what the user or the link did shows at once.
-        const isNextFrame = state.frame !== before.frame && state.waterfall === before.waterfall;
-        if (!isNextFrame || !before.frame || sinceMs >= periodMs) return show();
+        // Only the stream of frames is calmed: a new scan, a reset or a break shows at once.
+        const isNextFrame =
+          before.frame && state.frame !== before.frame && state.waterfall === before.waterfall;
+        if (state.frame === before.frame && state.markers !== before.markers) return;
+        if (!isNextFrame || sinceMs >= periodMs) return show();
         timer ??= setTimeout(show, periodMs * (1 + GRACE) - sinceMs);
       });
       return () => {

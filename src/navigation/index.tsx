@@ -4,40 +4,40 @@ import {
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
 import { NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { PeakTable } from '../components/PeakTable';
-import { TapShield } from '../components/TapShield';
 import { MainScreen } from '../screens/MainScreen';
+import { shieldFromSecondTap } from '../store/shieldStore';
 import type { DrawerRoutes } from './routes';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
 function PeakDrawer({ navigation }: DrawerContentComponentProps): ReactElement | null {
+  const status = useDrawerStatus();
+  useLayoutEffect(shieldFromSecondTap, [status]);
   // A closed drawer stays mounted, and must not follow the frames.
-  return useDrawerStatus() === 'open' ? <PeakTable onClose={navigation.closeDrawer} /> : null;
+  return status === 'open' ? <PeakTable onClose={navigation.closeDrawer} /> : null;
 }
 
 export function RootDrawer(): ReactElement {
   return (
     <View style={styles.root}>
-      <TapShield>
-        <NavigationContainer documentTitle={{ enabled: false }}>
-          <Drawer.Navigator
-            drawerContent={(props) => <PeakDrawer {...props} />}
-            screenOptions={{
-              headerShown: false,
-              drawerPosition: 'right',
-              drawerType: 'front',
-              drawerStyle: styles.drawer,
-              // An edge swipe would fight with dragging a marker.
-              swipeEnabled: false,
-            }}
-          >
-            <Drawer.Screen name="Main" component={MainScreen} />
-          </Drawer.Navigator>
-        </NavigationContainer>
-      </TapShield>
+      <NavigationContainer documentTitle={{ enabled: false }}>
+        <Drawer.Navigator
+          drawerContent={(props) => <PeakDrawer {...props} />}
+          screenOptions={{
+            headerShown: false,
+            drawerPosition: 'right',
+            drawerType: 'front',
+            drawerStyle: styles.drawer,
+            // An edge swipe would fight with dragging a marker.
+            swipeEnabled: false,
+          }}
+        >
+          <Drawer.Screen name="Main" component={MainScreen} />
+        </Drawer.Navigator>
+      </NavigationContainer>
     </View>
   );
 }

@@ -41,3 +41,14 @@ export function formatDigits(hz: number, accuracyHz?: number): string {
 export function formatFrequency(hz: number, accuracyHz?: number): string {
   return `${formatDigits(hz, accuracyHz)} MHz`;
 }
+
+/** The frequency as it is shown. */
+export function roundFrequency(hz: number, accuracyHz?: number): number {
+  return accuracyHz ? Math.round(Number(formatDigits(hz, accuracyHz)) * MHZ) : hz;
+}
+
+/** To three digits: 97.8 kHz, 2.05 MHz. */
+export function formatWidth(hz: number): string {
+  const [unit, name] = hz < 999.5 * KHZ ? [KHZ, 'kHz'] : [MHZ, 'MHz'];
+  return `${Number((hz / unit).toPrecision(3))} ${name}`;
+}

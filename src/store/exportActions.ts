@@ -1,31 +1,38 @@
-import { toWorkbenchCsv } from '../services/files/csv';
+import { inWorkbenchSteps, toWorkbenchCsv } from '../services/files/csv';
 import { exportName } from '../services/files/fileNames';
 import { exportFolder as folder, newestFirst, recordOf } from './exportFolder';
 import type { ExportRecord } from './savedState';
 import { useSavedStore } from './savedStore';
 import { selectHasWholeFrame, useScanStore } from './scanStore';
 import { shareFrom } from './sharing';
-import { shieldFromSecondTap } from './shieldStore';
 import { offerUndo, showToast } from './toastStore';
 
-export type ExportSource = NonNullable<ExportRecord['source']>;
+export interface ExportRequest {
+  /** As typed. */
+  name: string;
+  source: NonNullable<ExportRecord['source']>;
+  inWorkbenchSteps: boolean;
+}
 
 /** Exports all end in .csv, so none can have this name. */
 const UNFINISHED = 'unfinished.tmp';
 
-/** Writes the file, records it and opens the share sheet. */
-export async function exportCsv(typedName: string, source: ExportSource): Promise<void> {
+/** Writes the file and records it, or says why not. */
+export function exportCsv(request: ExportRequest): ExportRecord | undefined {
   const scan = useScanStore.getState();
-  const levelsDbm = source === 'trace' ? scan.frame?.smoothDbm : scan.maxHoldDbm;
-  if (!scan.freqsHz || !levelsDbm || !selectHasWholeFrame(scan)) {
-    return showToast('There is nothing to export until the next frame');
+  const { freqsHz } = scan;
+  const levelsDbm = request.source === 'trace' ? scan.frame?.smoothDbm : scan.maxHoldDbm;
+  if (!freqsHz || !levelsDbm || !selectHasWholeFrame(scan)) {
+    return void showToast('There is nothing to export until the next frame');
   }
   const now = new Date();
-  const csv = toWorkbenchCsv(scan.freqsHz, levelsDbm);
-  const fileName = exportName(typedName, now, isNameTaken);
-  const record = { ...recordOf(fileName, csv, now.getTime(), source), ...scan.span };
-  if (!keep(record, csv)) return showToast('Export failed: the file could not be written');
-  await shareExport(record);
+  const lines = { freqsHz, levelsDbm };
+  const csv = toWorkbenchCsv(request.inWorkbenchSteps ? inWorkbenchSteps(lines) : lines);
+  const fileName = exportName(request.name, now, isNameTaken);
+  const record = { ...recordOf(fileName, csv, now.getTime(), request.source), ...scan.span };
+  return keep(record, csv)
+    ? record
+    : void showToast('Export failed: the file could not be written');
 }
 
 export function shareExport({ fileName }: ExportRecord): Promise<void> {
@@ -41,7 +48,6 @@ export function deleteExport(record: ExportRecord): void {
   } catch {
     return showToast(`${fileName} could not be deleted`);
   }
-  shieldFromSecondTap();
   useSavedStore.setState(({ exports }) => ({
     exports: exports.filter((it) => it.fileName !== fileName),
   }));

@@ -35,7 +35,7 @@ export function readSavedFile(json: unknown): { state: SavedState; isMended: boo
     return Object.fromEntries(entries) as Fields;
   };
 
-  const { scanConfig, toggles, device, exportRecord } = SAVED_SCHEMAS;
+  const { scanConfig, toggles, device, exportRecord, peakOrder } = SAVED_SCHEMAS;
   const defaults = DEFAULT_SAVED_STATE;
   const found = fieldsOf(fieldsOf(json).state);
   const lastConfig = eachField(scanConfig, found.lastConfig, defaults.lastConfig);
@@ -49,6 +49,7 @@ export function readSavedFile(json: unknown): { state: SavedState; isMended: boo
     lastConfig,
     toggles: eachField(toggles, found.toggles, defaults.toggles),
     lastDevice: sound(device.optional(), found.lastDevice, undefined),
+    peakOrder: sound(peakOrder.optional(), found.peakOrder, undefined),
     exports: sound(z.array(z.unknown()), found.exports, []).flatMap(
       (record) => sound(exportRecord.optional(), record, undefined) ?? [],
     ),

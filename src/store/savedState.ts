@@ -62,11 +62,14 @@ const exportRecord = z.object({
   createdAt: z.number().min(0).max(8.64e15),
 });
 
-export const SAVED_SCHEMAS = { scanConfig, toggles, device, exportRecord };
+const peakOrder = z.enum(['frequency', 'level']);
+
+export const SAVED_SCHEMAS = { scanConfig, toggles, device, exportRecord, peakOrder };
 
 export type ScanConfig = z.infer<typeof scanConfig>;
 export type Toggle = keyof z.infer<typeof toggles>;
 export type ExportRecord = z.infer<typeof exportRecord>;
+export type PeakOrder = z.infer<typeof peakOrder>;
 export type Palette = ScanConfig['palette'];
 export type DisplayMode = ScanConfig['mode'];
 
@@ -74,6 +77,7 @@ export interface SavedState {
   lastConfig: ScanConfig;
   toggles: Record<Toggle, boolean>;
   lastDevice?: z.infer<typeof device>;
+  peakOrder?: PeakOrder;
   exports: ExportRecord[];
 }
 

@@ -22,6 +22,11 @@ export function selectHasWholeFrame({ wholeFrames }: ScanState): boolean {
   return wholeFrames > 0;
 }
 
+/** The bins before this one show live measurement. The rest are grey. */
+export function selectLiveBins(state: ScanState): number {
+  return selectIsConnected(state) ? state.liveBins : 0;
+}
+
 export function selectIsGreyed(state: ScanState): boolean {
-  return state.liveBins === 0 || !selectIsConnected(state);
+  return selectLiveBins(state) === 0;
 }

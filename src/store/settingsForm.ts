@@ -42,7 +42,7 @@ const PRESETS = [
   { name: 'Wi-Fi 2.4 GHz', startHz: 2400 * MHZ, stopHz: 2500 * MHZ },
 ];
 
-export function spanFields({ startHz, stopHz }: Span): Pick<Draft, keyof Span> {
+function spanFields({ startHz, stopHz }: Span): Pick<Draft, keyof Span> {
   return { startHz: formatMhz(startHz), stopHz: formatMhz(stopHz) };
 }
 
@@ -98,8 +98,16 @@ export function chosenTuner({ module }: Draft, device?: DeviceInfo): Tuner | und
   return module && device?.otherModule?.module === module ? device.otherModule : device;
 }
 
-export function presetsFor(tuner?: Tuner): typeof PRESETS {
-  return PRESETS.filter((preset) => reaches(tuner ?? FAMILY_LIMITS, preset));
+/** Those that either module reaches. One that the chosen module does not reach switches to the other. */
+export function presetsFor(
+  { module }: Draft,
+  device?: DeviceInfo,
+): { name: string; change: Edits }[] {
+  return PRESETS.flatMap(({ name, ...span }) => {
+    const tuner = device && tunerFor(device, span, module);
+    if (device && !tuner) return [];
+    return { name, change: { ...spanFields(span), module: device?.otherModule && tuner?.module } };
+  });
 }
 
 /** `device` is the connected analyzer or else the last one, if there has been one. */

@@ -1,13 +1,15 @@
 import { create } from 'zustand';
+import { shieldFromSecondTap } from './shieldStore';
 
 export type SheetName = 'settings' | 'export' | 'about';
 
 export const useSheetStore = create<{ open?: SheetName }>(() => ({}));
 
-export function openSheet(open: SheetName): void {
+export function openSheet(open: SheetName | undefined): void {
+  shieldFromSecondTap();
   useSheetStore.setState({ open });
 }
 
 export function closeSheet(): void {
-  useSheetStore.setState({ open: undefined });
+  openSheet(undefined);
 }

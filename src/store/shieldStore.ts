@@ -12,3 +12,10 @@ export const useShieldStore = create<{ lastTouch?: Point; shielded?: Point }>(()
 export function shieldFromSecondTap(): void {
   useShieldStore.setState(({ lastTouch }) => ({ shielded: lastTouch && { ...lastTouch } }));
 }
+
+export function shielded(onPress: () => void): () => void {
+  return () => {
+    shieldFromSecondTap();
+    onPress();
+  };
+}

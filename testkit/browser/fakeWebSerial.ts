@@ -11,6 +11,7 @@ import {
   noisyScene,
   type Air,
   type Bins,
+  type Scene,
 } from '../../src/services/serial/standIn/scenes';
 import { lineBytes } from '../../src/services/serial/standIn/simulatedAnalyzer';
 import { StandIn } from '../../src/services/serial/standIn/standIn';
@@ -21,8 +22,21 @@ export interface Plug {
   personality?: keyof typeof PERSONALITIES;
   air?: Air;
   flatDbm?: number;
+  /** Repeats a few sweeps of each sub-band, so that a measurement of the page is not one of the scene. */
+  isCanned?: boolean;
   /** Puts the first module on these bins. */
   home?: Bins;
+}
+
+const CANNED_SWEEPS = 15;
+
+function canned(scene: Scene): Scene {
+  const cans = new Map<number, ReturnType<Scene>[]>();
+  return (bins) => {
+    const can = cans.get(bins.startHz) ?? Array.from({ length: CANNED_SWEEPS }, () => scene(bins));
+    cans.set(bins.startHz, [...can.slice(1), can[0]]);
+    return can[0];
+  };
 }
 
 class FakePort {
@@ -89,9 +103,10 @@ class Socket extends EventTarget {
     });
   }
 
-  plug({ personality = 'plus', air, flatDbm, home }: Plug): void {
+  plug({ personality = 'plus', air, flatDbm, isCanned, home }: Plug): void {
     const usual = PERSONALITIES[personality];
-    const scene = flatDbm === undefined ? noisyScene(air) : flatScene(flatDbm);
+    const fresh = flatDbm === undefined ? noisyScene(air) : flatScene(flatDbm);
+    const scene = isCanned ? canned(fresh) : fresh;
     const modules = home ? [{ ...usual.modules[0], home }] : usual.modules;
     const sweepMs = (bins: Bins): number => this.sweepMs ?? usual.sweepMs(bins);
     this.standIn.plugIn({ ...usual, modules, sweepMs }, (bins) => {

@@ -12,8 +12,8 @@ interface Props {
 /** A stroke of one pixel is drawn as a hairline, which leaves stray dots that look like carriers. */
 const THINNEST = 1.005;
 
-/** A new row leaves most of a strip's paths as they were. */
-const MemoPath = memo(Path);
+/** An update leaves many of a layer's paths as they were. */
+export const MemoPath = memo(Path);
 
 export function Cells({ paths, palette, scale = 1 }: Props): ReactElement {
   return (

@@ -1,4 +1,5 @@
 import { clamp, type Span } from '../../services/units';
+import type { Aim } from '../../store/markerActions';
 
 /** The x axis that the plot, the waterfall and the markers share. */
 export interface FrequencyAxis extends Span {
@@ -11,4 +12,8 @@ export function xOf({ startHz, stopHz, width }: FrequencyAxis, freqHz: number): 
 
 export function frequencyAt({ startHz, stopHz, width }: FrequencyAxis, x: number): number {
   return startHz + (x / width) * (stopHz - startHz);
+}
+
+export function aimAt(axis: FrequencyAxis, x: number, reachDp: number): Aim {
+  return { nearHz: frequencyAt(axis, x), reachHz: frequencyAt(axis, reachDp) - axis.startHz };
 }

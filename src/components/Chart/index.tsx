@@ -4,12 +4,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Layout, Shadows } from '../../constants/Layout';
 import { useShownSpan } from '../../hooks/useShownSpan';
-import { Markers } from '../Markers';
-import { TracePlot } from '../TracePlot';
+import { useSavedStore } from '../../store/savedStore';
+import { MarkerLabels } from '../Markers/MarkerLabels';
+import { MarkerLines } from '../Markers/MarkerLines';
+import { Axes } from '../TracePlot/Axes';
+import { DensityLayer } from '../TracePlot/DensityLayer';
+import { levelAxis } from '../TracePlot/levelAxis';
+import { PeakNames } from '../TracePlot/PeakNames';
+import { SweepCursor } from '../TracePlot/SweepCursor';
+import { Traces } from '../TracePlot/Traces';
 import { Waterfall } from '../Waterfall';
-import { Badge, Hint, Progress } from './Status';
+import { Notices } from './Notices';
+import { StatusLine } from './StatusLine';
+import { TapArea } from './TapArea';
 
 const MARGIN = 6;
+/** With less, as behind a keyboard, there is no room for a plot. */
+const MIN_HEIGHT = 100;
 
 /** The card that holds the plot over the waterfall, on one frequency axis. */
 export function Chart(): ReactElement {
@@ -18,11 +29,8 @@ export function Chart(): ReactElement {
     width: 0,
     height: 0,
   });
-  const { startHz, stopHz } = useShownSpan();
   const width = Math.floor(size.width - Layout.chartGutter - Layout.chartRightMargin);
-  const axis = useMemo(() => ({ startHz, stopHz, width }), [startHz, stopHz, width]);
   const height = Math.floor(size.height - MARGIN);
-  const plotHeight = Math.round(height * Layout.plotShare);
   const clearance = {
     marginLeft: left + MARGIN,
     marginRight: right + MARGIN,
@@ -34,17 +42,41 @@ export function Chart(): ReactElement {
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       testID="chart"
     >
-      {width > 0 && height > 0 && (
-        <>
-          <TracePlot axis={axis} height={plotHeight} />
-          <Waterfall axis={axis} height={height - plotHeight} />
-          <Markers axis={axis} height={height} />
-        </>
-      )}
-      <Progress />
-      <Badge />
-      <Hint />
+      {width > 0 && height >= MIN_HEIGHT && <Layers width={width} height={height} />}
+      <StatusLine />
+      <Notices waterfallHeight={height * (1 - Layout.plotShare)} />
     </View>
+  );
+}
+
+/** From the back to the front. Android redraws a whole Svg on any change in it, so each has its own. */
+function Layers({ width, height }: Pick<LayoutRectangle, 'width' | 'height'>): ReactElement {
+  const { startHz, stopHz } = useShownSpan();
+  const mode = useSavedStore((state) => state.lastConfig.mode);
+  const ampTopDbm = useSavedStore((state) => state.lastConfig.ampTopDbm);
+  const ampBottomDbm = useSavedStore((state) => state.lastConfig.ampBottomDbm);
+  const plotHeight = Math.round(height * Layout.plotShare);
+  const axis = useMemo(() => ({ startHz, stopHz, width }), [startHz, stopHz, width]);
+  const window = useMemo(() => ({ ampTopDbm, ampBottomDbm }), [ampTopDbm, ampBottomDbm]);
+  const levels = useMemo(() => levelAxis(mode, window, plotHeight), [mode, window, plotHeight]);
+  return (
+    <>
+      <Axes axis={axis} levels={levels} height={plotHeight} />
+      <DensityLayer axis={axis} levels={levels} window={window} />
+      <Waterfall axis={axis} window={window} height={height - plotHeight} />
+      <MarkerLines
+        axis={axis}
+        levels={levels}
+        waterfallTop={plotHeight}
+        bottom={height - Layout.markerLabelHeight}
+      />
+      <SweepCursor axis={axis} levels={levels} />
+      <TapArea label="Spectrum" axis={axis} height={plotHeight}>
+        <Traces axis={axis} levels={levels} />
+        <PeakNames axis={axis} levels={levels} />
+      </TapArea>
+      <MarkerLabels axis={axis} top={height - Layout.markerLabelHeight} />
+    </>
   );
 }
 

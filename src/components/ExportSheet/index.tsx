@@ -1,41 +1,51 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, type ScrollViewProps } from 'react-native';
 import { Layout } from '../../constants/Layout';
-import { defaultExportName, MAX_NAME_LENGTH } from '../../services/files/fileNames';
-import { exportCsv, type ExportSource } from '../../store/exportActions';
-import { KHZ } from '../../services/units';
+import { usePaints } from '../../hooks/usePaints';
+import { areFinerThanWorkbench } from '../../services/files/csv';
+import { defaultExportName } from '../../services/files/fileNames';
+import { exportCsv, shareExport, type ExportRequest } from '../../store/exportActions';
+import type { ExportRecord } from '../../store/savedState';
 import { useSavedStore } from '../../store/savedStore';
-import { selectHasWholeFrame, useScanStore, type ScanState } from '../../store/scanStore';
+import { selectHasWholeFrame, useScanStore } from '../../store/scanStore';
 import { closeSheet } from '../../store/sheetStore';
 import { Sheet } from '../Sheet';
 import { Action } from '../Sheet/Action';
-import { Choice } from '../Sheet/Choice';
-import { Field } from '../Sheet/Field';
+import { FormScroll } from '../Sheet/FormScroll';
 import { Note } from '../Sheet/Note';
-import { Row, Section } from '../Sheet/Section';
-import { PastExport, SOURCE_NAMES } from './PastExport';
+import { Section } from '../Sheet/Section';
+import { NewExport } from './NewExport';
+import { PastExport } from './PastExport';
 
-const WORKBENCH_STEP_HZ = 25 * KHZ;
-const SOURCES = (['trace', 'maxhold'] as const).map((value) => ({
-  value,
-  label: SOURCE_NAMES[value],
-}));
-
-function selectHasFineBins({ frame }: ScanState): boolean {
-  return frame !== undefined && frame.freqsHz[1] - frame.freqsHz[0] < WORKBENCH_STEP_HZ;
-}
+const renderItem = ({ item }: { item: ExportRecord }): ReactElement => <PastExport record={item} />;
+const renderScroll = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <FormScroll {...props} />
+);
 
 export function ExportSheet(): ReactElement {
-  const [name, setName] = useState(() => defaultExportName(new Date()));
-  const [source, setSource] = useState<ExportSource>('trace');
+  const [request, setRequest] = useState<ExportRequest>(() => ({
+    name: defaultExportName(new Date()),
+    source: useSavedStore.getState().toggles.maxHold ? 'maxhold' : 'trace',
+    inWorkbenchSteps: false,
+  }));
   const [isSharing, setIsSharing] = useState(false);
   const records = useSavedStore((state) => state.exports);
   const hasFrame = useScanStore(selectHasWholeFrame);
-  const hasFineBins = useScanStore(selectHasFineBins);
+  const hasFineBins = useScanStore(
+    ({ freqsHz }) => freqsHz !== undefined && areFinerThanWorkbench(freqsHz),
+  );
+  const paints = usePaints(1);
+  const change = (more: Partial<ExportRequest>): void => setRequest((it) => ({ ...it, ...more }));
 
   const run = (): void => {
+    const record = exportCsv({
+      ...request,
+      inWorkbenchSteps: hasFineBins && request.inWorkbenchSteps,
+    });
+    if (!record) return;
+    change({ name: defaultExportName(new Date()) });
     setIsSharing(true);
-    exportCsv(name, source).finally(() => setIsSharing(false));
+    shareExport(record).finally(() => setIsSharing(false));
   };
   const actions = (
     <>
@@ -45,20 +55,7 @@ export function ExportSheet(): ReactElement {
   );
   const form = (
     <>
-      <Section title="New file">
-        <Row>
-          <Field
-            label="File name"
-            value={name}
-            onChangeText={setName}
-            maxLength={MAX_NAME_LENGTH}
-          />
-          <Choice label="Levels to export" options={SOURCES} value={source} onChange={setSource} />
-        </Row>
-        {hasFineBins && (
-          <Note>These bins are under 25 kHz apart. Wireless Workbench may want 25 kHz steps.</Note>
-        )}
-      </Section>
+      <NewExport request={request} hasFineBins={hasFineBins} onChange={change} />
       <Section title="Past exports">
         {records.length === 0 && <Note>None yet. Exported files are listed here.</Note>}
       </Section>
@@ -66,17 +63,19 @@ export function ExportSheet(): ReactElement {
   );
   return (
     <Sheet title="Export for Wireless Workbench" actions={actions} onDismiss={closeSheet}>
-      <FlatList
-        data={records}
-        testID="past-exports"
-        renderItem={({ item }) => <PastExport record={item} />}
-        ListHeaderComponent={form}
-        initialNumToRender={3}
-        maxToRenderPerBatch={4}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: Layout.gap }}
-      />
+      {paints > 0 && (
+        <FlatList
+          data={records}
+          testID="past-exports"
+          renderItem={renderItem}
+          renderScrollComponent={renderScroll}
+          ListHeaderComponent={form}
+          initialNumToRender={3}
+          maxToRenderPerBatch={4}
+          windowSize={3}
+          contentContainerStyle={{ paddingBottom: Layout.gap }}
+        />
+      )}
     </Sheet>
   );
 }

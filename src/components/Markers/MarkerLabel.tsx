@@ -1,16 +1,18 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
+import { useCalmScan } from '../../hooks/useCalmScan';
 import type { Marker } from '../../services/scan/markers';
-import { moveMarker, removeMarker } from '../../store/markerActions';
-import { formatFrequency } from '../../services/units';
-import { levelText } from '../Chart/shownLevel';
 import { nearestBin } from '../../services/spectrum/bins';
+import { formatFrequency } from '../../services/units';
+import { moveMarker, removeMarker } from '../../store/markerActions';
 import { useSavedStore } from '../../store/savedStore';
-import { useScanStore } from '../../store/scanStore';
-import { frequencyAt, xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
+import { selectLiveBins, useScanStore } from '../../store/scanStore';
+import { shieldFromSecondTap } from '../../store/shieldStore';
+import { aimAt, xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
+import { levelText } from '../Chart/shownLevel';
 
 interface Props {
   marker: Marker;
@@ -20,6 +22,8 @@ interface Props {
 }
 
 const LONG_PRESS_MS = 350;
+/** Enough that no step of a finger passes over a carrier, and little enough to get off one again. */
+const DRAG_REACH_DP = 3;
 
 function labelGesture(
   id: string,
@@ -36,36 +40,51 @@ function labelGesture(
       start.x = xOf(axis, useScanStore.getState().markers.find((it) => it.id === id)?.freqHz ?? 0);
       onHold(true);
     })
-    .onUpdate(({ translationX }) => moveMarker(id, frequencyAt(axis, start.x + translationX)))
+    .onUpdate(({ translationX }) =>
+      moveMarker(id, aimAt(axis, start.x + translationX, DRAG_REACH_DP)),
+    )
     .onFinalize(() => onHold(false));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId(`${id} tap`)
     .maxDistance(10)
-    .onStart(() => removeMarker(id));
+    .onStart(() => {
+      shieldFromSecondTap();
+      removeMarker(id);
+    });
   return Gesture.Exclusive(drag, tap);
 }
 
 /** On its own, so that a frame does not render the gesture around it. */
-function LiveLevel({ id, freqHz }: Pick<Marker, 'id' | 'freqHz'>): ReactElement {
+function ReadOut({
+  id,
+  freqHz,
+  layer,
+}: Pick<Marker, 'id' | 'freqHz'> & { layer: 'trace' | 'held' }): ReactElement {
   const mode = useSavedStore((state) => state.lastConfig.mode);
-  const level = useScanStore(({ frame }) => {
-    if (!frame) return '…';
-    const { freqsHz, smoothDbm, noiseFloorDbm } = frame;
-    const bin = nearestBin(freqsHz, freqHz);
-    // A frame that is still filling in may not have reached the marker.
-    const isReached = bin < smoothDbm.length;
-    return isReached ? levelText(smoothDbm[bin], noiseFloorDbm, mode) : '…';
+  const bin = useScanStore(({ freqsHz }) => (freqsHz ? nearestBin(freqsHz, freqHz) : 0));
+  const isLive = useScanStore((state) => bin < selectLiveBins(state));
+  const level = useCalmScan(({ frame, maxHoldDbm }) => {
+    // A first frame may not have reached the marker yet.
+    const levelDbm = (layer === 'held' ? maxHoldDbm : frame?.smoothDbm)?.[bin];
+    return frame && levelDbm !== undefined ? levelText(levelDbm, frame.noiseFloorDbm, mode) : '…';
   });
+  const colour = !isLive ? Colors.staleText : layer === 'held' ? Colors.maxHold : Colors.text;
   return (
-    <Text numberOfLines={1} allowFontScaling={false} style={styles.text}>
-      {`${id}  ${level}`}
+    <Text numberOfLines={1} allowFontScaling={false} style={[styles.text, { color: colour }]}>
+      {`${layer === 'held' ? 'Max' : id}  ${level}`}
     </Text>
   );
 }
 
-export function MarkerLabel({ marker: { id, freqHz }, axis, left, width }: Props): ReactElement {
+export const MarkerLabel = memo(function MarkerLabel({
+  marker: { id, freqHz },
+  axis,
+  left,
+  width,
+}: Props): ReactElement {
   const [isHeld, setIsHeld] = useState(false);
+  const showsMaxHold = useSavedStore((state) => state.toggles.maxHold);
   const gesture = useMemo(() => labelGesture(id, axis, setIsHeld), [id, axis]);
   return (
     <GestureDetector gesture={gesture}>
@@ -84,15 +103,16 @@ export function MarkerLabel({ marker: { id, freqHz }, axis, left, width }: Props
           <Text numberOfLines={1} allowFontScaling={false} style={[styles.text, styles.frequency]}>
             {formatFrequency(freqHz)}
           </Text>
-          <LiveLevel id={id} freqHz={freqHz} />
+          <ReadOut id={id} freqHz={freqHz} layer="trace" />
+          {showsMaxHold && <ReadOut id={id} freqHz={freqHz} layer="held" />}
         </View>
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  target: { position: 'absolute', bottom: 0, height: Layout.touchTarget, padding: 2 },
+  target: { position: 'absolute', height: Layout.markerLabelHeight, padding: 1 },
   label: {
     flex: 1,
     alignItems: 'center',
@@ -103,6 +123,6 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.card,
   },
   held: { backgroundColor: Colors.actionTint },
-  text: { fontSize: 12, color: Colors.text, fontVariant: ['tabular-nums'] },
+  text: { fontSize: 12, lineHeight: 14, color: Colors.text, fontVariant: ['tabular-nums'] },
   frequency: { fontWeight: 'bold' },
 });

@@ -1,44 +1,48 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
-import type { Peak } from '../../services/spectrum/peaks/peakTracker';
-import { formatFrequency, formatLevel } from '../../services/units';
+import type { Confidence } from '../../services/spectrum/peaks/peakTracker';
 
 interface Props {
-  peak: Peak;
+  freqHz: number;
+  frequency: string;
+  levels: string;
+  /** Absent once the signal has gone. */
+  confidence?: Confidence;
+  isLive: boolean;
   onPress: (freqHz: number) => void;
 }
 
-export function PeakRow({ peak, onPress }: Props): ReactElement {
-  const { freqHz, levelDbm, snrDb, confidence } = peak;
-  // Rows can shift between the touch and the release, and the touch is what was meant.
-  const touchedHz = useRef<number>(undefined);
-  const release = (): void => {
-    onPress(touchedHz.current ?? freqHz);
-    touchedHz.current = undefined;
-  };
+export const PeakRow = memo(function PeakRow({
+  freqHz,
+  frequency,
+  levels,
+  confidence,
+  isLive,
+  onPress,
+}: Props): ReactElement {
+  const tone = isLive ? confidence : undefined;
   return (
     <Pressable
       role="button"
-      onPressIn={() => (touchedHz.current = freqHz)}
-      onPress={release}
+      onPress={() => onPress(freqHz)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       testID="peak-row"
     >
       <View style={styles.words}>
-        <Text style={styles.frequency}>{formatFrequency(freqHz, peak.accuracyHz)}</Text>
-        <Text style={styles.levels}>
-          {`${formatLevel(levelDbm)} dBm · SNR ${formatLevel(snrDb)} dB`}
-        </Text>
+        <Text style={[styles.frequency, !tone && styles.dimmed]}>{frequency}</Text>
+        <Text style={[styles.levels, !tone && styles.dimmed]}>{levels}</Text>
       </View>
-      <View style={[styles.chip, { backgroundColor: Colors.confidenceTint[confidence] }]}>
-        <View style={[styles.dot, { backgroundColor: Colors.confidence[confidence] }]} />
-        <Text style={styles.confidence}>{confidence}</Text>
+      <View style={[styles.chip, tone && { backgroundColor: Colors.confidenceTint[tone] }]}>
+        <View
+          style={[styles.dot, { backgroundColor: tone ? Colors.confidence[tone] : Colors.rule }]}
+        />
+        <Text style={[styles.confidence, !tone && styles.dimmed]}>{confidence ?? 'gone'}</Text>
       </View>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
@@ -53,6 +57,7 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   frequency: { fontSize: FontSizes.body, fontWeight: 'bold', color: Colors.text },
   levels: { fontSize: FontSizes.small, color: Colors.secondaryText, fontVariant: ['tabular-nums'] },
+  dimmed: { fontWeight: 'normal', color: Colors.staleText },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,40 +1,41 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
-import { useHasPainted } from '../../hooks/useHasPainted';
 import { placeMarker } from '../../store/markerActions';
-import { useScanStore } from '../../store/scanStore';
+import type { PeakOrder } from '../../store/savedState';
+import { useSavedStore } from '../../store/savedStore';
 import { IconAction } from '../IconAction';
 import { Choice } from '../Sheet/Choice';
 import { Note } from '../Sheet/Note';
-import { PeakRow } from './PeakRow';
+import { Rows } from './Rows';
 
 interface Props {
   onClose: () => void;
 }
 
-const FIRST_ROWS = 5;
-const ORDERS = [
+const ORDERS: { value: PeakOrder; label: string }[] = [
   { value: 'frequency', label: 'Frequency' },
   { value: 'level', label: 'Level' },
 ];
 
 export function PeakTable({ onClose }: Props): ReactElement {
   const { top, right, bottom } = useSafeAreaInsets();
-  const [order, setOrder] = useState('frequency');
-  const peaks = useScanStore((state) => state.frame?.peaks) ?? [];
-  const leftOut = useScanStore(({ frame }) =>
-    frame ? frame.allPeaks.length - frame.peaks.length : 0,
-  );
-  const rows = order === 'level' ? [...peaks].sort((a, b) => b.levelDbm - a.levelDbm) : peaks;
-  // What lies under the fold follows a moment after the drawer opens.
-  const rowLimit = useHasPainted() ? Infinity : FIRST_ROWS;
-  const mark = (freqHz: number): void => {
-    placeMarker(freqHz);
-    onClose();
+  const order = useSavedStore((state) => state.peakOrder ?? 'frequency');
+  // A tap on either order, the present one too, starts the rows afresh.
+  const [sortings, setSortings] = useState(0);
+  const sort = (peakOrder: PeakOrder): void => {
+    useSavedStore.setState({ peakOrder });
+    setSortings(sortings + 1);
   };
+  const mark = useCallback(
+    (freqHz: number) => {
+      placeMarker(freqHz);
+      onClose();
+    },
+    [onClose],
+  );
   return (
     <View style={styles.panel}>
       <View style={[styles.header, { paddingTop: top, paddingRight: right }]}>
@@ -46,21 +47,9 @@ export function PeakTable({ onClose }: Props): ReactElement {
       <ScrollView contentContainerStyle={{ paddingRight: right, paddingBottom: bottom }}>
         <View style={styles.line}>
           <Note>Sort by</Note>
-          <Choice label="Sort by" options={ORDERS} value={order} onChange={setOrder} />
+          <Choice label="Sort by" options={ORDERS} value={order} onChange={sort} />
         </View>
-        {rows.length === 0 && (
-          <View style={styles.line}>
-            <Note>No peaks. A signal 6 dB or more above the floor is listed here.</Note>
-          </View>
-        )}
-        {rows.slice(0, rowLimit).map((peak, index) => (
-          <PeakRow key={index} peak={peak} onPress={mark} />
-        ))}
-        {leftOut > 0 && (
-          <View style={styles.line}>
-            <Note>{`${leftOut} more left out`}</Note>
-          </View>
-        )}
+        <Rows key={sortings} order={order} onMark={mark} />
       </ScrollView>
     </View>
   );

@@ -3,7 +3,7 @@ import type { DeviceInfo } from '../../services/analyzer/device';
 import type { ScanPlan } from '../../services/analyzer/scanPlan';
 import { formatRange, KHZ } from '../../services/units';
 import { tunersOf } from '../../services/analyzer/device';
-import { chosenTuner, presetsFor, spanFields } from '../../store/settingsForm';
+import { chosenTuner, presetsFor } from '../../store/settingsForm';
 import { Action } from '../Sheet/Action';
 import { Choice } from '../Sheet/Choice';
 import { Note } from '../Sheet/Note';
@@ -39,17 +39,20 @@ export function RangeSection({ form, device }: Props): ReactElement {
       </Row>
       {review.plan && <Note>{describePlan(review.plan)}</Note>}
       <Row>
-        {presetsFor(tuner).map(({ name, ...span }) => (
-          <Action key={name} label={name} mode="outlined" onPress={() => edit(spanFields(span))} />
+        {presetsFor(draft, device).map(({ name, change }) => (
+          <Action key={name} label={name} mode="outlined" onPress={() => edit(change)} />
         ))}
       </Row>
       {modules.length > 0 && (
-        <Choice
-          label="Module"
-          options={modules}
-          value={tuner?.module}
-          onChange={(module) => edit({ module })}
-        />
+        <Row isCentred>
+          <Note>Receiver module</Note>
+          <Choice
+            label="Module"
+            options={modules}
+            value={tuner?.module}
+            onChange={(module) => edit({ module })}
+          />
+        </Row>
       )}
       <Row>
         <SwitchRow

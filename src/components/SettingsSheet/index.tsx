@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { usePaints } from '../../hooks/usePaints';
 import { saveConfig, useSavedStore } from '../../store/savedStore';
 import { startNewScan } from '../../store/scanActions';
 import { useScanStore } from '../../store/scanStore';
@@ -15,8 +15,8 @@ import {
 import { closeSheet } from '../../store/sheetStore';
 import { Sheet } from '../Sheet';
 import { Action } from '../Sheet/Action';
+import { FormScroll } from '../Sheet/FormScroll';
 import { Note } from '../Sheet/Note';
-import { Question } from '../Sheet/Question';
 import { DisplaySection } from './DisplaySection';
 import { LABELS } from './form';
 import { RangeSection } from './RangeSection';
@@ -59,6 +59,8 @@ export function SettingsSheet(): ReactElement {
     return { draft, edits, edit, review: reviewDraft(draft, saved.lastDevice) };
   }, [saved, scanned, edits, edit]);
 
+  // The frame answers the tap at once, and the sections follow from the top down.
+  const paints = usePaints(3);
   const { config, errors } = form.review;
   const [firstFault] = Object.keys(errors) as TextField[];
   const isMeasuring = measuring.progress !== undefined;
@@ -70,9 +72,9 @@ export function SettingsSheet(): ReactElement {
   const dismiss = (): void =>
     isMeasuring || Object.keys(edits).length > 0 ? setAsked('discard') : closeSheet();
   const note = firstFault ? (
-    <Note isError>{`Check ${LABELS[firstFault].split(' (')[0]}`}</Note>
+    <Note isError isCompact>{`Check ${LABELS[firstFault].split(' (')[0]}`}</Note>
   ) : (
-    isNewScan && scanned && <Note>Apply starts a new scan, with a fresh max hold</Note>
+    isNewScan && scanned && <Note isCompact>Apply starts a new scan, with a fresh max hold</Note>
   );
   const actions = (
     <>
@@ -85,26 +87,24 @@ export function SettingsSheet(): ReactElement {
       />
     </>
   );
-  const question = asked && (
-    <Question
-      {...QUESTIONS[asked]}
-      onNo={() => setAsked(undefined)}
-      onYes={asked === 'apply' ? apply : closeSheet}
-    />
-  );
+  const question = asked && {
+    ...QUESTIONS[asked],
+    onNo: () => setAsked(undefined),
+    onYes: asked === 'apply' ? apply : closeSheet,
+  };
   return (
     <Sheet
       title="Scan settings"
       note={note}
       actions={actions}
       onDismiss={dismiss}
-      dialog={question}
+      question={question}
     >
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <RangeSection form={form} device={saved.lastDevice} />
-        <SmoothingSection form={form} measuring={measuring} />
-        <DisplaySection form={form} />
-      </ScrollView>
+      <FormScroll>
+        {paints > 0 && <RangeSection form={form} device={saved.lastDevice} />}
+        {paints > 1 && <SmoothingSection form={form} measuring={measuring} />}
+        {paints > 2 && <DisplaySection form={form} />}
+      </FormScroll>
     </Sheet>
   );
 }

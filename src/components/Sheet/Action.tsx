@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
-import { Layout } from '../../constants/Layout';
+import { Layout, NOTICE_FONT_SCALE } from '../../constants/Layout';
+import { shielded } from '../../store/shieldStore';
 
 interface Props {
   label: string;
@@ -16,7 +17,8 @@ export function Action({ label, onPress, mode, disabled }: Props): ReactElement 
     <Button
       mode={mode}
       disabled={disabled}
-      onPress={onPress}
+      onPress={shielded(onPress)}
+      maxFontSizeMultiplier={NOTICE_FONT_SCALE}
       accessibilityLabel={label}
       style={styles.pill}
       contentStyle={styles.content}

@@ -1,8 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import { memo, use, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
-import { Layout } from '../../constants/Layout';
+import { Layout, NOTICE_FONT_SCALE } from '../../constants/Layout';
+import { FocusContext } from './FormScroll';
 import { Note } from './Note';
 
 interface Props extends Pick<
@@ -16,8 +17,19 @@ interface Props extends Pick<
 
 export const Field = memo(function Field({ label, help, error, ...input }: Props): ReactElement {
   const note = error ?? help;
+  const reveal = use(FocusContext);
+  const field = useRef<View>(null);
+  const hasFocus = useRef(false);
+  const setFocus = (isFocused: boolean): void => {
+    hasFocus.current = isFocused;
+    reveal(isFocused ? field.current : null);
+  };
   return (
-    <View style={styles.field}>
+    <View
+      ref={field}
+      style={styles.field}
+      onLayout={() => hasFocus.current && reveal(field.current)}
+    >
       <TextInput
         mode="outlined"
         label={label}
@@ -27,15 +39,24 @@ export const Field = memo(function Field({ label, help, error, ...input }: Props
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
+        // In landscape Android would otherwise hide the whole sheet behind its own editor.
+        disableFullscreenUI
+        maxFontSizeMultiplier={NOTICE_FONT_SCALE}
+        onFocus={() => setFocus(true)}
+        onBlur={() => setFocus(false)}
         style={styles.input}
         {...input}
       />
-      {note !== undefined && <Note isError={error !== undefined}>{note}</Note>}
+      {note !== undefined && (
+        <Note isError={error !== undefined} isCompact>
+          {note}
+        </Note>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 4 },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
   input: { height: Layout.touchTarget },
 });

@@ -4,7 +4,7 @@ import { Dialog, Text } from 'react-native-paper';
 import { Layout } from '../../constants/Layout';
 import { Action } from './Action';
 
-interface Props {
+export interface QuestionProps {
   title: string;
   text: string;
   noLabel: string;
@@ -13,7 +13,14 @@ interface Props {
   onYes: () => void;
 }
 
-export function Question({ title, text, noLabel, yesLabel, onNo, onYes }: Props): ReactElement {
+export function Question({
+  title,
+  text,
+  noLabel,
+  yesLabel,
+  onNo,
+  onYes,
+}: QuestionProps): ReactElement {
   return (
     <Dialog visible onDismiss={onNo} style={styles.dialog}>
       <Dialog.Title>{title}</Dialog.Title>

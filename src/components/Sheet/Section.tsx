@@ -24,8 +24,11 @@ export function Section({ title, children }: Props): ReactElement {
 }
 
 /** Lays its children side by side, and wraps where they do not fit. */
-export function Row({ children }: Pick<Props, 'children'>): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+export function Row({
+  children,
+  isCentred,
+}: Pick<Props, 'children'> & { isCentred?: boolean }): ReactElement {
+  return <View style={[styles.row, isCentred && styles.centred]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -40,4 +43,5 @@ const styles = StyleSheet.create({
     columnGap: Layout.padding,
     rowGap: Layout.gap,
   },
+  centred: { alignItems: 'center' },
 });

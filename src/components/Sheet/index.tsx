@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
-import { FontSizes, Layout } from '../../constants/Layout';
-import { useHasPainted } from '../../hooks/useHasPainted';
+import { FontSizes, Layout, NOTICE_FONT_SCALE } from '../../constants/Layout';
 import { TapShield } from '../TapShield';
 import { Toast } from '../Toast';
+import { Question, type QuestionProps } from './Question';
 
 interface Props {
   title: string;
@@ -17,18 +17,29 @@ interface Props {
   actions: ReactNode;
   /** A tap on the scrim, or the Back button. */
   onDismiss: () => void;
-  dialog?: ReactNode;
+  question?: QuestionProps;
   children: ReactNode;
 }
 
-// react-native-modal listens for the Back button, which react-native-web answers with an error.
+/** With less room than this, as over a phone's keyboard, the sheet gives up its margins. */
+const CRAMPED_HEIGHT = 220;
+
+// The Back button is listened for on every platform, which react-native-web answers with an error.
 if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () => undefined });
 
-export function Sheet({ title, note, actions, onDismiss, dialog, children }: Props): ReactElement {
+export function Sheet({
+  title,
+  note,
+  actions,
+  onDismiss,
+  question,
+  children,
+}: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  // The frame answers the tap at once, and its content follows while it fades in.
-  const isFilled = useHasPainted();
+  const [isCramped, setIsCramped] = useState(false);
   const clearance = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
+  // Android gives Back to the sheet's window alone, so a question on it never hears of it.
+  const dismissTopmost = question?.onNo ?? onDismiss;
   return (
     <Modal
       isVisible
@@ -39,27 +50,40 @@ export function Sheet({ title, note, actions, onDismiss, dialog, children }: Pro
       backdropOpacity={0.5}
       useNativeDriver={Platform.OS !== 'web'}
       statusBarTranslucent
-      onBackdropPress={onDismiss}
-      onBackButtonPress={onDismiss}
+      onBackdropPress={dismissTopmost}
+      onBackButtonPress={dismissTopmost}
       style={styles.modal}
     >
       <TapShield>
         <KeyboardAvoidingView behavior="padding" style={[styles.frame, clearance]}>
-          <View style={styles.card}>
-            <View style={styles.header}>
-              <View style={styles.words}>
-                <Text role="heading" numberOfLines={1} style={styles.title}>
-                  {title}
-                </Text>
-                {note}
+          <View
+            style={[styles.frame, styles.room]}
+            onLayout={({ nativeEvent }) => setIsCramped(nativeEvent.layout.height < CRAMPED_HEIGHT)}
+          >
+            <View style={[styles.card, isCramped && styles.crampedCard]}>
+              <View style={[styles.header, isCramped && styles.crampedHeader]}>
+                <View style={styles.words}>
+                  <Text
+                    role="heading"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={NOTICE_FONT_SCALE}
+                    style={styles.title}
+                  >
+                    {title}
+                  </Text>
+                  {note}
+                  {/* Over the title, which is the one place in a sheet that holds no control. */}
+                  <View style={styles.toast}>
+                    <Toast />
+                  </View>
+                </View>
+                {actions}
               </View>
-              {actions}
+              {children}
             </View>
-            {isFilled && children}
           </View>
         </KeyboardAvoidingView>
-        {dialog}
-        <Toast />
+        {question && <Question {...question} />}
       </TapShield>
     </Modal>
   );
@@ -67,7 +91,8 @@ export function Sheet({ title, note, actions, onDismiss, dialog, children }: Pro
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  frame: { flex: 1, pointerEvents: 'box-none' },
+  room: { alignItems: 'center', justifyContent: 'center' },
   card: {
     flex: 1,
     width: '94%',
@@ -78,15 +103,18 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.card,
     overflow: 'hidden',
   },
+  crampedCard: { marginVertical: 0 },
   header: {
+    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: Layout.gap,
     minHeight: Layout.barHeight,
-    paddingLeft: Layout.padding,
     paddingRight: Layout.gap,
     backgroundColor: Colors.page,
   },
-  words: { flex: 1 },
+  crampedHeader: { minHeight: Layout.touchTarget },
+  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: Layout.padding },
   title: { fontSize: FontSizes.title, fontWeight: 'bold' },
+  toast: { position: 'absolute', top: 2, left: 2, right: 0, pointerEvents: 'box-none' },
 });

@@ -2,31 +2,31 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Snackbar, Text } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
-import { Layout } from '../../constants/Layout';
-import { shieldFromSecondTap } from '../../store/shieldStore';
+import { FontSizes, Layout, NOTICE_FONT_SCALE } from '../../constants/Layout';
+import { shielded } from '../../store/shieldStore';
 import { dismissToasts, useToastStore } from '../../store/toastStore';
 
 const DURATION_MS = 5000;
 
+/** Its place is the caller's to choose, so that it covers no control. */
 export function Toast(): ReactElement | null {
   const toast = useToastStore((state) => state.toasts.at(-1));
   if (!toast) return null;
   const { id, text, isProblem, action } = toast;
   const dismiss = (): void => dismissToasts((it) => it.id === id);
-  const byTap = (act: () => void) => (): void => {
-    shieldFromSecondTap();
-    act();
-  };
   return (
     <Snackbar
       key={id}
       visible
       duration={DURATION_MS}
-      action={action && { ...action, onPress: byTap(action.onPress) }}
+      action={action && { ...action, onPress: shielded(action.onPress) }}
       onDismiss={dismiss}
-      onIconPress={byTap(dismiss)}
+      onIconPress={shielded(dismiss)}
       iconAccessibilityLabel="Dismiss"
       wrapperStyle={styles.wrapper}
+      style={styles.bar}
+      contentStyle={styles.content}
+      maxFontSizeMultiplier={NOTICE_FONT_SCALE}
       testID="toast"
     >
       <View style={styles.message}>
@@ -35,14 +35,18 @@ export function Toast(): ReactElement | null {
           color={isProblem ? Colors.toastProblem : Colors.toastDone}
           size={22}
         />
-        <Text style={styles.text}>{text}</Text>
+        <Text maxFontSizeMultiplier={NOTICE_FONT_SCALE} style={styles.text}>
+          {text}
+        </Text>
       </View>
     </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { maxWidth: 600, alignSelf: 'center' },
+  wrapper: { position: 'relative', maxWidth: 600, paddingBottom: 0, paddingHorizontal: 0 },
+  bar: { margin: 0 },
+  content: { justifyContent: 'center', marginVertical: 4, marginLeft: Layout.gap },
   message: { flexDirection: 'row', alignItems: 'center', gap: Layout.gap },
-  text: { flex: 1, color: Colors.onHeader },
+  text: { flex: 1, fontSize: FontSizes.small, color: Colors.onHeader },
 });

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, TouchableRipple } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
-import { FontSizes, Layout } from '../../constants/Layout';
+import { COMPACT_FONT_SCALE, FontSizes, Layout } from '../../constants/Layout';
 import type { Control } from './controls';
 
 type Props = Omit<Control, 'priority'>;
@@ -29,7 +29,7 @@ export const BarButton = memo(function BarButton({
         <View style={[styles.icon, isOn && styles.iconOn]}>
           <Icon source={icon} color={isOn ? Colors.header : Colors.onHeader} size={22} />
         </View>
-        <Text numberOfLines={1} allowFontScaling={false} style={styles.caption}>
+        <Text numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.caption}>
           {caption ?? label}
         </Text>
       </>
@@ -39,7 +39,8 @@ export const BarButton = memo(function BarButton({
 
 const styles = StyleSheet.create({
   button: {
-    width: Layout.barButtonWidth,
+    minWidth: Layout.touchTarget,
+    paddingHorizontal: 4,
     height: Layout.barHeight,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { COMPACT_FONT_SCALE, Layout } from '../../constants/Layout';
-import { formatRange } from '../../services/units';
+import { clamp, formatRange } from '../../services/units';
 import { useShownSpan } from '../../hooks/useShownSpan';
 import { BarButton } from './BarButton';
 import { ConnectionChip } from './ConnectionChip';
@@ -21,9 +21,14 @@ const LARGE_TITLE_FROM_WIDTH = 880;
 
 export function TopBar({ onOpenPeakTable }: Props): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
-  const width = useWindowDimensions().width - left - right;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth - left - right;
+  const textScale = clamp(fontScale, 1, COMPACT_FONT_SCALE);
   const { startHz, stopHz } = useShownSpan();
-  const slots = Math.max(MIN_SLOTS, Math.floor((width - STATUS_WIDTH) / Layout.barButtonWidth));
+  const slots = Math.max(
+    MIN_SLOTS,
+    Math.floor((width / textScale - STATUS_WIDTH) / Layout.barButtonWidth),
+  );
   const { shown, rest } = fit(useControls(onOpenPeakTable), slots);
   return (
     <View

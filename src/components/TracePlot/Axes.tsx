@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
@@ -18,7 +18,7 @@ interface Props {
 const LEFT = Layout.chartGutter;
 const LEVEL_LABEL_X = LEFT - 5;
 
-export function Axes({ axis, levels, height }: Props): ReactElement {
+export const Axes = memo(function Axes({ axis, levels, height }: Props): ReactElement {
   const { startHz, stopHz, width } = axis;
   const { mode, top, bottom, topY, bottomY } = levels;
   const frequencies = roundTicks(startHz, stopHz, width, 64);
@@ -65,4 +65,4 @@ export function Axes({ axis, levels, height }: Props): ReactElement {
       </Label>
     </Svg>
   );
-}
+});

@@ -1,8 +1,10 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
-import { OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
+import { Layout, OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
+import { useCalmScan } from '../../hooks/useCalmScan';
+import type { AmplitudeWindow } from '../../services/spectrum/levels';
 import { useSavedStore } from '../../store/savedStore';
 import { selectIsGreyed, useScanStore } from '../../store/scanStore';
 import { Cells } from '../Chart/Cells';
@@ -14,44 +16,57 @@ import { yOf, type LevelAxis } from './levelAxis';
 interface Props {
   axis: FrequencyAxis;
   levels: LevelAxis;
+  window: AmplitudeWindow;
 }
 
 const CELL_WIDTH = 4;
+/** Density counts every frame, but is costly to draw and changes slowly. */
+const REDRAW_MS = 1500;
 
-export function DensityLayer({ axis, levels }: Props): ReactElement {
-  const { mode, top, bottom, topY, bottomY } = levels;
+const Picture = memo(function Picture({
+  axis,
+  window,
+  height,
+}: Omit<Props, 'levels'> & { height: number }): ReactElement | null {
   const density = useScanStore((state) => state.density);
+  const frames = useCalmScan((state) => state.density?.frames, REDRAW_MS);
   const freqsHz = useScanStore((state) => state.freqsHz);
-  const isGreyed = useScanStore(selectIsGreyed);
-  const frames = useScanStore((state) => state.density?.frames);
-  const { ampTopDbm, ampBottomDbm } = useSavedStore((state) => state.lastConfig);
-  const floorDbm = useScanStore((state) => (mode === 'SNR' && state.frame?.noiseFloorDbm) || 0);
-  const height = bottomY - topY;
-
   const columns = useMemo(() => freqsHz && columnsOf(freqsHz, axis, CELL_WIDTH), [freqsHz, axis]);
-  const picture = useMemo(() => {
-    if (!density || !frames || !columns) return null;
-    return (
-      <Svg width={axis.width} height={height} testID="density">
-        <Cells
-          paths={densityPaths(density, columns, { ampTopDbm, ampBottomDbm }, height)}
-          palette={Colors.density}
-        />
-      </Svg>
-    );
-  }, [density, frames, columns, ampTopDbm, ampBottomDbm, axis, height]);
+  if (!density || !frames || !columns) return null;
+  return (
+    <Svg width={axis.width} height={height} testID="density">
+      <Cells paths={densityPaths(density, columns, window, height)} palette={Colors.density} />
+    </Svg>
+  );
+});
+
+export const DensityLayer = memo(function DensityLayer({
+  axis,
+  levels,
+  window,
+}: Props): ReactElement | null {
+  const { mode, top, bottom, topY, bottomY } = levels;
+  const isShown = useSavedStore((state) => state.toggles.density);
+  const isGreyed = useScanStore(selectIsGreyed);
+  const floorDbm = useScanStore(
+    ({ frame }) => (isShown && mode === 'SNR' && frame?.noiseFloorDbm) || 0,
+  );
+  if (!isShown) return null;
 
   // The counts are in dBm. In SNR mode the picture slides with the floor and is cut off at 0 dB.
-  const translateY = (height * (top - (ampTopDbm - floorDbm))) / (top - bottom);
-  const window = { top: topY, height: yOf(levels, mode === 'SNR' ? 0 : bottom) - topY };
+  const height = bottomY - topY;
+  const translateY = (height * (top - (window.ampTopDbm - floorDbm))) / (top - bottom);
+  const opening = { top: topY, height: yOf(levels, mode === 'SNR' ? 0 : bottom) - topY };
   return (
-    <View style={[styles.window, window, isGreyed && styles.greyed]}>
-      <View style={{ transform: [{ translateY }] }}>{picture}</View>
+    <View style={[styles.opening, opening, isGreyed && styles.greyed]}>
+      <View style={[OWN_LAYER, { transform: [{ translateY }] }]}>
+        <Picture axis={axis} window={window} height={height} />
+      </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  window: { position: 'absolute', overflow: 'hidden', ...OWN_LAYER },
+  opening: { position: 'absolute', left: Layout.chartGutter, overflow: 'hidden' },
   greyed: { opacity: STALE_OPACITY },
 });

@@ -1,60 +1,105 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { FontSizes } from '../../constants/Layout';
-import type { Peak } from '../../services/spectrum/peaks/peakTracker';
-import { clamp, formatDigits } from '../../services/units';
-import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
+import { FontSizes, OWN_LAYER } from '../../constants/Layout';
+import { useCalmScan } from '../../hooks/useCalmScan';
+import { useShownMarkers } from '../../hooks/useShownMarkers';
+import { nearestBin } from '../../services/spectrum/bins';
+import { formatDigits } from '../../services/units';
+import { useSavedStore } from '../../store/savedStore';
+import { useScanStore } from '../../store/scanStore';
+import { frequencyAt, type FrequencyAxis } from '../Chart/frequencyAxis';
+import { labelWidth } from '../Chart/Label';
+import { placeFlags, placeName, type Box } from './annotations';
+import type { LevelAxis } from './levelAxis';
+import { plotOf } from './plotOf';
 
 interface Props {
-  peaks: readonly Peak[];
   axis: FrequencyAxis;
-  toY: (levelDbm: number) => number;
+  levels: LevelAxis;
 }
 
-interface Name {
-  text: string;
-  left: number;
-  top: number;
-}
+const HEIGHT = 13;
+const MARKER_LINE_WIDTH = 4;
 
-const WIDTH = 52;
-const RISE = 25;
-
-const PeakName = memo(function PeakName({ text, left, top }: Name): ReactElement {
+const PeakName = memo(function PeakName({
+  text,
+  left,
+  top,
+  width,
+}: Omit<Box, 'height'> & { text: string }): ReactElement {
   return (
-    <Text allowFontScaling={false} style={[styles.name, { left, top }]}>
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[styles.name, { left, top, width }]}
+      testID="peak-name"
+    >
       {text}
     </Text>
   );
 });
 
-/** The carriers' frequencies, strongest first. Plain text, which is laid out far faster than SVG text. */
-export function PeakNames({ peaks, axis, toY }: Props): ReactElement[] {
-  const names: Name[] = [];
-  const candidates = peaks
-    .filter((peak) => peak.confidence !== 'low')
-    .sort((a, b) => b.snrDb - a.snrDb);
-  for (const { freqHz, accuracyHz, levelDbm } of candidates) {
-    const left = clamp(Math.round(xOf(axis, freqHz) - WIDTH / 2), 0, axis.width - WIDTH);
-    const isFree = names.every((other) => Math.abs(other.left - left) > WIDTH);
-    if (!isFree) continue;
-    const top = Math.max(0, Math.round(toY(levelDbm)) - RISE);
-    names.push({ text: formatDigits(freqHz, accuracyHz), left, top });
-  }
-  return names
-    .sort((a, b) => a.left - b.left)
-    .map((name) => <PeakName key={name.text} {...name} />);
-}
+/** The frequencies of as many peaks as have room. Plain text, which is laid out far faster than SVG text. */
+export const PeakNames = memo(function PeakNames({ axis, levels }: Props): ReactElement | null {
+  const frame = useCalmScan((state) => state.frame);
+  const markers = useShownMarkers();
+  const showsPeaks = useSavedStore((state) => state.toggles.peaks);
+  const showsMaxHold = useSavedStore((state) => state.toggles.maxHold);
+  if (!frame || !showsPeaks) return null;
+
+  const plot = plotOf(frame, axis, levels);
+  const highestDbm = (showsMaxHold && useScanStore.getState().maxHoldDbm) || frame.smoothDbm;
+  const isOverTraces = ({ left, top, width, height }: Box): boolean => {
+    const [first, last] = [left, left + width].map((x) =>
+      nearestBin(frame.freqsHz, frequencyAt(axis, x)),
+    );
+    return plot.yOf(Math.max(...highestDbm.subarray(first, last + 1))) >= top + height;
+  };
+  const flags = placeFlags(frame.peaks, plot);
+  const obstacles: Box[] = [
+    ...flags,
+    ...markers.map(({ freqHz }) => ({
+      left: plot.xOf(freqHz) - MARKER_LINE_WIDTH / 2,
+      top: 0,
+      width: MARKER_LINE_WIDTH,
+      height: Infinity,
+    })),
+  ];
+  const names = flags
+    .filter(({ peak }) => peak.confidence !== 'low')
+    .flatMap((flag) => {
+      const { id, freqHz, accuracyHz } = flag.peak;
+      const text = formatDigits(freqHz, accuracyHz);
+      const box = placeName(
+        flag,
+        { width: Math.ceil(labelWidth(text)), height: HEIGHT },
+        plot,
+        obstacles,
+        isOverTraces,
+      );
+      if (box) obstacles.push(box);
+      return box ? { id, text, ...box } : [];
+    })
+    .sort((a, b) => a.left - b.left);
+  return (
+    <View style={styles.layer}>
+      {names.map(({ id, text, left, top, width }) => (
+        <PeakName key={id} {...{ text, left, top, width }} />
+      ))}
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, ...OWN_LAYER },
   name: {
     position: 'absolute',
-    width: WIDTH,
     textAlign: 'center',
     fontSize: FontSizes.axis,
-    lineHeight: 14,
+    lineHeight: HEIGHT,
     color: Colors.secondaryText,
+    backgroundColor: Colors.card,
     userSelect: 'none',
   },
 });

@@ -1,16 +1,17 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
+import { OWN_LAYER } from '../../constants/Layout';
 import type { Confidence } from '../../services/spectrum/peaks/peakTracker';
-import { shownLevel } from '../Chart/shownLevel';
 import { useSavedStore } from '../../store/savedStore';
-import { selectIsGreyed, useScanStore } from '../../store/scanStore';
+import { selectLiveBins, useScanStore } from '../../store/scanStore';
+import { MemoPath } from '../Chart/Cells';
 import { columnsOf } from '../Chart/columns';
-import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
-import { FloorLabel } from './FloorLabel';
-import { yOf, type LevelAxis } from './levelAxis';
-import { PeakNames } from './PeakNames';
+import type { FrequencyAxis } from '../Chart/frequencyAxis';
+import { placeFlags, type Flag } from './annotations';
+import type { LevelAxis } from './levelAxis';
+import { plotOf } from './plotOf';
 import { tracePath } from './tracePath';
 
 interface Props {
@@ -20,63 +21,76 @@ interface Props {
 
 const CONFIDENCES: Confidence[] = ['low', 'medium', 'high'];
 
-export function Traces({ axis, levels }: Props): ReactElement | null {
+const line = (d: string, colour: string, testID: string): ReactElement => (
+  <MemoPath
+    d={d}
+    stroke={colour}
+    strokeWidth={1.25}
+    strokeLinejoin="bevel"
+    fill="none"
+    testID={testID}
+  />
+);
+
+const flagPath = ({ left, top, width, height }: Flag): string =>
+  `M${(left + width / 2).toFixed(1)} ${top + height}l${-width / 2} ${-height}h${width}z`;
+
+/** All that each sweep changes, in one Svg. What has not been measured since a break is grey. */
+export const Traces = memo(function Traces({ axis, levels }: Props): ReactElement | null {
   const frame = useScanStore((state) => state.frame);
-  const maxHold = useScanStore((state) => state.maxHoldDbm);
-  const isGreyed = useScanStore(selectIsGreyed);
-  const toggles = useSavedStore((state) => state.toggles);
+  const showsMaxHold = useSavedStore((state) => state.toggles.maxHold);
+  const maxHoldDbm = useScanStore((state) => (showsMaxHold ? state.maxHoldDbm : undefined));
+  const liveBins = useScanStore(selectLiveBins);
+  const showsPeaks = useSavedStore((state) => state.toggles.peaks);
+  const showsFloor = useSavedStore((state) => state.toggles.noiseLine);
   const freqsHz = frame?.freqsHz;
   const columns = useMemo(() => freqsHz && columnsOf(freqsHz, axis), [freqsHz, axis]);
   if (!frame || !columns) return null;
 
-  const { smoothDbm, noiseFloorDbm, peaks } = frame;
-  const toY = (levelDbm: number): number =>
-    yOf(levels, shownLevel(levelDbm, noiseFloorDbm, levels.mode));
-  const ink = (colour: string): string => (isGreyed ? Colors.stale : colour);
-  const line = (levelsDbm: Float32Array, colour: string, testID: string): ReactElement => (
-    <Path
-      d={tracePath(levelsDbm, columns, toY)}
-      stroke={ink(colour)}
-      strokeWidth={1.25}
-      strokeLinejoin="bevel"
-      fill="none"
-      testID={testID}
+  const { smoothDbm } = frame;
+  const plot = plotOf(frame, axis, levels);
+  const isStale = liveBins === 0;
+  const path = (levelsDbm: Float32Array): string => tracePath(levelsDbm, columns, plot.yOf);
+  const flags = showsPeaks ? placeFlags(frame.peaks, plot) : [];
+  const isOld = ({ peak }: Flag): boolean => !isStale && peak.signal.first >= liveBins;
+  const flagLayer = (name: string, colour: string, shown: Flag[]): ReactElement => (
+    <MemoPath
+      key={name}
+      d={shown.map(flagPath).join('')}
+      fill={isStale ? Colors.stale : colour}
+      testID={`flags-${name}`}
     />
   );
-  const flags = (confidence: Confidence): ReactElement => (
-    <Path
-      key={confidence}
-      d={peaks
-        .filter((peak) => peak.confidence === confidence)
-        .map(
-          (peak) =>
-            `M${xOf(axis, peak.freqHz).toFixed(1)} ${Math.round(toY(peak.levelDbm)) - 3}l-5 -8h10z`,
-        )
-        .join('')}
-      fill={ink(Colors.confidence[confidence])}
-      testID={`flags-${confidence}`}
-    />
-  );
-  const floorY = toY(noiseFloorDbm);
   return (
-    <>
-      <Svg width={axis.width} height={levels.bottomY + 1} style={StyleSheet.absoluteFill}>
-        {toggles.maxHold && maxHold && line(maxHold, Colors.maxHold, 'max-hold')}
-        {line(smoothDbm, Colors.trace, 'trace')}
-        {toggles.noiseLine && (
-          <Path
-            d={`M0 ${floorY}H${axis.width}`}
-            stroke={ink(Colors.floor)}
+    <View style={styles.layer}>
+      <Svg width={axis.width} height={levels.bottomY + 1}>
+        {maxHoldDbm &&
+          line(path(maxHoldDbm), isStale ? Colors.staleMaxHold : Colors.maxHold, 'max-hold')}
+        {liveBins < smoothDbm.length &&
+          line(path(smoothDbm), Colors.stale, isStale ? 'trace' : 'old-trace')}
+        {!isStale && line(path(smoothDbm.subarray(0, liveBins)), Colors.trace, 'trace')}
+        {showsFloor && (
+          <MemoPath
+            d={`M0 ${plot.yOf(frame.noiseFloorDbm).toFixed(1)}H${axis.width}`}
+            stroke={isStale ? Colors.stale : Colors.floor}
             strokeDasharray="5 4"
             testID="floor-line"
           />
         )}
-        {toggles.peaks && CONFIDENCES.map(flags)}
+        {showsPeaks &&
+          CONFIDENCES.map((it) =>
+            flagLayer(
+              it,
+              Colors.confidence[it],
+              flags.filter((flag) => flag.peak.confidence === it && !isOld(flag)),
+            ),
+          )}
+        {flags.some(isOld) && flagLayer('old', Colors.stale, flags.filter(isOld))}
       </Svg>
-      {(toggles.noiseLine || frame.floorOnSignals) && (
-        <FloorLabel trace={frame} levels={levels} lineY={floorY} />
-      )}
-      {toggles.peaks && <PeakNames peaks={peaks} axis={axis} toY={toY} />}
-    </>
+    </View>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', ...OWN_LAYER },
+});

@@ -1,3 +1,4 @@
+import type { AmplitudeWindow } from '../../services/spectrum/levels';
 import type { ScanConfig } from '../../store/savedState';
 
 export interface LevelAxis {
@@ -16,8 +17,7 @@ const SHARE_UNDER_FLOOR = 0.1;
 
 export function levelAxis(
   mode: ScanConfig['mode'],
-  ampTopDbm: number,
-  ampBottomDbm: number,
+  { ampTopDbm, ampBottomDbm }: AmplitudeWindow,
   height: number,
 ): LevelAxis {
   const range = ampTopDbm - ampBottomDbm;

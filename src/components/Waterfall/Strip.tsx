@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { Colors } from '../../constants/Colors';
 import { OWN_LAYER } from '../../constants/Layout';
 import type { WaterfallHistory } from '../../services/spectrum/waterfallHistory';
 import { Cells } from '../Chart/Cells';
-import { LINES_PER_STRIP, pixelsOf, stripPaths, type Geometry } from './geometry';
+import { breakLines, LINES_PER_STRIP, pixelsOf, stripPaths, type Geometry } from './geometry';
 
 interface Props {
   history: WaterfallHistory;
@@ -17,6 +18,8 @@ interface Props {
   /** The history grows in place. This changes while the strip fills, and never after. */
   rows: number;
 }
+
+const BREAK_DP = 2;
 
 export const Strip = memo(function Strip(props: Props): ReactElement {
   const { history, geometry, palette, colourOfStep, strip, origin } = props;
@@ -37,10 +40,27 @@ export const Strip = memo(function Strip(props: Props): ReactElement {
           scale={1 / pixelsPerDp}
         />
       </Svg>
+      {breakLines(history, geometry, strip).map((line) => (
+        <View
+          key={line}
+          style={[
+            styles.break,
+            { top: (top - pixelsOf(geometry, line)) / pixelsPerDp - BREAK_DP / 2 },
+          ]}
+          testID="waterfall-break"
+        />
+      ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   strip: { position: 'absolute', ...OWN_LAYER },
+  break: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: BREAK_DP,
+    backgroundColor: Colors.waterfallBreak,
+  },
 });

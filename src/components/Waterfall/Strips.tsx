@@ -1,39 +1,34 @@
 import { useMemo, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
-import { useSavedStore } from '../../store/savedStore';
+import type { AmplitudeWindow } from '../../services/spectrum/levels';
 import { selectIsGreyed, useScanStore } from '../../store/scanStore';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
-import { coloursOfSteps, geometryOf, LINES_PER_STRIP, pixelsOf } from './geometry';
+import { coloursOfSteps, geometryOf, LINES_PER_STRIP, pixelsOf, shownDepth } from './geometry';
 import { Strip } from './Strip';
 
 interface Props {
   axis: FrequencyAxis;
   height: number;
   palette: string[];
+  window: AmplitudeWindow;
+  depth: number;
 }
 
 /** Offsets start again this often, so that a day's scrolling never outgrows a float. */
 const LINES_PER_ORIGIN = 16_384;
 
 /** Only the newest strip is ever redrawn. One transform scrolls the rest. */
-export function Strips({ axis, height, palette }: Props): ReactElement | null {
+export function Strips({ axis, height, palette, window, depth }: Props): ReactElement | null {
   const history = useScanStore((state) => state.waterfall);
   const rows = useScanStore((state) => state.wholeFrames);
   const freqsHz = useScanStore((state) => state.freqsHz);
   const isGreyed = useScanStore(selectIsGreyed);
-  const {
-    ampTopDbm,
-    ampBottomDbm,
-    waterfallRows: depth,
-  } = useSavedStore((state) => state.lastConfig);
-  const colourOfStep = useMemo(
-    () => coloursOfSteps({ ampTopDbm, ampBottomDbm }),
-    [ampTopDbm, ampBottomDbm],
-  );
+  const shownRows = shownDepth(depth, rows, history?.firstRowMs);
+  const colourOfStep = useMemo(() => coloursOfSteps(window), [window]);
   const geometry = useMemo(
-    () => freqsHz && geometryOf(freqsHz, axis, height, depth, PixelRatio.get()),
-    [freqsHz, axis, height, depth],
+    () => freqsHz && geometryOf(freqsHz, axis, height, shownRows, PixelRatio.get()),
+    [freqsHz, axis, height, shownRows],
   );
   if (!history || !geometry) return null;
 

@@ -13,6 +13,9 @@ import type { FrequencyAxis } from '../Chart/frequencyAxis';
 export const LINES_PER_STRIP = 8;
 /** The narrowest column, so that a one-bin carrier can be seen at arm's length. */
 const CELL_DP = 2;
+/** A little under two minutes, since a scan takes a moment to begin. */
+const FIRST_FILL_MS = 110_000;
+const MIN_SHOWN_ROWS = 4;
 
 /**
  * The waterfall in physical pixels. Anything thinner than one fades or leaves seams, so rows are
@@ -25,6 +28,35 @@ export interface Geometry {
   rowsPerLine: number;
   visibleLines: number;
   pixelsPerLine: number;
+}
+
+/**
+ * How many rows the height is divided into. On a slow scan these are few, so that a minute fills
+ * half of it, and they double whenever it is full, up to the depth that was set.
+ */
+export function shownDepth(depth: number, rows: number, rowMs = 0): number {
+  let shown = depth;
+  while (shown * rowMs > FIRST_FILL_MS && shown / 2 >= Math.max(rows, MIN_SHOWN_ROWS)) shown /= 2;
+  return Math.ceil(shown);
+}
+
+/** The lines of a strip that lie just above a pause or a lost cable. */
+export function breakLines(
+  history: WaterfallHistory,
+  { rowsPerLine }: Geometry,
+  strip: number,
+): number[] {
+  const rows = Array.from(
+    { length: LINES_PER_STRIP * rowsPerLine },
+    (_, row) => strip * LINES_PER_STRIP * rowsPerLine + row,
+  );
+  return [
+    ...new Set(
+      rows
+        .filter((row) => history.row(row)?.followsBreak)
+        .map((row) => Math.floor(row / rowsPerLine)),
+    ),
+  ];
 }
 
 export function geometryOf(

@@ -2,6 +2,9 @@ export const MAX_NAME_LENGTH = 80;
 // Path marks, what Windows forbids, and the brackets and caret that Android's file URIs reject.
 const UNSAFE = /[\u0000-\u001f\u007f/\\:*?"<>|[\]^]/g;
 
+// Windows takes these for devices, whatever follows the first dot.
+const DEVICE_NAME = /^(con|prn|aux|nul|conin\$|conout\$|(com|lpt)[0-9¹²³])(?= *(\.|$))/i;
+
 export function timestampOf(at: Date): string {
   const two = (...parts: number[]): string =>
     parts.map((part) => String(part).padStart(2, '0')).join('');
@@ -30,6 +33,7 @@ export function exportName(typed: string, at: Date, isTaken: (name: string) => b
       .trim()
       .replace(/\.csv$/i, '')
       .replace(UNSAFE, '_')
-      .replace(/^[.\s]+|[.\s]+$/g, '');
+      .replace(/^[.\s]+|[.\s]+$/g, '')
+      .replace(DEVICE_NAME, '$1_');
   return unusedName(stemOf(typed) || stemOf(defaultExportName(at)), '.csv', isTaken);
 }

@@ -4,7 +4,7 @@ import type { ScanUpdate } from '../analyzer/scan';
 import type { Clock } from '../clock';
 import type { SerialPort } from '../serial/serialPort';
 import { isSameSpan, type Span } from '../units';
-import { markersWithin, type Marker } from './markers';
+import { markersWithin, type Markers } from './markers';
 import { Measurement, type Results, type ScanSettings, type Undo } from './measurement';
 
 export interface ScanSnapshot extends Results, LinkStatus {}
@@ -90,7 +90,7 @@ export class LiveScan {
     };
   }
 
-  changeMarkers(change: (markers: readonly Marker[]) => readonly Marker[]): void {
+  changeMarkers(change: (markers: Markers) => Markers): void {
     if (this.current) this.current.markers = change(this.current.markers);
     this.publish();
   }

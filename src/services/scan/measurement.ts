@@ -11,7 +11,7 @@ import type { Smoothing } from '../spectrum/traceSmoother';
 import { WaterfallHistory } from '../spectrum/waterfallHistory';
 import type { Span } from '../units';
 import { FrameTimer } from './frameTimer';
-import type { Marker } from './markers';
+import type { Markers } from './markers';
 
 /** All that decides what is measured. How it is shown is no part of it. */
 export interface ScanSettings extends ScanRequest, Smoothing {}
@@ -24,7 +24,7 @@ export interface Results {
   /** The scan's grid of bins, known once it has begun on an analyzer. */
   freqsHz?: Float64Array;
   frame?: Frame;
-  /** How far the frame under way has come. Absent between frames. */
+  /** How far the frame under way has come. Absent where one sweep makes a frame. */
   sweptBins?: number;
   /** The bins before this one have been measured since the scan was last interrupted. */
   liveBins: number;
@@ -38,7 +38,7 @@ export interface Results {
   waterfall?: WaterfallHistory;
   /** The last whole frames, oldest first: enough to survey the noise or try other smoothing. */
   readings: readonly Reading[];
-  markers: readonly Marker[];
+  markers: Markers;
 }
 
 /** One scan, and everything that it has built up on its one grid of bins. */
@@ -61,7 +61,7 @@ export class Measurement {
   constructor(
     readonly settings: ScanSettings,
     readonly span: Span,
-    public markers: readonly Marker[],
+    public markers: Markers,
     readonly startedAt: number,
   ) {}
 
@@ -105,10 +105,10 @@ export class Measurement {
     const { frame, reading } = processor.process(rawDbm);
     const { smoothDbm } = (this.frame = frame);
     this.readings = [...this.readings.slice(1 - framesToSurvey(freqsHz.length)), reading];
-    this.sweptBins = undefined;
+    this.sweptBins = update.fromBin > 0 ? 0 : undefined;
     this.maxHoldDbm = this.heldDbm = holdMaximum(this.heldDbm, smoothDbm);
     (this.density ??= new Density(freqsHz.length)).add(smoothDbm);
-    this.waterfall.add(smoothDbm, update.completedAt);
+    this.waterfall.add(smoothDbm, update.completedAt, this.frameTimer.usualMs);
   }
 
   /** The frame under way will not be finished. What it showed stays in max hold. */

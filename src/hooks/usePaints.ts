@@ -1,20 +1,33 @@
+// A tap is answered in the first paint after it, and what is costly follows in later ones. A deferred
+// value would not do: each new frame restarts its render, and on a slow phone it never ends.
 import { useEffect, useState } from 'react';
 
-/**
- * Counts a view's paints up to `last`, so that it can mount its parts one paint at a time. A deferred
- * value would not do: each new frame restarts its render, and on a slow phone it never ends.
- */
+/** An animation frame runs just before its paint, and a timer set in it just after. */
+function afterPaint(action: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const request = requestAnimationFrame(() => (timer = setTimeout(action)));
+  return () => {
+    cancelAnimationFrame(request);
+    clearTimeout(timer);
+  };
+}
+
+/** Counts a view's paints up to `last`, so that it can mount its parts one paint at a time. */
 export function usePaints(last: number): number {
   const [paints, setPaints] = useState(0);
-  useEffect(() => {
-    if (paints === last) return;
-    // An animation frame runs just before its paint, and a timer set in it just after.
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const request = requestAnimationFrame(() => (timer = setTimeout(() => setPaints(paints + 1))));
-    return () => {
-      cancelAnimationFrame(request);
-      clearTimeout(timer);
-    };
-  }, [paints, last]);
+  useEffect(
+    () => (paints < last ? afterPaint(() => setPaints(paints + 1)) : undefined),
+    [paints, last],
+  );
   return paints;
+}
+
+/** Follows a value one paint behind. */
+export function useAfterPaint<Value>(value: Value): Value {
+  const [painted, setPainted] = useState(value);
+  useEffect(
+    () => (value === painted ? undefined : afterPaint(() => setPainted(value))),
+    [value, painted],
+  );
+  return painted;
 }

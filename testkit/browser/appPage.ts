@@ -59,6 +59,12 @@ export class AppPage {
     await this.control('Apply').click();
   }
 
+  /** Through the More menu, where the bar has no room for it. */
+  async toggle(label: string): Promise<void> {
+    if ((await this.control(label).count()) === 0) await this.control('More').tap();
+    await this.control(label).tap();
+  }
+
   async scan(startMhz: number, stopMhz: number): Promise<void> {
     await this.apply({ 'Start (MHz)': String(startMhz), 'Stop (MHz)': String(stopMhz) });
     await this.wholeFrame();
@@ -67,7 +73,7 @@ export class AppPage {
   /** Taps the plot or the waterfall, at a share of its width. */
   async tap(view: 'Spectrum' | 'Waterfall', share: number): Promise<void> {
     const { x, y, width, height } = await boxOf(this.control(view));
-    await this.page.mouse.click(x + share * width, y + height / 3);
+    await this.page.touchscreen.tap(x + share * width, y + height / 3);
   }
 
   /** Two touches on one spot, 150 ms apart, whatever lies there by the second. */
@@ -97,7 +103,9 @@ export class AppPage {
   }
 }
 
-async function boxOf(element: Locator): Promise<Record<'x' | 'y' | 'width' | 'height', number>> {
+export async function boxOf(
+  element: Locator,
+): Promise<Record<'x' | 'y' | 'width' | 'height', number>> {
   const box = await element.boundingBox();
   if (!box) throw new Error(`${element} is not on screen`);
   return box;

@@ -8,6 +8,7 @@ const heightOf = (page, testId) => page.getByTestId(testId).evaluate((it) => it.
 test('1. No device, fresh install', async ({ app, page }) => {
   await expect(chip(page)).toHaveText('No device');
   await expect(page.getByText('Connect the analyzer with a data-capable OTG cable')).toBeVisible();
+  await expect(page.getByText(/tap "No device", top left, to choose its port/)).toBeVisible();
   expect(await axisTexts(page)).toContain('dBm');
   await expect(page.getByTestId('trace')).toHaveCount(0);
   await expect(app.control('Export')).toBeDisabled();

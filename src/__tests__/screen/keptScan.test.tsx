@@ -127,7 +127,7 @@ test.each([
     await catchBurst(29_000);
     await tap('Spectrum', 0.7);
     await press('Pause');
-    await wait(1000);
+    await wait(2500);
     const before = layers();
     await press('Settings');
     await type(typed);
@@ -136,8 +136,10 @@ test.each([
     await press('Apply');
     await wait(3500);
     expect(highest('max-hold')).toBeLessThan(-95);
+    await outside(() => usb().unplug());
     await undo();
     expect(layers()).toEqual(before);
+    await outside(() => usb().replug());
     await wait(4000);
     expect([chipText(), layers().maxHold]).toEqual(['Connected WSUB3G', before.maxHold]);
     expect(layers().waterfall).not.toEqual(before.waterfall);

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Modal from 'react-native-modal';
-import { OLD_STANDARD } from '../../services/serial/standIn/personalities';
+import { COMBO, OLD_STANDARD } from '../../services/serial/standIn/personalities';
 import { noisyScene } from '../../services/serial/standIn/scenes';
 import {
   apply,
@@ -75,7 +75,7 @@ test('a preset fills the range, and the read-out gives bins and sub-bands', asyn
   await press('FM broadcast');
   expect([valueOf('Start (MHz)'), valueOf('Stop (MHz)')]).toEqual(['87.5', '108']);
   await press('UHF TV/mics');
-  expect(screen.getByText('97.8 kHz bins in 21 sub-bands')).toBeOnTheScreen();
+  expect(screen.getByText('100.0 kHz bins in 21 sub-bands')).toBeOnTheScreen();
   await press('Fine resolution');
   expect(screen.getByText('2054.1 kHz bins in 1 sub-band')).toBeOnTheScreen();
 });
@@ -162,4 +162,30 @@ test('settings that cannot be saved say so', async () => {
   disk.failsAfter = 0;
   await press('Density');
   expect(screen.getByTestId('toast')).toHaveTextContent(/Settings could not be saved/);
+});
+
+test('a combo offers a preset that only its other module reaches, and switches for it', async () => {
+  await launchScanning(noisyScene(), { ...COMBO, activeModule: 0 });
+  await press('Settings');
+  expect(screen.getByText('Receiver module')).toBeOnTheScreen();
+  await press('UHF TV/mics');
+  expect(screen.getByLabelText('WSUB1G 240–960 MHz')).toBeChecked();
+  await press('Wi-Fi 2.4 GHz');
+  await press('Apply');
+  await wait(4000);
+  expect([chipText(), screen.getByTestId('span-readout').props.children]).toEqual([
+    'Connected WSUB3G',
+    '2400–2500 MHz',
+  ]);
+});
+
+test("other scripts' digits, typographic dashes and direction marks are read, and a superscript is not", async () => {
+  await launchScanning();
+  await press('Settings');
+  await type({ ...range('470²', '\u200f٤٨٠٫٥\u200e'), 'Top (dBm)': '—३०' });
+  expect(screen.getAllByText(/^Enter a number/)).toHaveLength(1);
+  await type({ 'Start (MHz)': '\u202a۴۷۰\u202c' });
+  await press('Apply');
+  expect(screen.getByTestId('span-readout')).toHaveTextContent('470–480.5 MHz');
+  expect(svgTexts('waterfall-key')).toEqual(['dBm', '-30', '-120']);
 });

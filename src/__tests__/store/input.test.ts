@@ -31,24 +31,24 @@ test.each([
     '2,400 GHz',
     '2400.',
   ].map((it) => [it, 2400]),
+  ...['٤٧٠٫٥', '४७०.५', '𝟜𝟟𝟘.𝟝', '\u2066470.5\u2069', '\ufeff470.5'].map((it) => [it, 470.5]),
+  ['2’400', 2400],
   ['2.400', 2.4],
   ['.5', 0.5],
   ['2,400', '"2,400" is ambiguous: type 2400 or 2.4'],
   ['470,500 kHz', '"470,500" is ambiguous: type 470500 or 470.5'],
   ['470 dBm', '"dbm" is not a unit for this'],
   ['-470', 'Must be within 0.05–6100 MHz'],
-  ...['', 'abc', '470 5', '4.7.0', '1e3', '0x10', '470-698', ','].map((it) => [
-    it,
-    'Enter a number, such as 470.5',
-  ]),
+  ...['', 'abc', '470 5', '4.7.0', '1e3', '0x10', '470-698', ',', '470²', '470½', '④70'].map(
+    (it) => [it, 'Enter a number, such as 470.5'],
+  ),
 ])('the frequency "%s" reads as %s', (typed, expected) => {
   expect(readStart(typed)).toBe(expected);
 });
 
 test('levels take a typographic minus and their unit', () => {
-  expect(['−20', '- 20 dBm', '-20,0'].map((it) => readNumber('ampTopDbm', it).value)).toEqual([
-    -20, -20, -20,
-  ]);
+  const typed = ['−20', '‐20', '‑20', '‒20', '—20', '- 20 dBm', '-20,0'];
+  expect(typed.map((it) => readNumber('ampTopDbm', it).value)).toEqual(typed.map(() => -20));
 });
 
 test('any text gives a frequency or a message', () => {

@@ -1,10 +1,11 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { AppState, Dimensions } from 'react-native';
+import { AppState, BackHandler, DeviceEventEmitter, Dimensions, Modal } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import App from '../../../App';
 import { usbSerial } from '../../../modules/usb-serial';
+import { CROWDED_UHF } from '../../../testkit/scenes';
 import { systemClock } from '../../services/clock';
 import { COMBO } from '../../services/serial/standIn/personalities';
 import { noisyScene, TONE_SCENE } from '../../services/serial/standIn/scenes';
@@ -56,7 +57,7 @@ export async function outside(event) {
 let app;
 
 /** Starts the app as a new process would: with nothing but the disk. */
-export async function launch(width = 915) {
+export async function launch(width = 915, fontScale = 1) {
   const { files, failsAfter, failingReads } = disk;
   Object.assign(disk, { files: new Map(), failsAfter: Infinity, failingReads: 0 });
   const stores = [useSavedStore, useScanStore, useSheetStore, useShieldStore, useToastStore];
@@ -65,7 +66,7 @@ export async function launch(width = 915) {
   useToastStore.setState({ toasts: [] });
   useSavedStore.persist.rehydrate();
 
-  const window = { width, height: 412, scale: 2, fontScale: 1 };
+  const window = { width, height: 412, scale: 2, fontScale };
   Dimensions.set({ window, screen: window });
   app = render(<App />);
   await wait();
@@ -93,8 +94,8 @@ export async function launchScanning(scene = noisyScene(TONE_SCENE), personality
 /** Takes a label or an element. */
 export async function press(target) {
   fireEvent.press(typeof target === 'string' ? screen.getByLabelText(target) : target);
-  // Long enough for a sheet to fill.
-  await wait(20);
+  // A sheet fills over several paints.
+  for (let paint = 0; paint < 4; paint++) await wait(20);
 }
 
 export async function type(fields) {
@@ -174,3 +175,31 @@ export function pathsIn(testId) {
     .flatMap((layer) => layer.findAll((node) => node.type === 'RNSVGPath'))
     .map(({ props }) => ({ colour: props.stroke.payload & 0xffffff, d: props.d }));
 }
+
+/** Android's Back button. A sheet is a window of its own, which then gets it alone. True if the app was left. */
+export async function back() {
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue().mockClear();
+  const window = screen.UNSAFE_queryByType(Modal);
+  await outside(() =>
+    window ? window.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress'),
+  );
+  await wait(500);
+  return exitApp.mock.calls.length > 0;
+}
+
+/** Scans 470-698 MHz on a 3G Combo, up to the end of its first frame. */
+export async function launchOnUhf(air = CROWDED_UHF) {
+  await launch();
+  await apply({}, 'UHF TV/mics');
+  const unit = usb().plugIn(COMBO, noisyScene(air));
+  await wait(6750);
+  return unit;
+}
+
+export const shareOfUhf = (mhz) => (mhz - 470) / 228;
+
+/** The first line of each marker's label or each row of the peak table. */
+export const frequenciesOf = (testId) =>
+  screen
+    .queryAllByTestId(testId)
+    .map((it) => it.findAll((node) => node.type === 'Text')[0].props.children);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PALETTES } from '../../store/savedState';
 import { resetDensity, resetMaxHold } from '../../store/scanActions';
 import { Action } from '../Sheet/Action';
@@ -16,7 +16,7 @@ const PALETTE_OPTIONS = PALETTES.map((value) => ({
   label: value[0].toUpperCase() + value.slice(1),
 }));
 
-export function DisplaySection({ form }: Props): ReactElement {
+export const DisplaySection = memo(function DisplaySection({ form }: Props): ReactElement {
   return (
     <Section title="Display">
       <Row>
@@ -36,4 +36,4 @@ export function DisplaySection({ form }: Props): ReactElement {
       </Row>
     </Section>
   );
-}
+});

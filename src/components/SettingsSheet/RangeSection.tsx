@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { DeviceInfo } from '../../services/analyzer/device';
 import type { ScanPlan } from '../../services/analyzer/scanPlan';
 import { formatRange, KHZ } from '../../services/units';
@@ -22,7 +22,7 @@ function describePlan({ binWidthHz, subBands }: ScanPlan): string {
   return `${(binWidthHz / KHZ).toFixed(1)} kHz bins in ${count} sub-band${count === 1 ? '' : 's'}`;
 }
 
-export function RangeSection({ form, device }: Props): ReactElement {
+export const RangeSection = memo(function RangeSection({ form, device }: Props): ReactElement {
   const { draft, review, edit } = form;
   const tuner = chosenTuner(draft, device);
   const modules = (device?.otherModule ? tunersOf(device) : [])
@@ -64,4 +64,4 @@ export function RangeSection({ form, device }: Props): ReactElement {
       </Row>
     </Section>
   );
-}
+});

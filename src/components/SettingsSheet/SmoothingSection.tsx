@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { biasDb, MAX_BIAS_DB } from '../../services/spectrum/bias';
 import { Row, Section } from '../Sheet/Section';
 import { SwitchRow } from '../Sheet/SwitchRow';
@@ -13,7 +13,10 @@ interface Props {
   measuring: BiasMeasuring;
 }
 
-export function SmoothingSection({ form, measuring }: Props): ReactElement {
+export const SmoothingSection = memo(function SmoothingSection({
+  form,
+  measuring,
+}: Props): ReactElement {
   const { draft, review, edit } = form;
   const { smoothing } = review;
   const addedDb = smoothing && biasDb(smoothing.smoothWindow, smoothing.biasConstant);
@@ -42,4 +45,4 @@ export function SmoothingSection({ form, measuring }: Props): ReactElement {
       <MeasureBias form={form} measuring={measuring} />
     </Section>
   );
-}
+});

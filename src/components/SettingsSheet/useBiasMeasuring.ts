@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { BiasMeter } from '../../services/spectrum/biasMeter';
 import { selectIsRunning, useScanStore } from '../../store/scanStore';
 
@@ -32,5 +32,5 @@ export function useBiasMeasuring(onMeasured: (constants: number[]) => void): Bia
     () => setStatus(selectIsRunning(useScanStore.getState()) ? { progress: 0 } : NOT_SCANNING),
     [],
   );
-  return { ...status, start };
+  return useMemo(() => ({ ...status, start }), [status, start]);
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { Layout, NOTICE_FONT_SCALE } from '../../constants/Layout';
-import { FocusContext } from './FormScroll';
+import { CrampedContext, FocusContext } from './FormScroll';
 import { Note } from './Note';
 
 interface Props extends Pick<
@@ -18,6 +18,7 @@ interface Props extends Pick<
 export const Field = memo(function Field({ label, help, error, ...input }: Props): ReactElement {
   const note = error ?? help;
   const reveal = use(FocusContext);
+  const isCramped = use(CrampedContext);
   const field = useRef<View>(null);
   const hasFocus = useRef(false);
   const setFocus = (isFocused: boolean): void => {
@@ -27,7 +28,7 @@ export const Field = memo(function Field({ label, help, error, ...input }: Props
   return (
     <View
       ref={field}
-      style={styles.field}
+      style={[styles.field, isCramped && styles.alone]}
       onLayout={() => hasFocus.current && reveal(field.current)}
     >
       <TextInput
@@ -58,5 +59,7 @@ export const Field = memo(function Field({ label, help, error, ...input }: Props
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  // In a row of its own, its message fits on one line.
+  alone: { flexBasis: '100%' },
   input: { height: Layout.touchTarget },
 });

@@ -7,6 +7,7 @@ import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout, NOTICE_FONT_SCALE } from '../../constants/Layout';
 import { TapShield } from '../TapShield';
 import { Toast } from '../Toast';
+import { CrampedContext } from './FormScroll';
 import { Question, type QuestionProps } from './Question';
 
 interface Props {
@@ -79,7 +80,7 @@ export function Sheet({
                 </View>
                 {actions}
               </View>
-              {children}
+              <CrampedContext value={isCramped}>{children}</CrampedContext>
             </View>
           </View>
         </KeyboardAvoidingView>

@@ -1,12 +1,22 @@
 import type { Columns } from '../Chart/columns';
 
+/** Turning a fraction into text is slow, and a plot has few enough of them to keep. */
+const TEXT_OF_TENTHS = new Map<number, string>();
+
+function toTenths(value: number): string {
+  const tenths = Math.round(10 * value);
+  let text = TEXT_OF_TENTHS.get(tenths);
+  if (text === undefined) TEXT_OF_TENTHS.set(tenths, (text = String(tenths / 10)));
+  return text;
+}
+
 /** A line through each column's highest and lowest bin, so that no carrier and no gap is lost. */
 export function tracePath(
   levels: Float32Array,
   { firstBins, centres }: Columns,
   toY: (level: number) => number,
 ): string {
-  const y = (bin: number): number => Math.round(10 * toY(levels[bin])) / 10;
+  const y = (bin: number): string => toTenths(toY(levels[bin]));
   let path = '';
   for (let column = 0; firstBins[column] < levels.length; column++) {
     let highest = firstBins[column];
@@ -15,7 +25,7 @@ export function tracePath(
       if (levels[bin] > levels[highest]) highest = bin;
       if (levels[bin] < levels[lowest]) lowest = bin;
     }
-    path += `${column === 0 ? 'M' : 'L'}${centres[column]} ${y(Math.min(highest, lowest))}`;
+    path += `${column === 0 ? 'M' : 'L'}${toTenths(centres[column])} ${y(Math.min(highest, lowest))}`;
     if (highest !== lowest) path += `V${y(Math.max(highest, lowest))}`;
   }
   return path;

@@ -1,8 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
 import { Palettes } from '../../constants/Palettes';
+import { useAfterPaint } from '../../hooks/usePaints';
 import type { AmplitudeWindow } from '../../services/spectrum/levels';
 import { useSavedStore } from '../../store/savedStore';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
@@ -19,9 +20,11 @@ interface Props {
 export const Waterfall = memo(function Waterfall({ axis, window, height }: Props): ReactElement {
   const palette = Palettes[useSavedStore((state) => state.lastConfig.palette)];
   const depth = useSavedStore((state) => state.lastConfig.waterfallRows);
+  // A new look redraws every strip, which Apply does not wait for.
+  const look = useAfterPaint(useMemo(() => ({ palette, window, depth }), [palette, window, depth]));
   return (
     <View style={{ height }}>
-      <Key palette={palette} window={window} depth={depth} height={height} />
+      <Key {...look} height={height} />
       <TapArea
         label="Waterfall"
         axis={axis}
@@ -29,7 +32,7 @@ export const Waterfall = memo(function Waterfall({ axis, window, height }: Props
         labelsFromY={height - Layout.markerLabelHeight}
       >
         <View style={styles.ground}>
-          <Strips axis={axis} height={height} palette={palette} window={window} depth={depth} />
+          <Strips axis={axis} height={height} {...look} />
         </View>
       </TapArea>
     </View>

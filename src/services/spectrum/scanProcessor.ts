@@ -3,7 +3,7 @@ import { findSignals } from './peaks/findSignals';
 import { localMaxima } from './peaks/localMaxima';
 import { listedPeaks, PeakTracker, type Peak } from './peaks/peakTracker';
 import { asPeaks, shifted, type Signal } from './peaks/signal';
-import { emptyPast, readFrame, slicePast, type Reading } from './signalDetector';
+import { emptyPast, readFrame, slicePast, type Past, type Reading } from './signalDetector';
 import { smoothTrace, type Smoothed, type Smoothing } from './traceSmoother';
 
 /** While a scan's first frame is arriving, its levels stop short of the last bin. */
@@ -24,6 +24,7 @@ export class ScanProcessor {
   private reading?: Reading;
   private frame?: Frame;
   private medians: Smoothed['medians'] = [];
+  private flooredBins = 0;
   private floorChoice = FIRST_CHOICE;
   private readonly tracker: PeakTracker;
 
@@ -48,7 +49,13 @@ export class ScanProcessor {
    * no mark on the whole frames.
    */
   preview(sweptDbm: Float32Array, fromBin: number): Frame {
-    if (this.frame && this.reading) return this.patch(this.frame, this.reading, sweptDbm, fromBin);
+    const { frame } = this;
+    if (frame && this.reading) return this.patch(frame, this.reading, sweptDbm, fromBin);
+    // A first frame has no floor yet, so it is worked out afresh each time that the frame doubles.
+    if (frame && fromBin > 0 && sweptDbm.length < 1.9 * this.flooredBins) {
+      return this.patch(frame, emptyPast(sweptDbm.length), sweptDbm, fromBin);
+    }
+    this.flooredBins = sweptDbm.length;
     const reading = readFrame(sweptDbm, emptyPast(sweptDbm.length));
     return this.frameOf(reading, smoothTrace(reading, this.smoothing, []).smoothDbm, false);
   }
@@ -70,10 +77,12 @@ export class ScanProcessor {
   }
 
   /** Works only on the newest sub-band and the signals that reach into it. The floor stays. */
-  private patch(frame: Frame, past: Reading, sweptDbm: Float32Array, fromBin: number): Frame {
-    const rawDbm = frame.rawDbm.slice();
+  private patch(frame: Frame, past: Past, sweptDbm: Float32Array, fromBin: number): Frame {
+    const bins = Math.max(frame.rawDbm.length, sweptDbm.length);
+    const [rawDbm, smoothDbm] = [new Float32Array(bins), new Float32Array(bins)];
+    rawDbm.set(frame.rawDbm);
     rawDbm.set(sweptDbm);
-    const bins = rawDbm.length;
+    smoothDbm.set(frame.smoothDbm);
     // The bins whose trace and peaks are renewed: a median or a signal may straddle the seam.
     let [first, end] = [Math.max(0, fromBin - CONTEXT_BINS / 2), sweptDbm.length];
     for (const { signal } of frame.allPeaks) {
@@ -84,17 +93,17 @@ export class ScanProcessor {
     const reading = readFrame(rawDbm.subarray(from, to), slicePast(past, from, to));
     const medians = this.medians.map((levels) => levels.subarray(from, to));
     const patch = smoothTrace(reading, this.smoothing, medians).smoothDbm;
-    const smoothDbm = frame.smoothDbm.slice();
     smoothDbm.set(patch.subarray(first - from, sweptDbm.length - from), first);
 
     const isRenewed = ({ centre }: Signal): boolean => centre >= first - 0.5 && centre < end - 0.5;
     const signals = this.signalsOf(reading, patch, frame.noiseFloorDbm)
       .map((signal) => shifted(signal, from))
       .filter(isRenewed);
-    const allPeaks = frame.allPeaks
-      .filter(({ signal }) => !isRenewed(signal))
-      .concat(this.tracker.track(signals, frame.noiseFloorDbm, false))
-      .sort((a, b) => a.freqHz - b.freqHz);
+    const allPeaks = [
+      ...frame.allPeaks.filter(({ signal }) => signal.centre < first - 0.5),
+      ...this.tracker.track(signals, frame.noiseFloorDbm, false),
+      ...frame.allPeaks.filter(({ signal }) => signal.centre >= end - 0.5),
+    ];
     return (this.frame = { ...frame, rawDbm, smoothDbm, allPeaks, peaks: listedPeaks(allPeaks) });
   }
 }

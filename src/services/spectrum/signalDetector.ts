@@ -41,7 +41,7 @@ const OFF_DEPTH = 2.2;
 /** It is also off once the last frames together have read this far under it. */
 const OFF_DRIFT = 2.6;
 
-type Past = Pick<Reading, 'frame' | 'memory'>;
+export type Past = Pick<Reading, 'frame' | 'memory'>;
 
 export function emptyPast(bins: number): Past {
   return { frame: 0, memory: emptyMemory(bins) };

@@ -22,7 +22,9 @@ interface Track {
   seen: number;
 }
 
-export const MAX_PEAKS = 20;
+const MAX_PEAKS = 20;
+/** More than any height. */
+const WIDE_PENALTY_DB = 1000;
 const MEDIUM_SNR_DB = 10;
 const HIGH_SNR_DB = 20;
 const REMEMBERED_FRAMES = 10;
@@ -41,13 +43,14 @@ function bitsSet(bits: number): number {
 /** The peaks that the table has room for: narrow before wide, and the highest over their ground. */
 export function listedPeaks(all: readonly Peak[]): readonly Peak[] {
   if (all.length <= MAX_PEAKS) return all;
-  return [...all]
-    .sort(
-      ({ signal: a }, { signal: b }) =>
-        Number(a.isWide) - Number(b.isWide) || b.heightDb - a.heightDb,
-    )
-    .slice(0, MAX_PEAKS)
-    .sort((a, b) => a.freqHz - b.freqHz);
+  // Sorting numbers costs a fraction of sorting peaks, and this runs for every sub-band.
+  const ranks = new Float64Array(all.length);
+  all.forEach(
+    ({ signal }, index) => (ranks[index] = signal.heightDb - (signal.isWide ? WIDE_PENALTY_DB : 0)),
+  );
+  const least = ranks.slice().sort()[all.length - MAX_PEAKS];
+  let ties = MAX_PEAKS - ranks.filter((rank) => rank > least).length;
+  return all.filter((_, index) => ranks[index] > least || (ranks[index] === least && ties-- > 0));
 }
 
 /** Follows signals from frame to frame. It takes them, and keeps them, in order of frequency. */
@@ -63,6 +66,7 @@ export class PeakTracker {
 
   /** Only a whole frame counts towards confidence. */
   track(signals: Signal[], floorDbm: number, isWholeFrame: boolean): Peak[] {
+    const { lastId } = this;
     const matched = this.match(signals);
     if (isWholeFrame) {
       for (const track of this.tracks) track.seen = (track.seen << 1) % 2 ** REMEMBERED_FRAMES;
@@ -72,7 +76,8 @@ export class PeakTracker {
       });
       this.tracks = this.tracks.filter(({ seen }) => seen > 0);
     }
-    this.tracks.sort((a, b) => a.signal.centre - b.signal.centre);
+    if (isWholeFrame || this.lastId > lastId)
+      this.tracks.sort((a, b) => a.signal.centre - b.signal.centre);
     return signals.map((signal, index) => this.peakOf(signal, matched[index], floorDbm));
   }
 

@@ -4,7 +4,7 @@ import type { Rig } from './rig';
 type Fault = (rig: Rig, random: Random) => void | Promise<void>;
 
 /** Damages the next piece from the analyzer that `isTarget` picks. */
-export function damageOnce(
+function damageOnce(
   { standIn }: Rig,
   damage: (bytes: number[]) => number[],
   isTarget: (bytes: number[]) => boolean = (bytes) => bytes.length > 8,

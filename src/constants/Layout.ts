@@ -23,8 +23,8 @@ export const Shadows = { card: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.2)' } };
 /** The bar and the chart have fixed room, so their text follows the system size only this far. */
 export const COMPACT_FONT_SCALE = 1.15;
 
-/** Notices, fields and the sheets' headers must leave room for what is beside them. */
-export const NOTICE_FONT_SCALE = 1.3;
+/** Controls and notices must leave room for what is beside them. Other text follows it all the way. */
+export const CONTROL_FONT_SCALE = 1.3;
 
 /** How colour layers fade when they are no longer live. */
 export const STALE_OPACITY = 0.4;

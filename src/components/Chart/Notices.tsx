@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { FontSizes, Layout, NOTICE_FONT_SCALE, Shadows } from '../../constants/Layout';
+import { FontSizes, Layout, CONTROL_FONT_SCALE, Shadows } from '../../constants/Layout';
 import { LINK_ERRORS, type LinkError } from '../../services/analyzer/linkErrors';
 import { shareConnectionReport } from '../../store/reportActions';
 import { retryConnection } from '../../store/scanOwner';
@@ -42,10 +42,10 @@ function Hint(): ReactElement | null {
   return (
     <View role="alert" style={[styles.hint, notice === NO_DEVICE && styles.untouchable]}>
       <View style={styles.words}>
-        <Text maxFontSizeMultiplier={NOTICE_FONT_SCALE} style={styles.text}>
+        <Text maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.text}>
           {notice.text}
         </Text>
-        <Text maxFontSizeMultiplier={NOTICE_FONT_SCALE} style={styles.advice}>
+        <Text maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.advice}>
           {notice.advice}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
-import { FontSizes, Layout } from '../../constants/Layout';
+import { FontSizes, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
 import { placeMarker } from '../../store/markerActions';
 import type { PeakOrder } from '../../store/savedState';
 import { useSavedStore } from '../../store/savedStore';
@@ -38,8 +38,13 @@ export function PeakTable({ onClose }: Props): ReactElement {
   );
   return (
     <View style={styles.panel}>
-      <View style={[styles.header, { paddingTop: top, paddingRight: right }]}>
-        <Text role="heading" style={styles.title}>
+      <View
+        style={[
+          styles.header,
+          { height: top + Layout.barHeight, paddingTop: top, paddingRight: right },
+        ]}
+      >
+        <Text role="heading" maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.title}>
           Peaks
         </Text>
         <IconAction icon="close" label="Close" color={Colors.onHeader} onPress={onClose} />
@@ -61,7 +66,6 @@ const styles = StyleSheet.create({
   title: {
     flex: 1,
     paddingLeft: Layout.padding,
-    lineHeight: Layout.barHeight,
     fontSize: FontSizes.title,
     fontWeight: '500',
     color: Colors.onHeader,

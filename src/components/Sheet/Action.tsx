@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
-import { Layout, NOTICE_FONT_SCALE } from '../../constants/Layout';
+import { Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
 import { shielded } from '../../store/shieldStore';
 
 interface Props {
@@ -18,7 +18,7 @@ export function Action({ label, onPress, mode, disabled }: Props): ReactElement 
       mode={mode}
       disabled={disabled}
       onPress={shielded(onPress)}
-      maxFontSizeMultiplier={NOTICE_FONT_SCALE}
+      maxFontSizeMultiplier={CONTROL_FONT_SCALE}
       accessibilityLabel={label}
       style={styles.pill}
       contentStyle={styles.content}

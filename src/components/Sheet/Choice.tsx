@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
-import { Layout } from '../../constants/Layout';
+import { Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
 
 interface Props<Value> {
   label: string;
@@ -26,7 +26,12 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
             onPress={() => onChange(option.value)}
             style={[styles.option, isChosen && styles.chosen]}
           >
-            <Text style={[styles.label, isChosen && styles.chosenLabel]}>{option.label}</Text>
+            <Text
+              maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+              style={[styles.label, isChosen && styles.chosenLabel]}
+            >
+              {option.label}
+            </Text>
           </TouchableRipple>
         );
       })}

@@ -2,7 +2,7 @@ import { memo, use, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
-import { Layout, NOTICE_FONT_SCALE } from '../../constants/Layout';
+import { Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
 import { CrampedContext, FocusContext } from './FormScroll';
 import { Note } from './Note';
 
@@ -42,7 +42,7 @@ export const Field = memo(function Field({ label, help, error, ...input }: Props
         returnKeyType="done"
         // In landscape Android would otherwise hide the whole sheet behind its own editor.
         disableFullscreenUI
-        maxFontSizeMultiplier={NOTICE_FONT_SCALE}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
         onFocus={() => setFocus(true)}
         onBlur={() => setFocus(false)}
         style={styles.input}

@@ -4,7 +4,7 @@ import Modal from 'react-native-modal';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
-import { FontSizes, Layout, NOTICE_FONT_SCALE } from '../../constants/Layout';
+import { FontSizes, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
 import { TapShield } from '../TapShield';
 import { Toast } from '../Toast';
 import { CrampedContext } from './FormScroll';
@@ -67,7 +67,7 @@ export function Sheet({
                   <Text
                     role="heading"
                     numberOfLines={1}
-                    maxFontSizeMultiplier={NOTICE_FONT_SCALE}
+                    maxFontSizeMultiplier={CONTROL_FONT_SCALE}
                     style={styles.title}
                   >
                     {title}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Snackbar, Text } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
-import { FontSizes, Layout, NOTICE_FONT_SCALE } from '../../constants/Layout';
+import { FontSizes, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
 import { shielded } from '../../store/shieldStore';
 import { dismissToasts, useToastStore } from '../../store/toastStore';
 
@@ -19,14 +19,20 @@ export function Toast(): ReactElement | null {
       key={id}
       visible
       duration={DURATION_MS}
-      action={action && { ...action, onPress: shielded(action.onPress) }}
+      action={
+        action && {
+          ...action,
+          onPress: shielded(action.onPress),
+          maxFontSizeMultiplier: CONTROL_FONT_SCALE,
+        }
+      }
       onDismiss={dismiss}
       onIconPress={shielded(dismiss)}
       iconAccessibilityLabel="Dismiss"
       wrapperStyle={styles.wrapper}
       style={styles.bar}
       contentStyle={styles.content}
-      maxFontSizeMultiplier={NOTICE_FONT_SCALE}
+      maxFontSizeMultiplier={CONTROL_FONT_SCALE}
       testID="toast"
     >
       <View style={styles.message}>
@@ -35,7 +41,7 @@ export function Toast(): ReactElement | null {
           color={isProblem ? Colors.toastProblem : Colors.toastDone}
           size={22}
         />
-        <Text maxFontSizeMultiplier={NOTICE_FONT_SCALE} style={styles.text}>
+        <Text maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.text}>
           {text}
         </Text>
       </View>

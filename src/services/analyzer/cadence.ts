@@ -22,7 +22,7 @@ const PATIENCE_MS = 1500;
 const PATIENCE_FACTOR = { timed: 1.5, estimated: 2.5 };
 
 /** A step wider than the widest RBW is measured in sub-steps. */
-export function estimatedSweepMs({ points, stepHz, rbwHz = stepHz }: Configuration): number {
+function estimatedSweepMs({ points, stepHz, rbwHz = stepHz }: Configuration): number {
   const [, ms = NARROWEST_MS_PER_POINT] = MS_PER_POINT.find(([least]) => rbwHz >= least) ?? [];
   const perPointMs = points > STANDARD_POINTS ? ms : Math.max(ms, STANDARD_MS_PER_POINT);
   return perPointMs * points * Math.max(1, stepHz / WIDEST_RBW_HZ);

@@ -34,7 +34,13 @@ withRecordings('dtv-845-855 is three channels, and its noise is that of its two 
   const { frames, readings } = await playRecording(loadRecording('dtv-845-855'));
   expect(shareOfFrames(frames, ({ peaks }) => peaks.length === 3)).toBe(1);
   const gapsDbm = meanPowerDb(sweepsOf('dtv-845-855').slice(-40), [10, 11, 12, 13, 100, 101, 102]);
+  expect(shareOfFrames(frames, (it) => Math.abs(it.noiseFloorDbm - gapsDbm) <= 2)).toBe(1);
   expect(Math.abs(new NoiseSurvey(readings).meanPowerDbm - gapsDbm)).toBeLessThan(0.3);
+});
+
+withRecordings('a floor taken from two narrow gaps does not follow their ripple', async () => {
+  const floors = (await play(sweepsOf('dtv-845-855'))).map((it) => it.noiseFloorDbm);
+  expect(Math.max(...floors) - Math.min(...floors)).toBeLessThan(2);
 });
 
 withRecordings("no floor is said to lie on signals, but the formula's on TV", async () => {

@@ -2,6 +2,7 @@ import * as quality from '../../../testkit/quality';
 import { binRange } from '../../../testkit/recordings';
 import { referenceTrace } from '../../../testkit/reference';
 import { playRecording } from '../../../testkit/playRecording';
+import { noiseBins } from '../../services/spectrum/noiseBins';
 import { BIAS_REFUSALS, NoiseSurvey } from '../../services/spectrum/noiseSurvey';
 import { noise, raise } from '../../../testkit/scenes';
 import { signalAt, stage } from '../../../testkit/signalQuality';
@@ -130,9 +131,19 @@ describe('the mean noise power', () => {
     expect(errorOf(await stage({}, { bins: 2281, frames: 1 }))).toBeLessThan(0.15);
   });
 
+  test('takes plain noise whole, before its average has settled', async () => {
+    const { readings } = await stage({}, { bins: 1000, frames: 1 });
+    expect(noiseBins(readings[0]).length).toBeGreaterThanOrEqual(980);
+  });
+
   test('leaves out faint carriers and their skirts', async () => {
     const carriers = Array.from({ length: 16 }, (_, index) => signalAt(3 + 7 * index, 1, 5));
     expect(errorOf(await stage({ carriers }, { frames: 60 }))).toBeLessThan(0.15);
+  });
+
+  test('leaves out the skirts of narrow bursts', async () => {
+    const carriers = [10, 30, 50, 70, 90].map((bin) => ({ ...signalAt(bin, 1, 24), duty: 0.15 }));
+    expect(errorOf(await stage({ carriers }, { frames: 40 }))).toBeLessThan(0.15);
   });
 
   test('leaves out bursts', async () => {

@@ -38,9 +38,16 @@ export function plateaus(reading: Reading, floorDbm: number): Plateau[] {
   // A signal that comes and goes is known only from the frame at hand.
   const errorDb = (bin: number): number =>
     memory.variationDb[bin] > RAGGED_DB ? memory.sigmaDb[bin] : averageErrorDb(memory, bin);
-  const isValley = (valley: number, depthDb: number): boolean =>
-    depthDb >= VALLEY_SHARE * (groundDbm[valley] + depthDb - floorDbm) &&
-    depthDb >= VALLEY_ERRORS * errorDb(valley);
+  const isValley = (valley: number, depthDb: number): boolean => {
+    const rimDbm = groundDbm[valley] + depthDb;
+    // The lowest bin is often the least certain, so either neighbour may show the valley too.
+    const showsIt = (bin: number): boolean =>
+      rimDbm - groundDbm[bin] >= VALLEY_ERRORS * errorDb(bin);
+    return (
+      depthDb >= VALLEY_SHARE * (rimDbm - floorDbm) &&
+      [valley, valley - 1, valley + 1].some(showsIt)
+    );
+  };
   return hillsOf(groundDbm, 0, groundDbm.length - 1, EDGE_DB, isValley)
     .flatMap((hill) => plateauOf(hill, reading) ?? [])
     .filter(({ first, last, topDbm, footDbm, isRagged }) =>

@@ -62,6 +62,17 @@ test.each([0.72, 0.74, 0.76, 0.78])('at an occupancy of %d it does not hop', asy
   expect(hops.length).toBeLessThanOrEqual(2);
 });
 
+test.each([
+  ['sharp edges', () => false],
+  ['skirts', (bin) => [0, 34, 38, 73, 77, 111].includes(bin) && -93],
+  ['wide bursts on them', (bin, frame) => frame % 4 === 3 && within(bin, [92, 111]) && -55],
+])('two gaps of 3 bins hold it in every frame, between weak channels with %s', async (_, other) => {
+  const ground = (bin, frame) =>
+    within(bin, [35, 37], [74, 76]) ? -100 : other(bin, frame) || -85;
+  const frames = await play(noise({ ground, frames: 300, sigma: 3 }));
+  expectAllNear(floorsOf(settled(frames)), -100, 2);
+});
+
 test('a window that fills the gaps in does not lift the floor', async () => {
   const ground = (bin) => (bin % 18 < 6 ? -100 : -70);
   expectAllNear(floorsOf(await play(noise({ ground, frames: 30 }), { smoothWindow: 15 })), -100, 2);

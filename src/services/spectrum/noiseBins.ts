@@ -6,6 +6,8 @@ import { percentile } from './statistics';
 const MIN_GAP_BINS = 5;
 /** Within this of the lowest gaps lie slopes, dips and band changes. Signals lie higher. */
 const QUIET_DB = 9;
+/** A bin beside a signal, and this far over its other neighbour, lies on that signal's skirt. */
+const SKIRT_DB = 4;
 /** Noise bins lie this close to the noise level, beyond the error of their average. */
 const NOISE_WITHIN_DB = 3;
 const NOISE_WITHIN_ERRORS = 2;
@@ -18,7 +20,15 @@ export function noiseLevel({ groundDbm }: Reading): number {
   const quiet = new Float32Array(groundDbm.length);
   let count = 0;
   for (let bin = 0; bin < groundDbm.length; bin++) {
-    if (groundDbm[bin] < quietDbm) quiet[count++] = groundDbm[bin];
+    const level = groundDbm[bin];
+    if (level >= quietDbm) continue;
+    const left = bin > 0 ? groundDbm[bin - 1] : -Infinity;
+    const right = bin < groundDbm.length - 1 ? groundDbm[bin + 1] : -Infinity;
+    // Where gaps are narrow, as many bins lie on the signals' skirts as on the noise.
+    const isSkirt =
+      (left >= quietDbm && level - right > SKIRT_DB) ||
+      (right >= quietDbm && level - left > SKIRT_DB);
+    if (!isSkirt) quiet[count++] = level;
   }
   return percentile(quiet.subarray(0, count), 0.5);
 }

@@ -22,6 +22,11 @@ const STRONG_HEIGHT = 3.9;
 const SPIKE_DB = 15;
 const SPIKE_REACH = 3;
 const NEW_GROUND_HEIGHT = 1.5;
+/** Fewer risen bins within this reach are the noise in a gap between two wide signals. */
+const NEW_GROUND_BINS = 4;
+const NEW_GROUND_REACH = 10;
+/** A lone one counts if it was high in the frames before too. */
+const NEW_GROUND_DRIFT = 2.5;
 /** An average that has started again is unsettled for this many frames. */
 const SETTLED_FRAMES = 5;
 
@@ -62,7 +67,7 @@ export function readFrame(rawDbm: Float32Array, past: Past): Reading {
   const isSignal = findStrong(rawDbm, sigmaDb, now);
   const isLasting = findLasting({ ...past.memory, ...average }, overTime);
   const groundDbm = averageDbm.slice();
-  const [envelope, envelopeNow] = [overTime.envelope, now.envelope];
+  const { envelope } = overTime;
   const settledWeight = Math.min(frame, SETTLED_FRAMES);
 
   for (let bin = 0; bin < rawDbm.length; bin++) {
@@ -75,16 +80,33 @@ export function readFrame(rawDbm: Float32Array, past: Past): Reading {
       // This average says little, so it counts only as far as its neighbours agree.
       groundDbm[bin] = envelope[bin];
     }
-    // A wide signal that has just come on is not in the average yet.
-    if (envelopeNow[bin] - groundDbm[bin] > NEW_GROUND_HEIGHT * sigma)
-      groundDbm[bin] = envelopeNow[bin];
   }
+  raiseNewGround(groundDbm, now.envelope, past.memory);
   const memory = {
     lastDbm: rawDbm,
     ...average,
     ...spreadWith(past.memory, rawDbm, isSignal, frame),
   };
   return { rawDbm, frame, memory, isSignal, isLasting, groundDbm };
+}
+
+/** A wide signal that has just come on is not in the average yet. */
+function raiseNewGround(
+  groundDbm: Float32Array,
+  nowDbm: Float32Array,
+  { sigmaDb, drift }: BinMemory,
+): void {
+  const risen: number[] = [];
+  for (let bin = 0; bin < groundDbm.length; bin++) {
+    if (nowDbm[bin] - groundDbm[bin] <= NEW_GROUND_HEIGHT * sigmaDb[bin]) continue;
+    risen.push(bin);
+    if (drift[bin] > NEW_GROUND_DRIFT) groundDbm[bin] = nowDbm[bin];
+  }
+  for (let end = NEW_GROUND_BINS; end <= risen.length; end++) {
+    const first = end - NEW_GROUND_BINS;
+    if (risen[end - 1] - risen[first] > NEW_GROUND_REACH) continue;
+    for (let at = first; at < end; at++) groundDbm[risen[at]] = nowDbm[risen[at]];
+  }
 }
 
 function findLasting(

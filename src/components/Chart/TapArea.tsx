@@ -52,5 +52,12 @@ export function TapArea({
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', top: 0, left: Layout.chartGutter, overflow: 'hidden' },
+  area: {
+    position: 'absolute',
+    top: 0,
+    left: Layout.chartGutter,
+    overflow: 'hidden',
+    // Or a touch is tested against every cell of the waterfall.
+    pointerEvents: 'box-only',
+  },
 });

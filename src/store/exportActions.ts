@@ -58,7 +58,7 @@ export function deleteExport(record: ExportRecord): void {
 function offerRestore(text: string, record: ExportRecord, csv: string): void {
   offerUndo(text, () => {
     const fileName = exportName(record.fileName, new Date(), isNameTaken);
-    const restored = { ...recordOf(fileName, csv, record.createdAt), source: record.source };
+    const restored = recordOf(fileName, csv, record.createdAt, record.source);
     const { startHz, stopHz } = record;
     if (keep({ ...restored, startHz, stopHz }, csv)) return;
     offerRestore(`${record.fileName} could not be restored. Is the storage full?`, record, csv);

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { isRunning } from '../services/analyzer/linkStates';
 import { NO_SCAN, type LiveScan, type ScanSnapshot } from '../services/scan/liveScan';
 
 export interface ScanState extends ScanSnapshot {
@@ -15,7 +16,7 @@ export function selectIsConnected({ connection }: ScanState): boolean {
 
 /** Frames are coming, or will once the analyzer answers. */
 export function selectIsRunning({ connection }: ScanState): boolean {
-  return connection === 'scanning' || connection === 'configuring';
+  return isRunning(connection);
 }
 
 export function selectHasWholeFrame({ wholeFrames }: ScanState): boolean {

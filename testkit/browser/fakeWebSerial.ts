@@ -1,4 +1,5 @@
 // Runs in the page before the app: a Web Serial API with the stand-in behind its one port.
+import type { Bins } from '../../src/services/analyzer/subBand';
 import { systemClock } from '../../src/services/clock';
 import { COMBO, OLD_STANDARD, PLUS } from '../../src/services/serial/standIn/personalities';
 import {
@@ -10,7 +11,6 @@ import {
   flatScene,
   noisyScene,
   type Air,
-  type Bins,
   type Scene,
 } from '../../src/services/serial/standIn/scenes';
 import { lineBytes } from '../../src/services/serial/standIn/simulatedAnalyzer';

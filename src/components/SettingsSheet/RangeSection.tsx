@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import type { DeviceInfo } from '../../services/analyzer/device';
+import { tunersOf, type DeviceInfo } from '../../services/analyzer/device';
 import type { ScanPlan } from '../../services/analyzer/scanPlan';
 import { formatRange, KHZ } from '../../services/units';
-import { tunersOf } from '../../services/analyzer/device';
 import { chosenTuner, presetsFor } from '../../store/settingsForm';
 import { Action } from '../Sheet/Action';
 import { Choice } from '../Sheet/Choice';

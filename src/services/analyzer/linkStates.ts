@@ -42,6 +42,11 @@ export type ConnectionState =
   | 'paused'
   | 'error';
 
+/** A scan is under way, or is about to be. */
+export function isRunning(connection: ConnectionState): boolean {
+  return connection === 'scanning' || connection === 'configuring';
+}
+
 export const FIRST_STATE: LinkState = {
   phase: { kind: 'absent' },
   isOnScreen: true,

@@ -1,5 +1,6 @@
 import type { DeviceInfo } from '../analyzer/device';
 import { AnalyzerLink, type LinkStatus } from '../analyzer/link';
+import { isRunning } from '../analyzer/linkStates';
 import type { ScanUpdate } from '../analyzer/scan';
 import type { Clock } from '../clock';
 import type { SerialPort } from '../serial/serialPort';
@@ -70,7 +71,8 @@ export class LiveScan {
   /** Starts a new scan: now, or as soon as there is an analyzer to run it on. */
   restart(settings: ScanSettings, onSetAside: OnSetAside): void {
     const { span = this.current?.span } = settings;
-    const hasAnalyzer = ['configuring', 'scanning', 'paused'].includes(this.status.connection);
+    const { connection } = this.status;
+    const hasAnalyzer = isRunning(connection) || connection === 'paused';
     this.settings = settings;
     this.byAnalyzer.clear();
     if (span && (hasAnalyzer || !this.current?.results.frame)) {
@@ -142,9 +144,8 @@ export class LiveScan {
   private takeStatus(status: LinkStatus): void {
     const { connection } = status;
     const isResumed = this.status.connection === 'paused' && connection !== 'paused';
-    const isRunning = connection === 'scanning' || connection === 'configuring';
     // A paused trace stays in colour, and is old from the moment that the scan goes on.
-    if (!isRunning || isResumed) this.current?.interrupt(connection !== 'paused');
+    if (!isRunning(connection) || isResumed) this.current?.interrupt(connection !== 'paused');
     this.status = status;
     this.publish();
   }

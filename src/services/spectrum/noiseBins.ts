@@ -34,9 +34,8 @@ export function noiseLevel({ groundDbm }: Reading): number {
 }
 
 /** The bins that lie at the noise level, and hold no lasting signal. */
-export function noiseBins(reading: Reading): number[] {
+export function noiseBins(reading: Reading, levelDbm = noiseLevel(reading)): number[] {
   const { groundDbm, isLasting, memory } = reading;
-  const levelDbm = noiseLevel(reading);
   return Array.from(groundDbm.keys()).filter((bin) => {
     const withinDb = NOISE_WITHIN_DB + NOISE_WITHIN_ERRORS * averageErrorDb(memory, bin);
     return isLasting[bin] === 0 && Math.abs(groundDbm[bin] - levelDbm) <= withinDb;

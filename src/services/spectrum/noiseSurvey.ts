@@ -37,7 +37,8 @@ export class NoiseSurvey {
   constructor(frames: readonly Reading[]) {
     const newest = frames[frames.length - 1];
     const { groundDbm } = newest;
-    const bins = noiseBins(newest);
+    const levelDbm = noiseLevel(newest);
+    const bins = noiseBins(newest, levelDbm);
     const clear = bins.filter(
       (bin, at) => (bins[at - 1] ?? bin - 1) === bin - 1 && (bins[at + 1] ?? bin + 1) === bin + 1,
     );
@@ -56,7 +57,7 @@ export class NoiseSurvey {
     if (this.groups.length === 0 && group.length > 0) this.addGroup(group);
     else this.samplesDbm.push(...group);
 
-    const isFilled = liesOnSignals(noiseLevel(newest), newest);
+    const isFilled = liesOnSignals(levelDbm, newest);
     if (isFilled || this.groups.length === 0) this.refusal = BIAS_REFUSALS.noNoise;
     else if (this.isClamped()) this.refusal = BIAS_REFUSALS.clamped;
   }

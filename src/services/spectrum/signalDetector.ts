@@ -1,4 +1,5 @@
 import { averageWith, emptyMemory, sliceMemory, spreadWith, type BinMemory } from './binMemory';
+import { raiseNewGround } from './newGround';
 import { percentileFloor } from './noiseFloor';
 import { Relief } from './relief';
 
@@ -21,12 +22,6 @@ const STRONG_HEIGHT = 3.9;
 /** A spike this tall and this steep is kept whatever the noise is thought to be. */
 const SPIKE_DB = 15;
 const SPIKE_REACH = 3;
-const NEW_GROUND_HEIGHT = 1.5;
-/** Fewer risen bins within this reach are the noise in a gap between two wide signals. */
-const NEW_GROUND_BINS = 4;
-const NEW_GROUND_REACH = 10;
-/** A lone one counts if it was high in the frames before too. */
-const NEW_GROUND_DRIFT = 2.5;
 /** An average that has started again is unsettled for this many frames. */
 const SETTLED_FRAMES = 5;
 
@@ -88,25 +83,6 @@ export function readFrame(rawDbm: Float32Array, past: Past): Reading {
     ...spreadWith(past.memory, rawDbm, isSignal, frame),
   };
   return { rawDbm, frame, memory, isSignal, isLasting, groundDbm };
-}
-
-/** A wide signal that has just come on is not in the average yet. */
-function raiseNewGround(
-  groundDbm: Float32Array,
-  nowDbm: Float32Array,
-  { sigmaDb, drift }: BinMemory,
-): void {
-  const risen: number[] = [];
-  for (let bin = 0; bin < groundDbm.length; bin++) {
-    if (nowDbm[bin] - groundDbm[bin] <= NEW_GROUND_HEIGHT * sigmaDb[bin]) continue;
-    risen.push(bin);
-    if (drift[bin] > NEW_GROUND_DRIFT) groundDbm[bin] = nowDbm[bin];
-  }
-  for (let end = NEW_GROUND_BINS; end <= risen.length; end++) {
-    const first = end - NEW_GROUND_BINS;
-    if (risen[end - 1] - risen[first] > NEW_GROUND_REACH) continue;
-    for (let at = first; at < end; at++) groundDbm[risen[at]] = nowDbm[risen[at]];
-  }
 }
 
 function findLasting(

@@ -3,7 +3,7 @@ import { toLevels, type Receiver } from '../src/services/analyzer/levels';
 import { parseMessage } from '../src/services/analyzer/messages';
 import { Stitcher } from '../src/services/analyzer/stitcher';
 import type { Bins } from '../src/services/analyzer/subBand';
-import type { Recording } from '../src/services/serial/standIn/recording';
+import type { Recording } from '../src/services/standIn/recording';
 
 export interface Capture {
   /** Absent when the bytes hold no sweep whose frequencies are known. */

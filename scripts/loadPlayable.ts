@@ -1,6 +1,6 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import { z } from 'zod';
-import { parseRecording } from '../src/services/serial/standIn/recording';
+import { parseRecording } from '../src/services/standIn/recording';
 import { readCapture, type Capture } from './capture';
 
 const MAX_FILE_MB = 32;

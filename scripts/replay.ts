@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { parseRecording } from '../src/services/serial/standIn/recording';
+import { parseRecording } from '../src/services/standIn/recording';
 import { biasDb } from '../src/services/spectrum/bias';
 import { mean } from '../src/services/spectrum/statistics';
 import { formatFrequency, formatLevel, formatRange } from '../src/services/units';

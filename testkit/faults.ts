@@ -1,4 +1,4 @@
-import type { Random } from '../src/services/serial/standIn/random';
+import type { Random } from '../src/services/standIn/random';
 import type { Rig } from './rig';
 
 type Fault = (rig: Rig, random: Random) => void | Promise<void>;

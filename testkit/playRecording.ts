@@ -2,7 +2,7 @@ import {
   recordingPersonality,
   recordingScene,
   type Recording,
-} from '../src/services/serial/standIn/recording';
+} from '../src/services/standIn/recording';
 import { constantFor } from '../src/services/spectrum/bias';
 import { BiasMeter, type BiasMeasurement } from '../src/services/spectrum/biasMeter';
 import type { Frame } from '../src/services/spectrum/scanProcessor';

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseRecording, type Recording } from '../src/services/serial/standIn/recording';
-import type { Fading } from '../src/services/serial/standIn/scenes';
+import { parseRecording, type Recording } from '../src/services/standIn/recording';
+import type { Fading } from '../src/services/standIn/scenes';
 import { mean, toPower } from '../src/services/spectrum/statistics';
 
 /** The real recordings are other people's data, and are not part of the project. */

@@ -1,6 +1,6 @@
 import type { Bins } from '../src/services/analyzer/subBand';
-import { seededRandom } from '../src/services/serial/standIn/random';
-import type { Air, Scene } from '../src/services/serial/standIn/scenes';
+import { seededRandom } from '../src/services/standIn/random';
+import type { Air, Scene } from '../src/services/standIn/scenes';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
 import type { Span } from '../src/services/units';
 

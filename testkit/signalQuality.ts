@@ -1,12 +1,12 @@
 // How the floor and the peaks are measured on scenes whose truth is known.
-import { seededRandom } from '../src/services/serial/standIn/random';
+import { seededRandom } from '../src/services/standIn/random';
 import {
   NOISE_DBM,
   noisyScene,
   type Air,
   type Carrier,
   type Fading,
-} from '../src/services/serial/standIn/scenes';
+} from '../src/services/standIn/scenes';
 import { NoiseSurvey } from '../src/services/spectrum/noiseSurvey';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { mean } from '../src/services/spectrum/statistics';

@@ -1,6 +1,6 @@
-import { COMBO } from '../src/services/serial/standIn/personalities';
-import { seededRandom } from '../src/services/serial/standIn/random';
-import { DEMO_SCENE, noisyScene } from '../src/services/serial/standIn/scenes';
+import { COMBO } from '../src/services/standIn/personalities';
+import { seededRandom } from '../src/services/standIn/random';
+import { DEMO_SCENE, noisyScene } from '../src/services/standIn/scenes';
 import { LEVEL_BUCKETS } from '../src/services/spectrum/density';
 import { LOWEST_DBM } from '../src/services/spectrum/levels';
 import { Rig } from './rig';

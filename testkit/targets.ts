@@ -1,5 +1,5 @@
 // Each quality target once: the tests hold them, and the bench prints them.
-import type { Fading } from '../src/services/serial/standIn/scenes';
+import type { Fading } from '../src/services/standIn/scenes';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { mean } from '../src/services/spectrum/statistics';
 import type { Playback } from './playRecording';

@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { recordingPath } from '../../testkit/recordings';
 import { Rig } from '../../testkit/rig';
 import { mhz } from '../../testkit/scenes';
-import { COMBO, PLUS } from '../services/serial/standIn/personalities';
-import { noisyScene } from '../services/serial/standIn/scenes';
-import { lineBytes } from '../services/serial/standIn/simulatedAnalyzer';
+import { COMBO, PLUS } from '../services/standIn/personalities';
+import { noisyScene } from '../services/standIn/scenes';
+import { lineBytes } from '../services/standIn/simulatedAnalyzer';
 import { withRecordings } from './support/sweeps';
 
 const folder = mkdtempSync(join(tmpdir(), 'replay-'));

@@ -1,20 +1,15 @@
 // Runs in the page before the app: a Web Serial API with the stand-in behind its one port.
 import type { Bins } from '../../src/services/analyzer/subBand';
 import { systemClock } from '../../src/services/clock';
-import { COMBO, OLD_STANDARD, PLUS } from '../../src/services/serial/standIn/personalities';
+import { COMBO, OLD_STANDARD, PLUS } from '../../src/services/standIn/personalities';
 import {
   recordingPersonality,
   recordingScene,
   type Recording,
-} from '../../src/services/serial/standIn/recording';
-import {
-  flatScene,
-  noisyScene,
-  type Air,
-  type Scene,
-} from '../../src/services/serial/standIn/scenes';
-import { lineBytes } from '../../src/services/serial/standIn/simulatedAnalyzer';
-import { StandIn } from '../../src/services/serial/standIn/standIn';
+} from '../../src/services/standIn/recording';
+import { flatScene, noisyScene, type Air, type Scene } from '../../src/services/standIn/scenes';
+import { lineBytes } from '../../src/services/standIn/simulatedAnalyzer';
+import { StandIn } from '../../src/services/standIn/standIn';
 
 const PERSONALITIES = { old: OLD_STANDARD, combo: COMBO, plus: { ...PLUS, inputStage: 0 } };
 

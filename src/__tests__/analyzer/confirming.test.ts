@@ -1,8 +1,8 @@
 import { flipped } from '../../../testkit/faults';
 import { mhz, misplacedBins, signatureDbm } from '../../../testkit/scenes';
-import { COMBO, PLUS } from '../../services/serial/standIn/personalities';
-import { flatScene } from '../../services/serial/standIn/scenes';
-import { lineBytes } from '../../services/serial/standIn/simulatedAnalyzer';
+import { COMBO, PLUS } from '../../services/standIn/personalities';
+import { flatScene } from '../../services/standIn/scenes';
+import { lineBytes } from '../../services/standIn/simulatedAnalyzer';
 import { damageNext, PERSONALITIES, plugged, text } from '../support/links';
 
 const isReply = (bytes) => /^(RF Explorer|#C|DSP)/.test(text(bytes.slice(0, 11)));

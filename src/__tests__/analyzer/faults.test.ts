@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { LINK_ERRORS } from '../../services/analyzer/linkErrors';
-import { COMBO, PLUS } from '../../services/serial/standIn/personalities';
-import { seededRandom } from '../../services/serial/standIn/random';
-import { flatScene } from '../../services/serial/standIn/scenes';
-import { lineBytes } from '../../services/serial/standIn/simulatedAnalyzer';
+import { COMBO, PLUS } from '../../services/standIn/personalities';
+import { seededRandom } from '../../services/standIn/random';
+import { flatScene } from '../../services/standIn/scenes';
+import { lineBytes } from '../../services/standIn/simulatedAnalyzer';
 import { FAULTS } from '../../../testkit/faults';
 import { mhz, signatureScene } from '../../../testkit/scenes';
 import { damageNext, PERSONALITIES, plugged, text } from '../support/links';

@@ -1,10 +1,10 @@
 import { loseBytes, sendJunkEachSecond } from '../../../testkit/faults';
 import { mhz, signatureScene } from '../../../testkit/scenes';
 import { LINK_ERRORS } from '../../services/analyzer/linkErrors';
-import { COMBO, PLUS } from '../../services/serial/standIn/personalities';
-import { seededRandom } from '../../services/serial/standIn/random';
-import { lineBytes } from '../../services/serial/standIn/simulatedAnalyzer';
-import { SERIAL_NUMBER } from '../../services/serial/standIn/unitSettings';
+import { COMBO, PLUS } from '../../services/standIn/personalities';
+import { seededRandom } from '../../services/standIn/random';
+import { lineBytes } from '../../services/standIn/simulatedAnalyzer';
+import { SERIAL_NUMBER } from '../../services/standIn/unitSettings';
 import { damageNext, PERSONALITIES, plugged, text } from '../support/links';
 
 const UHF = { span: mhz(470, 698) };

@@ -1,6 +1,6 @@
 import { Rig } from '../../../testkit/rig';
 import { mhz } from '../../../testkit/scenes';
-import { DEMO_SCENE, noisyScene } from '../../services/serial/standIn/scenes';
+import { DEMO_SCENE, noisyScene } from '../../services/standIn/scenes';
 import { ScanProcessor } from '../../services/spectrum/scanProcessor';
 import { PERSONALITIES } from '../support/links';
 

@@ -1,5 +1,5 @@
 import { mhz } from '../../../testkit/scenes';
-import { COMBO, OLD_STANDARD, PLUS } from '../../services/serial/standIn/personalities';
+import { COMBO, OLD_STANDARD, PLUS } from '../../services/standIn/personalities';
 import { PERSONALITIES, plugged } from '../support/links';
 
 const onHome = (personality, home) => ({

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { planScan } from '../../services/analyzer/scanPlan';
 import { Stitcher } from '../../services/analyzer/stitcher';
-import { COMBO, OLD_STANDARD, PLUS } from '../../services/serial/standIn/personalities';
-import { flatScene } from '../../services/serial/standIn/scenes';
+import { COMBO, OLD_STANDARD, PLUS } from '../../services/standIn/personalities';
+import { flatScene } from '../../services/standIn/scenes';
 import { mhz } from '../../../testkit/scenes';
 import { PERSONALITIES, plugged } from '../support/links';
 

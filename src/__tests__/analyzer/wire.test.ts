@@ -4,7 +4,7 @@ import { loadRecording, recordingPath } from '../../../testkit/recordings';
 import { setCalculator, setDsp, setPoints, setRange } from '../../services/analyzer/commands';
 import { Framer } from '../../services/analyzer/framer';
 import { parseMessage } from '../../services/analyzer/messages';
-import { lineBytes } from '../../services/serial/standIn/simulatedAnalyzer';
+import { lineBytes } from '../../services/standIn/simulatedAnalyzer';
 import { withRecordings } from '../support/sweeps';
 
 const EARLY_END = [0xff, 0xfe, 0xff, 0xfe, 0x00];

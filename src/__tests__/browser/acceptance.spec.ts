@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { TONE_SCENE } from '../../services/serial/standIn/scenes';
+import { TONE_SCENE } from '../../services/standIn/scenes';
 import { axisTexts, chip, download, pathOf, test } from './fixture';
 
 const TONE = { personality: 'combo', air: TONE_SCENE };

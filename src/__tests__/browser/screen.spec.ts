@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { DEMO_SCENE } from '../../services/serial/standIn/scenes';
+import { DEMO_SCENE } from '../../services/standIn/scenes';
 import { chip, download, pixelsOf, test } from './fixture';
 
 for (const [depth, deviceScaleFactor] of [

@@ -2,8 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { shareAsync } from 'expo-sharing';
 import { Colors } from '../../constants/Colors';
-import { COMBO, OLD_STANDARD } from '../../services/serial/standIn/personalities';
-import { flatScene, noisyScene } from '../../services/serial/standIn/scenes';
+import { COMBO, OLD_STANDARD } from '../../services/standIn/personalities';
+import { flatScene, noisyScene } from '../../services/standIn/scenes';
 import {
   apply,
   AXIS_WIDTH,

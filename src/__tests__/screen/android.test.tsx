@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { TextInput } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { COMBO } from '../../services/serial/standIn/personalities';
-import { noisyScene } from '../../services/serial/standIn/scenes';
+import { COMBO } from '../../services/standIn/personalities';
+import { noisyScene } from '../../services/standIn/scenes';
 import {
   back,
   chipText,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { flatScene, NOISE_DBM, noisyScene } from '../../services/serial/standIn/scenes';
+import { flatScene, NOISE_DBM, noisyScene } from '../../services/standIn/scenes';
 import { mean } from '../../services/spectrum/statistics';
 import {
   drawn,

@@ -2,8 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { Colors } from '../../constants/Colors';
-import { COMBO, OLD_STANDARD, PLUS } from '../../services/serial/standIn/personalities';
-import { flatScene, noisyScene } from '../../services/serial/standIn/scenes';
+import { COMBO, OLD_STANDARD, PLUS } from '../../services/standIn/personalities';
+import { flatScene, noisyScene } from '../../services/standIn/scenes';
 import {
   apply,
   AXIS_WIDTH,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
-import { flatScene } from '../../services/serial/standIn/scenes';
+import { flatScene } from '../../services/standIn/scenes';
 import {
   apply,
   launch,

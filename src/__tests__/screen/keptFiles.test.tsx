@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { flatScene } from '../../services/serial/standIn/scenes';
+import { flatScene } from '../../services/standIn/scenes';
 import version1 from '../store/savedVersion1.json';
 import { launch, launchScanning, press, quit, toast, type, undo, wait } from '../support/app';
 import { disk } from '../support/disk';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { COMBO, PLUS } from '../../services/serial/standIn/personalities';
-import { flatScene } from '../../services/serial/standIn/scenes';
+import { COMBO, PLUS } from '../../services/standIn/personalities';
+import { flatScene } from '../../services/standIn/scenes';
 import {
   apply,
   chipText,

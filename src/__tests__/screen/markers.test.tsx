@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CROWDED_UHF } from '../../../testkit/scenes';
 import { Colors } from '../../constants/Colors';
-import { noisyScene } from '../../services/serial/standIn/scenes';
+import { noisyScene } from '../../services/standIn/scenes';
 import {
   apply,
   AXIS_WIDTH,

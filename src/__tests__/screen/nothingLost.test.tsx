@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
-import { flatScene } from '../../services/serial/standIn/scenes';
+import { flatScene } from '../../services/standIn/scenes';
 import {
   apply,
   highest,

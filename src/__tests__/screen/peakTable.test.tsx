@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Colors } from '../../constants/Colors';
-import { noisyScene } from '../../services/serial/standIn/scenes';
+import { noisyScene } from '../../services/standIn/scenes';
 import {
   apply,
   frequenciesOf,

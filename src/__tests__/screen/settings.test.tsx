@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Modal from 'react-native-modal';
-import { COMBO, OLD_STANDARD } from '../../services/serial/standIn/personalities';
-import { noisyScene } from '../../services/serial/standIn/scenes';
+import { COMBO, OLD_STANDARD } from '../../services/standIn/personalities';
+import { noisyScene } from '../../services/standIn/scenes';
 import {
   apply,
   chipText,

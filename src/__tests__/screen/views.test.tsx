@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import * as TopBarModule from '../../components/TopBar/controls';
-import { flatScene, noisyScene } from '../../services/serial/standIn/scenes';
+import { flatScene, noisyScene } from '../../services/standIn/scenes';
 import {
   apply,
   AXIS_WIDTH,

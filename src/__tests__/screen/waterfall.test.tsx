@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Colors } from '../../constants/Colors';
-import { flatScene } from '../../services/serial/standIn/scenes';
+import { flatScene } from '../../services/standIn/scenes';
 import { launchOnUhf, launchScanning, outside, pathsIn, press, usb, wait } from '../support/app';
 
 const WATERFALL_DP = 137;

@@ -3,8 +3,8 @@ import { referenceFloor } from '../../../testkit/reference';
 import { Rig } from '../../../testkit/rig';
 import { mhz, noise } from '../../../testkit/scenes';
 import { occupiedBand, oneRowShare, stage } from '../../../testkit/signalQuality';
-import { PLUS } from '../../services/serial/standIn/personalities';
-import { NOISE_DBM, noisyScene } from '../../services/serial/standIn/scenes';
+import { PLUS } from '../../services/standIn/personalities';
+import { NOISE_DBM, noisyScene } from '../../services/standIn/scenes';
 
 const isFormulas = ({ noiseFloorDbm, smoothDbm }) =>
   Math.abs(noiseFloorDbm - referenceFloor([...smoothDbm])) < 1e-3;

@@ -12,8 +12,8 @@ import {
   stage,
   sweepsOfAir,
 } from '../../../testkit/signalQuality';
-import { COMBO } from '../../services/serial/standIn/personalities';
-import { noisyScene } from '../../services/serial/standIn/scenes';
+import { COMBO } from '../../services/standIn/personalities';
+import { noisyScene } from '../../services/standIn/scenes';
 import { mean, toDb, toPower } from '../../services/spectrum/statistics';
 import { formatFrequency } from '../../services/units';
 

@@ -6,7 +6,7 @@ import { noiseBins } from '../../services/spectrum/noiseBins';
 import { BIAS_REFUSALS, NoiseSurvey } from '../../services/spectrum/noiseSurvey';
 import { noise, raise } from '../../../testkit/scenes';
 import { signalAt, stage } from '../../../testkit/signalQuality';
-import { NOISE_DBM } from '../../services/serial/standIn/scenes';
+import { NOISE_DBM } from '../../services/standIn/scenes';
 import { largestGap } from '../support/sweeps';
 
 const { play, keptShare } = quality;

@@ -1,6 +1,6 @@
 import { Rig } from '../../../testkit/rig';
 import { mhz, misplacedBins, signatureScene } from '../../../testkit/scenes';
-import { COMBO, OLD_STANDARD, PLUS } from '../../services/serial/standIn/personalities';
+import { COMBO, OLD_STANDARD, PLUS } from '../../services/standIn/personalities';
 
 export const PERSONALITIES = [
   ['an old standard unit', OLD_STANDARD],

@@ -7,7 +7,7 @@ import { referenceFloor } from './reference';
 import type { Sweeps } from './scenes';
 
 const SETTLING_FRAMES = 10;
-export const settled = (frames: Frame[]): Frame[] => frames.slice(SETTLING_FRAMES);
+export const settled = <Item>(frames: Item[]): Item[] => frames.slice(SETTLING_FRAMES);
 const isKept = (frame: Frame, bin: number): boolean =>
   frame.smoothDbm[bin] >= frame.rawDbm[bin] - 1;
 

@@ -12,6 +12,7 @@ import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { mean } from '../src/services/spectrum/statistics';
 import { playRecording, type Playback, type Played } from './playRecording';
 import { settled } from './quality';
+import { referenceFloor } from './reference';
 
 export interface Staging extends Playback {
   bins?: number;
@@ -82,14 +83,21 @@ export function occupiedBand(bins: number, occupied: number, seed: number): Air 
   return { seed, carriers };
 }
 
-/** The least share of frames with the floor within 3 dB of the mean noise power. */
+export const hasFormulasFloor = ({ noiseFloorDbm, smoothDbm }: Frame): boolean =>
+  Math.abs(noiseFloorDbm - referenceFloor([...smoothDbm])) < 1e-3;
+
+/**
+ * The least share of frames with the floor within 3 dB of the mean noise power. On an empty span
+ * it is right when it is the formula's.
+ */
 export async function floorShare(fading?: Fading, seed = 1): Promise<number> {
   const shares: number[] = [];
   for (const bins of [112, 700]) {
     for (const occupied of [0, 0.5, 0.7, 0.74, 0.77, 0.8, 0.85, 0.9, 0.95]) {
       const staging = { bins, fading, frames: bins > 112 ? 30 : 110 };
       const { frames } = await stage(occupiedBand(bins, occupied, seed++), staging);
-      shares.push(shareOfFrames(frames, (it) => Math.abs(it.noiseFloorDbm - NOISE_DBM) <= 3));
+      const isOnNoise = (it: Frame): boolean => Math.abs(it.noiseFloorDbm - NOISE_DBM) <= 3;
+      shares.push(shareOfFrames(frames, occupied > 0 ? isOnNoise : hasFormulasFloor));
     }
   }
   return Math.min(...shares);

@@ -5,7 +5,6 @@ import { mean } from '../src/services/spectrum/statistics';
 import type { Playback } from './playRecording';
 import * as quality from './quality';
 import { NOISE_BINS, realFading, recordingNames, sweepsOf } from './recordings';
-import { referenceFloor } from './reference';
 import * as signals from './signalQuality';
 
 export type Bound = { atMost: number } | { atLeast: number };
@@ -20,7 +19,12 @@ export interface Target {
 export const meets = (value: number, bound: Bound): boolean =>
   'atMost' in bound ? value <= bound.atMost : value >= bound.atLeast;
 
-const target = (name: string, unit: string, bound: Bound, measure: Target['measure']): Target => ({
+export const target = (
+  name: string,
+  unit: string,
+  bound: Bound,
+  measure: Target['measure'],
+): Target => ({
   name,
   unit,
   bound,
@@ -97,11 +101,7 @@ export const RECORDING_TARGETS: Target[] = [
   ),
   target("Frames of the others with the formula's floor", '%', { atLeast: 99.5 }, async () => {
     const frames = await allFrames(recordingNames().filter((name) => !CROWDED.includes(name)));
-    return mean(
-      frames.map((it) =>
-        Number(Math.abs(it.noiseFloorDbm - referenceFloor([...it.smoothDbm])) < 1e-3),
-      ),
-    );
+    return mean(frames.map((it) => Number(signals.hasFormulasFloor(it))));
   }),
   target('Frames of fm-93m9 with exactly one row', '%', { atLeast: 95 }, async () =>
     signals.shareOfFrames(await played('fm-93m9'), ({ peaks }) => peaks.length === 1),

@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { parseRecording } from '../src/services/standIn/recording';
-import { biasDb } from '../src/services/spectrum/bias';
-import { mean } from '../src/services/spectrum/statistics';
+import { biasDb } from '../src/services/spectrum/trace/bias';
+import { mean } from '../src/services/spectrum/maths/statistics';
 import { formatFrequency, formatLevel, formatRange } from '../src/services/units';
 import { readNumber, type NumberField } from '../src/store/numberSettings';
 import { playRecording, type Playback, type Played } from '../testkit/playRecording';

@@ -3,11 +3,11 @@ import {
   recordingScene,
   type Recording,
 } from '../src/services/standIn/recording';
-import { constantFor } from '../src/services/spectrum/bias';
-import { BiasMeter, type BiasMeasurement } from '../src/services/spectrum/biasMeter';
+import { constantFor } from '../src/services/spectrum/trace/bias';
+import { BiasMeter, type BiasMeasurement } from '../src/services/spectrum/survey/biasMeter';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
-import type { Reading } from '../src/services/spectrum/signalDetector';
-import type { Smoothing } from '../src/services/spectrum/traceSmoother';
+import type { Detection } from '../src/services/spectrum/detect/detector';
+import type { Smoothing } from '../src/services/spectrum/trace/smoothing';
 import { Rig } from './rig';
 
 export interface Playback extends Partial<Smoothing> {
@@ -18,7 +18,7 @@ export interface Playback extends Partial<Smoothing> {
 export interface Played {
   frames: Frame[];
   /** Of the last frames. */
-  readings: readonly Reading[];
+  detections: readonly Detection[];
   smoothing: Smoothing;
   measurement?: BiasMeasurement;
 }
@@ -38,9 +38,9 @@ export async function playRecording(
   const frames: Frame[] = [];
   rig.onFrame = (frame): void => {
     frames.push(frame);
-    const reading = rig.snapshot.readings.at(-1);
-    if (!meter || !reading || measurement) return;
-    measurement = meter.add(reading);
+    const detection = rig.snapshot.detections.at(-1);
+    if (!meter || !detection || measurement) return;
+    measurement = meter.add(detection);
     if (measurement && 'constants' in measurement) {
       rig.restart({ biasConstant: constantFor(measurement.constants, rig.settings.smoothWindow) });
     }
@@ -49,7 +49,7 @@ export async function playRecording(
   if (meter) measurement ??= { refusal: TOO_SHORT };
   return {
     frames,
-    readings: rig.snapshot.readings,
+    detections: rig.snapshot.detections,
     smoothing: rig.settings,
     measurement,
   };

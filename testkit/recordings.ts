@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseRecording, type Recording } from '../src/services/standIn/recording';
 import type { Fading } from '../src/services/standIn/scenes';
-import { mean, percentile, toPower } from '../src/services/spectrum/statistics';
+import { mean, median, toPower } from '../src/services/spectrum/maths/statistics';
 
 /** The real recordings are other people's data, and are not part of the project. */
 export const RECORDINGS_DIR: string | undefined = process.env.RECORDINGS_DIR || undefined;
@@ -42,7 +42,7 @@ const BURST_DB = 12;
 /** Draws from a recording's noise bins, so that any scene can be put on real noise. */
 export function realFading(name: string): Fading {
   const levels = sweepsOf(name).flatMap((sweep) => NOISE_BINS[name].map((bin) => sweep[bin]));
-  const burstDbm = percentile(levels, 0.5) + BURST_DB;
+  const burstDbm = median(levels) + BURST_DB;
   const powers = levels.filter((level) => level < burstDbm).map(toPower);
   const meanPower = mean(powers);
   // Each draw is spread over its half-dB step, or the wire's rounding would shift them all alike.

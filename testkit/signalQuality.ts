@@ -7,9 +7,9 @@ import {
   type Carrier,
   type Fading,
 } from '../src/services/standIn/scenes';
-import { NoiseSurvey } from '../src/services/spectrum/noiseSurvey';
+import { NoiseSurvey } from '../src/services/spectrum/survey/noiseSurvey';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
-import { mean } from '../src/services/spectrum/statistics';
+import { mean } from '../src/services/spectrum/maths/statistics';
 import { playRecording, type Playback, type Played } from './playRecording';
 import { settled } from './quality';
 import { referenceFloor } from './reference';
@@ -172,11 +172,11 @@ export async function meanNoiseErrorDb(fading?: Fading, seed = 1): Promise<numbe
     { smoothWindow: 15, steadyFloor: true },
     { keepNarrowSignals: false },
   ]) {
-    const { readings } = await stage(
+    const { detections } = await stage(
       { seed: seed++, carriers },
       { bins: 224, frames: 10, fading, ...smoothing },
     );
-    errorsDb.push(new NoiseSurvey(readings).meanPowerDbm - NOISE_DBM);
+    errorsDb.push(new NoiseSurvey(detections).meanPowerDbm - NOISE_DBM);
   }
   return Math.max(...errorsDb.map(Math.abs));
 }

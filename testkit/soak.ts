@@ -1,8 +1,8 @@
 import { COMBO } from '../src/services/standIn/personalities';
 import { seededRandom } from '../src/services/standIn/random';
 import { DEMO_SCENE, noisyScene } from '../src/services/standIn/scenes';
-import { LEVEL_BUCKETS } from '../src/services/spectrum/density';
-import { LOWEST_DBM } from '../src/services/spectrum/levels';
+import { LEVEL_BUCKETS } from '../src/services/spectrum/history/density';
+import { LOWEST_DBM } from '../src/services/spectrum/history/levelRange';
 import { Rig } from './rig';
 import { FAULTS } from './faults';
 

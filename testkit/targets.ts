@@ -1,10 +1,10 @@
 // Each quality target once: the tests hold them, and the bench prints them.
 import type { Fading } from '../src/services/standIn/scenes';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
-import { mean } from '../src/services/spectrum/statistics';
+import { mean } from '../src/services/spectrum/maths/statistics';
 import type { Playback } from './playRecording';
 import * as quality from './quality';
-import { NOISE_BINS, realFading, recordingNames, sweepsOf } from './recordings';
+import { NOISE_BINS, recordingNames, sweepsOf } from './recordings';
 import * as signals from './signalQuality';
 
 export type Bound = { atMost: number } | { atLeast: number };
@@ -64,10 +64,6 @@ export function sceneTargets(fading: () => Fading | undefined, seed = 1): Target
       signals.meanNoiseErrorDb(fading(), seed),
     ),
   ];
-}
-
-export function targetsOnRealNoise(name: string, seed?: number): Target[] {
-  return sceneTargets(() => realFading(name), seed);
 }
 
 export const RECORDING_TARGETS: Target[] = [

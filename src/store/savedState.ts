@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ScanSettings } from '../services/scan/measurement';
-import { WINDOWS } from '../services/spectrum/bias';
-import { DEFAULT_SMOOTHING } from '../services/spectrum/traceSmoother';
+import { WINDOWS } from '../services/spectrum/trace/bias';
+import { DEFAULT_SMOOTHING } from '../services/spectrum/trace/smoothing';
 import { MHZ, type Span } from '../services/units';
 import { NUMBER_RULES } from './numberSettings';
 

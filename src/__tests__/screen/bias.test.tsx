@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { flatScene, NOISE_DBM, noisyScene } from '../../services/standIn/scenes';
-import { mean } from '../../services/spectrum/statistics';
+import { mean } from '../../services/spectrum/maths/statistics';
 import {
   drawn,
   launch,
@@ -111,4 +111,13 @@ test('Measure says why it cannot, and changes nothing', async () => {
   await outside(() => usb().unplug());
   expect(screen.getByText('Measuring needs a running scan.')).toBeOnTheScreen();
   expect([constant(), noisePower()]).toEqual(['0.4', 'Mean noise power: unknown']);
+});
+
+test('Measure at window 1 says that this window takes no bias', async () => {
+  await launchScanning();
+  await press('Settings');
+  await type({ 'Smoothing window': '1' });
+  await measure();
+  expect(screen.getByText(/^This window takes no bias/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Measured/)).toBeNull();
 });

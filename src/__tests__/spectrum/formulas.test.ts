@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 import { play } from '../../../testkit/quality';
 import { loadRecording, recordingNames } from '../../../testkit/recordings';
 import { referenceFloor, referenceTrace } from '../../../testkit/reference';
-import { biasDb } from '../../services/spectrum/bias';
-import { lowerEnvelope } from '../../services/spectrum/filters';
-import { snrDb } from '../../services/spectrum/noiseFloor';
+import { biasDb } from '../../services/spectrum/trace/bias';
+import { lowerEnvelope } from '../../services/spectrum/maths/filters';
+import { snrDb } from '../../services/spectrum/floor/noiseFloor';
 import { ScanProcessor } from '../../services/spectrum/scanProcessor';
-import { DEFAULT_SMOOTHING } from '../../services/spectrum/traceSmoother';
+import { DEFAULT_SMOOTHING } from '../../services/spectrum/trace/smoothing';
 import { largestGap, withRecordings } from '../support/sweeps';
 
 const WINDOWS = [1, 3, 5, 7, 9, 11, 13, 15];
@@ -20,8 +20,8 @@ const processorOf = (bins, settings) =>
   );
 
 function smooth(raw, settings) {
-  const { frame, reading } = processorOf(raw.length, settings).process(Float32Array.from(raw));
-  return { ...reading, ...frame };
+  const { frame, detection } = processorOf(raw.length, settings).process(Float32Array.from(raw));
+  return { ...detection, ...frame };
 }
 
 test('the median is truncated at the edges, and an even count takes the middle two', () => {

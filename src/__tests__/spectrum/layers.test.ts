@@ -1,4 +1,4 @@
-import { LEVEL_BUCKETS } from '../../services/spectrum/density';
+import { LEVEL_BUCKETS } from '../../services/spectrum/history/density';
 import { Measurement } from '../../services/scan/measurement';
 import { DEFAULT_SAVED_STATE } from '../../store/savedState';
 import { noise, raise } from '../../../testkit/scenes';

@@ -2,10 +2,10 @@ import * as quality from '../../../testkit/quality';
 import { binRange } from '../../../testkit/recordings';
 import { referenceTrace } from '../../../testkit/reference';
 import { playRecording } from '../../../testkit/playRecording';
-import { noiseBins } from '../../services/spectrum/noiseBins';
-import { BIAS_REFUSALS, NoiseSurvey } from '../../services/spectrum/noiseSurvey';
+import { noiseBins } from '../../services/spectrum/survey/noiseBins';
+import { BIAS_REFUSALS, NoiseSurvey } from '../../services/spectrum/survey/noiseSurvey';
 import { noise, raise } from '../../../testkit/scenes';
-import { signalAt, stage } from '../../../testkit/signalQuality';
+import { shareOfFrames, signalAt, stage } from '../../../testkit/signalQuality';
 import { NOISE_DBM } from '../../services/standIn/scenes';
 import { largestGap } from '../support/sweeps';
 
@@ -59,7 +59,7 @@ test('a weak carrier goes when it stops', async () => {
     bin === 50 && isOn(at) ? -92 : undefined,
   );
   const off = (await play(sweeps)).filter((_, at) => !isOn(at));
-  expect(quality.takenForSignalShare(off, [50])).toBeLessThan(0.03);
+  expect(shareOfFrames(off, ({ peaks }) => peaks.length > 0)).toBeLessThan(0.03);
   expect(Math.max(...off.map(({ smoothDbm }) => smoothDbm[50]))).toBeLessThan(-93);
 });
 
@@ -125,15 +125,16 @@ test('the calm carriers of a rack do not make the noise between them look calm',
 });
 
 describe('the mean noise power', () => {
-  const errorOf = ({ readings }) => Math.abs(new NoiseSurvey(readings).meanPowerDbm - NOISE_DBM);
+  const errorOf = ({ detections }) =>
+    Math.abs(new NoiseSurvey(detections).meanPowerDbm - NOISE_DBM);
 
   test('is right from the first frame of a wide scan', async () => {
     expect(errorOf(await stage({}, { bins: 2281, frames: 1 }))).toBeLessThan(0.15);
   });
 
   test('takes plain noise whole, before its average has settled', async () => {
-    const { readings } = await stage({}, { bins: 1000, frames: 1 });
-    expect(noiseBins(readings[0]).length).toBeGreaterThanOrEqual(980);
+    const { detections } = await stage({}, { bins: 1000, frames: 1 });
+    expect(noiseBins(detections[0]).length).toBeGreaterThanOrEqual(980);
   });
 
   test('leaves out faint carriers and their skirts', async () => {

@@ -1,9 +1,6 @@
-import {
-  meets,
-  RECORDING_TARGETS,
-  sceneTargets,
-  targetsOnRealNoise,
-} from '../../../testkit/targets';
+import { meets, RECORDING_TARGETS, sceneTargets } from '../../../testkit/targets';
+import { motionTargets } from '../../../testkit/motionTargets';
+import { realFading } from '../../../testkit/recordings';
 import { withRecordings } from '../support/sweeps';
 
 async function hold({ measure, bound }) {
@@ -11,6 +8,8 @@ async function hold({ measure, bound }) {
   expect({ value, isMet: meets(value, bound) }).toEqual({ value, isMet: true });
 }
 
-test.each(sceneTargets(() => undefined))("$name, on the stand-in's noise: $bound", hold);
-withRecordings.each(targetsOnRealNoise('ism433-ook'))('$name, on real noise: $bound', hold);
+const onNoise = (fading) => [...sceneTargets(fading), ...motionTargets(fading)];
+
+test.each(onNoise(() => undefined))("$name, on the stand-in's noise: $bound", hold);
+withRecordings.each(onNoise(() => realFading('noise-137')))('$name, on real noise: $bound', hold);
 withRecordings.each(RECORDING_TARGETS)('$name: $bound', hold);

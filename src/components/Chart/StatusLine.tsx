@@ -4,7 +4,7 @@ import { Colors } from '../../constants/Colors';
 import { COMPACT_FONT_SCALE, FontSizes, Layout, OWN_LAYER } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
 import { INPUT_STAGES } from '../../services/analyzer/levels';
-import { binWidthOf } from '../../services/spectrum/bins';
+import { binWidthOf } from '../../services/spectrum/maths/bins';
 import { formatLevel, formatWidth } from '../../services/units';
 import { useSavedStore } from '../../store/savedStore';
 import { useScanStore, type ScanState } from '../../store/scanStore';

@@ -1,4 +1,4 @@
-import { snrDb } from '../../services/spectrum/noiseFloor';
+import { snrDb } from '../../services/spectrum/floor/noiseFloor';
 import { formatLevel } from '../../services/units';
 import type { DisplayMode } from '../../store/savedState';
 

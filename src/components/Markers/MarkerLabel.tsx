@@ -5,7 +5,7 @@ import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
 import type { Marker } from '../../services/scan/markers';
-import { nearestBin } from '../../services/spectrum/bins';
+import { nearestBin } from '../../services/spectrum/maths/bins';
 import { formatFrequency } from '../../services/units';
 import { moveMarker, removeMarker } from '../../store/markerActions';
 import { useSavedStore } from '../../store/savedStore';

@@ -2,9 +2,9 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Layout } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
-import { biasDb } from '../../services/spectrum/bias';
-import { NoiseSurvey } from '../../services/spectrum/noiseSurvey';
-import type { Smoothing } from '../../services/spectrum/traceSmoother';
+import { biasDb } from '../../services/spectrum/trace/bias';
+import { NoiseSurvey } from '../../services/spectrum/survey/noiseSurvey';
+import type { Smoothing } from '../../services/spectrum/trace/smoothing';
 import { formatLevel } from '../../services/units';
 import { Action } from '../Sheet/Action';
 import { Note } from '../Sheet/Note';
@@ -18,9 +18,11 @@ interface Props {
 
 const SURVEY_MS = 1000;
 
-function describe({ draft, edits }: Form, { progress, refusal }: BiasMeasuring): string {
+function describe({ draft, edits, review }: Form, { progress, refusal }: BiasMeasuring): string {
   if (progress !== undefined) return `Measuring the noise: ${Math.round(100 * progress)}%`;
   if (refusal) return refusal;
+  if (edits.measuredConstants && review.smoothing?.smoothWindow === 1)
+    return 'This window takes no bias. Apply keeps what was measured for the others.';
   if (edits.measuredConstants) return `Measured ${draft.biasConstant}. Apply keeps it.`;
   return draft.measuredConstants
     ? 'The constant was measured, and follows the window.'
@@ -29,8 +31,8 @@ function describe({ draft, edits }: Form, { progress, refusal }: BiasMeasuring):
 
 /** The mean noise power, and where the typed settings put the trace. */
 function NoisePower({ smoothWindow, biasConstant }: Partial<Smoothing>): ReactElement {
-  const readings = useCalmScan((state) => state.readings, SURVEY_MS);
-  const survey = useMemo(() => readings.length > 0 && new NoiseSurvey(readings), [readings]);
+  const detections = useCalmScan((state) => state.detections, SURVEY_MS);
+  const survey = useMemo(() => detections.length > 0 && new NoiseSurvey(detections), [detections]);
   const shortfallDb = useMemo(
     () =>
       survey && !survey.refusal && smoothWindow ? survey.shortfallDb(smoothWindow) : undefined,

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { useCalmScan } from '../../hooks/useCalmScan';
-import type { Smoothing } from '../../services/spectrum/traceSmoother';
-import { previewSmoothing } from '../../services/spectrum/preview';
+import type { Smoothing } from '../../services/spectrum/trace/smoothing';
+import { previewSmoothing } from '../../services/spectrum/survey/preview';
 import { evenColumns } from '../Chart/columns';
 import { Note } from '../Sheet/Note';
 import { tracePath } from '../TracePlot/tracePath';
@@ -18,10 +18,11 @@ const WIDTH = 600;
 const HEIGHT = 72;
 
 export const SmoothingPreview = memo(function SmoothingPreview(props: Props): ReactElement {
-  const readings = useCalmScan((state) => state.readings);
+  const detections = useCalmScan((state) => state.detections);
   const preview = useMemo(
-    () => (isSound(props) && readings.length > 0 ? previewSmoothing(readings, props) : undefined),
-    [readings, props],
+    () =>
+      isSound(props) && detections.length > 0 ? previewSmoothing(detections, props) : undefined,
+    [detections, props],
   );
   if (!preview) {
     return (

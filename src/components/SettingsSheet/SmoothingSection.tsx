@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { biasDb, MAX_BIAS_DB } from '../../services/spectrum/bias';
+import { biasDb, MAX_BIAS_DB } from '../../services/spectrum/trace/bias';
 import { Row, Section } from '../Sheet/Section';
 import { SwitchRow } from '../Sheet/SwitchRow';
 import type { Form } from './form';

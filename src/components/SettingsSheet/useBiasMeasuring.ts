@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { BiasMeter } from '../../services/spectrum/biasMeter';
+import { BiasMeter } from '../../services/spectrum/survey/biasMeter';
 import { selectIsRunning, useScanStore } from '../../store/scanStore';
 
 export interface BiasMeasuring {
@@ -19,9 +19,10 @@ export function useBiasMeasuring(onMeasured: (constants: number[]) => void): Bia
     if (!isMeasuring) return;
     const meter = new BiasMeter();
     const unsubscribe = useScanStore.subscribe((state, before) => {
-      const reading = state.readings === before.readings ? undefined : state.readings.at(-1);
-      const result = selectIsRunning(state) ? reading && meter.add(reading) : NOT_SCANNING;
-      if (!result) return reading && setStatus({ progress: meter.progress });
+      const detection =
+        state.detections === before.detections ? undefined : state.detections.at(-1);
+      const result = selectIsRunning(state) ? detection && meter.add(detection) : NOT_SCANNING;
+      if (!result) return detection && setStatus({ progress: meter.progress });
       unsubscribe();
       setStatus('refusal' in result ? result : {});
       if ('constants' in result) onMeasured(result.constants);

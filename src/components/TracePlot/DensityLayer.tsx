@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { Layout, OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
-import type { AmplitudeWindow } from '../../services/spectrum/levels';
+import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import { useSavedStore } from '../../store/savedStore';
 import { selectIsGreyed, useScanStore } from '../../store/scanStore';
 import { Cells } from '../Chart/Cells';

@@ -4,7 +4,7 @@ import { Colors } from '../../constants/Colors';
 import { FontSizes, OWN_LAYER } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
 import { useShownMarkers } from '../../hooks/useShownMarkers';
-import { nearestBin } from '../../services/spectrum/bins';
+import { nearestBin } from '../../services/spectrum/maths/bins';
 import { formatDigits } from '../../services/units';
 import { useSavedStore } from '../../store/savedStore';
 import { useScanStore } from '../../store/scanStore';

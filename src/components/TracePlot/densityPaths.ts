@@ -1,5 +1,5 @@
-import { LEVEL_BUCKETS, type Density } from '../../services/spectrum/density';
-import { LOWEST_DBM, type AmplitudeWindow } from '../../services/spectrum/levels';
+import { LEVEL_BUCKETS, type Density } from '../../services/spectrum/history/density';
+import { LOWEST_DBM, type AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import { clamp } from '../../services/units';
 import { CellPaths, type CellPath } from '../Chart/cellPaths';
 import type { Columns } from '../Chart/columns';

@@ -1,4 +1,4 @@
-import type { AmplitudeWindow } from '../../services/spectrum/levels';
+import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import type { ScanConfig } from '../../store/savedState';
 
 export interface LevelAxis {

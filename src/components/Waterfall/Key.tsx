@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
-import type { AmplitudeWindow } from '../../services/spectrum/levels';
+import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import { Label } from '../Chart/Label';
 
 interface Props {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { OWN_LAYER } from '../../constants/Layout';
-import type { WaterfallHistory } from '../../services/spectrum/waterfallHistory';
+import type { WaterfallHistory } from '../../services/spectrum/history/waterfall';
 import { Cells } from '../Chart/Cells';
 import { breakLines, LINES_PER_STRIP, pixelsOf, stripPaths, type Geometry } from './geometry';
 

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
-import type { AmplitudeWindow } from '../../services/spectrum/levels';
+import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import { selectIsGreyed, useScanStore } from '../../store/scanStore';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
 import { coloursOfSteps, geometryOf, LINES_PER_STRIP, pixelsOf, shownDepth } from './geometry';

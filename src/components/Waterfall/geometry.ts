@@ -1,11 +1,11 @@
 import { PALETTE_SIZE } from '../../constants/Palettes';
-import { LOWEST_DBM, type AmplitudeWindow } from '../../services/spectrum/levels';
+import { LOWEST_DBM, type AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import { clamp } from '../../services/units';
 import {
   DB_PER_STEP,
   LEVEL_STEPS,
   type WaterfallHistory,
-} from '../../services/spectrum/waterfallHistory';
+} from '../../services/spectrum/history/waterfall';
 import { CellPaths, type CellPath } from '../Chart/cellPaths';
 import { columnsOf, type Columns } from '../Chart/columns';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';

@@ -4,7 +4,7 @@ import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
 import { Palettes } from '../../constants/Palettes';
 import { useAfterPaint } from '../../hooks/usePaints';
-import type { AmplitudeWindow } from '../../services/spectrum/levels';
+import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import { useSavedStore } from '../../store/savedStore';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
 import { TapArea } from '../Chart/TapArea';

@@ -1,4 +1,4 @@
-import { toDb, toPower } from '../spectrum/statistics';
+import { toDb, toPower } from '../spectrum/maths/statistics';
 import type { Span } from '../units';
 import type { Bins } from './subBand';
 

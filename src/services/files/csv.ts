@@ -1,4 +1,4 @@
-import { binWidthOf } from '../spectrum/bins';
+import { binWidthOf } from '../spectrum/maths/bins';
 import { formatLevel, KHZ, MHZ, type Span } from '../units';
 
 interface Lines {

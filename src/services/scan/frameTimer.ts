@@ -1,4 +1,4 @@
-import { percentile } from '../spectrum/statistics';
+import { percentile } from '../spectrum/maths/statistics';
 
 const REMEMBERED_SWEEPS = 15;
 

@@ -26,7 +26,7 @@ export const NO_SCAN: ScanSnapshot = {
   isUnstable: false,
   liveBins: 0,
   wholeFrames: 0,
-  readings: [],
+  detections: [],
   markers: [],
 };
 

@@ -1,4 +1,4 @@
-import { nearestBin } from '../spectrum/bins';
+import { nearestBin } from '../spectrum/maths/bins';
 import type { Span } from '../units';
 
 /** It keeps the frequency that the user chose. Its level is read from each frame's nearest bin. */

@@ -1,14 +1,14 @@
 import type { DeviceInfo } from '../analyzer/device';
 import type { Conditions, ScanUpdate } from '../analyzer/scan';
 import type { ScanRequest } from '../analyzer/session';
-import { nearestBin, regrid } from '../spectrum/bins';
-import { Density } from '../spectrum/density';
-import { holdMaximum } from '../spectrum/maxHold';
-import { framesToSurvey } from '../spectrum/noiseSurvey';
+import { nearestBin, regrid } from '../spectrum/maths/bins';
+import { Density } from '../spectrum/history/density';
+import { holdMaximum } from '../spectrum/history/maxHold';
+import { framesToSurvey } from '../spectrum/survey/noiseSurvey';
 import { ScanProcessor, type Frame } from '../spectrum/scanProcessor';
-import type { Reading } from '../spectrum/signalDetector';
-import type { Smoothing } from '../spectrum/traceSmoother';
-import { WaterfallHistory } from '../spectrum/waterfallHistory';
+import type { Detection } from '../spectrum/detect/detector';
+import type { Smoothing } from '../spectrum/trace/smoothing';
+import { WaterfallHistory } from '../spectrum/history/waterfall';
 import type { Span } from '../units';
 import { FrameTimer } from './frameTimer';
 import type { Markers } from './markers';
@@ -37,7 +37,7 @@ export interface Results {
   density?: Density;
   waterfall?: WaterfallHistory;
   /** The last whole frames, oldest first: enough to survey the noise or try other smoothing. */
-  readings: readonly Reading[];
+  detections: readonly Detection[];
   markers: Markers;
 }
 
@@ -55,7 +55,7 @@ export class Measurement {
   private heldDbm?: Float32Array;
   private maxHoldDbm?: Float32Array;
   private density?: Density;
-  private readings: readonly Reading[] = [];
+  private detections: readonly Detection[] = [];
   private readonly waterfall = new WaterfallHistory();
 
   constructor(
@@ -73,7 +73,7 @@ export class Measurement {
       liveBins: this.liveBins,
       wholeFrames: waterfall.total,
       frameMs: this.frameTimer.usualMs,
-      readings: this.readings,
+      detections: this.detections,
       markers: this.markers,
     };
   }
@@ -97,14 +97,14 @@ export class Measurement {
     if (update.progress < 1) {
       if (rawDbm.length === 0) return;
       const fromBin = nearestBin(freqsHz, update.freqsHz[update.fromBin]);
-      this.frame = processor.preview(rawDbm, Math.min(fromBin, rawDbm.length - 1));
+      this.frame = processor.process(rawDbm, Math.min(fromBin, rawDbm.length - 1)).frame;
       this.sweptBins = rawDbm.length;
       this.maxHoldDbm = holdMaximum(this.heldDbm, this.frame.smoothDbm);
       return;
     }
-    const { frame, reading } = processor.process(rawDbm);
+    const { frame, detection } = processor.process(rawDbm);
     const { smoothDbm } = (this.frame = frame);
-    this.readings = [...this.readings.slice(1 - framesToSurvey(freqsHz.length)), reading];
+    this.detections = [...this.detections.slice(1 - framesToSurvey(freqsHz.length)), detection];
     this.sweptBins = update.fromBin > 0 ? 0 : undefined;
     this.maxHoldDbm = this.heldDbm = holdMaximum(this.heldDbm, smoothDbm);
     (this.density ??= new Density(freqsHz.length)).add(smoothDbm);

@@ -1,5 +1,5 @@
-import { binWidthOf, nearestBin } from '../spectrum/bins';
-import { lowerEnvelope } from '../spectrum/filters';
+import { binWidthOf, nearestBin } from '../spectrum/maths/bins';
+import { lowerEnvelope } from '../spectrum/maths/filters';
 import type { Peak } from '../spectrum/peaks/peakTracker';
 import { roundFrequency } from '../units';
 

@@ -1,42 +1,56 @@
-/** A stretch of bins from one valley to the next, both included. */
+import { lowestOver } from '../maths/statistics';
+import { MIN_SNR_DB, PARTING_SHARE } from './signal';
+
+/** It runs `from` one valley `to` the next. From `first` to `last` it is over half its height. */
 export interface Hill {
+  from: number;
+  to: number;
   first: number;
   last: number;
-  summit: number;
 }
 
-/**
- * Cuts the levels from `first` to `last` into hills, at each valley that has at least `minDepthDb`
- * of rise on both sides and that `isValley` accepts. It is given the lower of the two summits.
- */
-export function hillsOf(
-  levels: ArrayLike<number>,
-  first: number,
-  last: number,
-  minDepthDb: number,
-  isValley: (valley: number, depthDb: number) => boolean,
-): Hill[] {
+/** Parts levels at their deep valleys, and gives the hills that are high enough for a peak. */
+export function hillsOf(levels: Float32Array, floorDbm: number): Hill[] {
   const hills: Hill[] = [];
-  let [start, summit, valley] = [first, first, first];
-  let summitDbm = levels[first];
+  let [from, summit, valley] = [0, 0, 0];
+  let summitDbm = levels[0];
   let valleyDbm = summitDbm;
-  for (let bin = first + 1; bin <= last; bin++) {
+  const close = (to: number): void => {
+    if (summitDbm - floorDbm >= MIN_SNR_DB) hills.push(hillOf(levels, floorDbm, from, summit, to));
+    from = to;
+  };
+  for (let bin = 1; bin < levels.length; bin++) {
     const level = levels[bin];
     if (level <= valleyDbm) {
       valley = bin;
       valleyDbm = level;
       continue;
     }
-    const depthDb = (level < summitDbm ? level : summitDbm) - valleyDbm;
-    if (depthDb >= minDepthDb && isValley(valley, depthDb)) {
-      hills.push({ first: start, last: valley, summit });
-      start = valley;
-    } else if (level <= summitDbm) {
-      continue;
-    }
+    const rimDbm = level < summitDbm ? level : summitDbm;
+    if (rimDbm - valleyDbm >= PARTING_SHARE * (rimDbm - floorDbm)) close(valley);
+    else if (level <= summitDbm) continue;
     summit = valley = bin;
     summitDbm = valleyDbm = level;
   }
-  hills.push({ first: start, last, summit });
+  close(levels.length - 1);
   return hills;
+}
+
+function hillOf(
+  levels: Float32Array,
+  floorDbm: number,
+  from: number,
+  summit: number,
+  to: number,
+): Hill {
+  const summitDbm = levels[summit];
+  // Where the span cuts a hill off, its lowest bin on that side is no foot.
+  const feet = [lowestOver(levels, from, summit), lowestOver(levels, summit, to)].filter(
+    (it) => summitDbm - it >= MIN_SNR_DB,
+  );
+  const halfDbm = (summitDbm + Math.max(floorDbm, ...feet)) / 2;
+  let [first, last] = [from, to];
+  while (levels[first] < halfDbm) first++;
+  while (levels[last] < halfDbm) last--;
+  return { from, to, first, last };
 }

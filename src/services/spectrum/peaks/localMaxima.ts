@@ -6,13 +6,12 @@ export function localMaxima(levels: Float32Array, floorDbm: number): Signal[] {
   const end = levels.length - 1;
   for (let first = 0; first <= end; first++) {
     const levelDbm = levels[first];
-    const heightDb = levelDbm - floorDbm;
-    if (heightDb < MIN_SNR_DB || (first > 0 && levels[first - 1] >= levelDbm)) continue;
+    if (levelDbm - floorDbm < MIN_SNR_DB || (first > 0 && levels[first - 1] >= levelDbm)) continue;
     let last = first;
     while (last < end && levels[last + 1] === levelDbm) last++;
     if (last < end && levels[last + 1] > levelDbm) continue;
     const centre = (first + last) >> 1;
-    maxima.push({ first: centre, last: centre, centre, levelDbm, heightDb, isWide: false });
+    maxima.push({ first: centre, last: centre, centre, levelDbm });
   }
   return maxima;
 }

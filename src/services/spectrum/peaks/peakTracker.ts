@@ -1,5 +1,5 @@
-import { binWidthOf } from '../bins';
-import type { Signal } from './signal';
+import { binWidthOf } from '../maths/bins';
+import { isWide, widthOf, type Signal } from './signal';
 
 export type Confidence = 'high' | 'medium' | 'low';
 
@@ -23,8 +23,6 @@ interface Track {
 }
 
 const MAX_PEAKS = 20;
-/** More than any height. */
-const WIDE_PENALTY_DB = 1000;
 const MEDIUM_SNR_DB = 10;
 const HIGH_SNR_DB = 20;
 const REMEMBERED_FRAMES = 10;
@@ -32,25 +30,19 @@ const HIGH_APPEARANCES = 8;
 /** A carrier between two bins peaks now in one and now in the other. */
 const MIN_REACH_BINS = 1.5;
 
-const widthOf = ({ first, last }: Signal): number => last - first + 1;
-
 function bitsSet(bits: number): number {
   let count = 0;
   for (; bits > 0; bits >>= 1) count += bits & 1;
   return count;
 }
 
-/** The peaks that the table has room for: narrow before wide, and the highest over their ground. */
+/** The peaks that the table has room for: narrow before wide, and then the strongest. */
 export function listedPeaks(all: readonly Peak[]): readonly Peak[] {
   if (all.length <= MAX_PEAKS) return all;
-  // Sorting numbers costs a fraction of sorting peaks, and this runs for every sub-band.
-  const ranks = new Float64Array(all.length);
-  all.forEach(
-    ({ signal }, index) => (ranks[index] = signal.heightDb - (signal.isWide ? WIDE_PENALTY_DB : 0)),
+  const ranked = [...all].sort(
+    (a, b) => +isWide(a.signal) - +isWide(b.signal) || b.snrDb - a.snrDb,
   );
-  const least = ranks.slice().sort()[all.length - MAX_PEAKS];
-  let ties = MAX_PEAKS - ranks.filter((rank) => rank > least).length;
-  return all.filter((_, index) => ranks[index] > least || (ranks[index] === least && ties-- > 0));
+  return ranked.slice(0, MAX_PEAKS).sort((a, b) => a.freqHz - b.freqHz);
 }
 
 /** Follows signals from frame to frame. It takes them, and keeps them, in order of frequency. */
@@ -104,11 +96,11 @@ export class PeakTracker {
 
   private peakOf(signal: Signal, { id, seen }: Track, floorDbm: number): Peak {
     const { freqsHz } = this;
-    const { centre, levelDbm, isWide } = signal;
+    const { centre, levelDbm } = signal;
     const below = Math.floor(centre);
     const freqHz =
       freqsHz[below] + (freqsHz[Math.ceil(centre)] - freqsHz[below]) * (centre - below);
-    const accuracyHz = this.isInterpolated ? binWidthOf(freqsHz) / (isWide ? 1 : 4) : 0;
+    const accuracyHz = this.isInterpolated ? binWidthOf(freqsHz) / (isWide(signal) ? 1 : 4) : 0;
     const snrDb = levelDbm - floorDbm;
     const isHigh = snrDb >= HIGH_SNR_DB && bitsSet(seen) >= HIGH_APPEARANCES;
     const confidence = isHigh ? 'high' : snrDb >= MEDIUM_SNR_DB ? 'medium' : 'low';

@@ -1,3 +1,5 @@
+import { NARROW_BINS, type Detection } from '../detect/detector';
+
 /** One transmitter, in bins. */
 export interface Signal {
   first: number;
@@ -5,19 +7,26 @@ export interface Signal {
   /** Between bins, where the levels say so. */
   centre: number;
   levelDbm: number;
-  /** Over its own ground: the noise, or the wide signal that it stands on. */
-  heightDb: number;
-  isWide: boolean;
+}
+
+/** What signals are found in. */
+export interface Trace extends Detection {
+  smoothDbm: Float32Array;
+  calmDbm: Float32Array;
+  /** The calm trace's own sigma, as a share of the noise's. */
+  calmError: number;
+  floorDbm: number;
 }
 
 export const MIN_SNR_DB = 6;
 /** Three, to the nearest bin. */
-const MIN_DISTANCE_BINS = 2.5;
+export const MIN_DISTANCE_BINS = 2.5;
 
-export function shifted(signal: Signal, bins: number): Signal {
-  const { first, last, centre } = signal;
-  return { ...signal, first: first + bins, last: last + bins, centre: centre + bins };
-}
+/** A dip that goes this share of the way to the floor parts two signals. Multipath's go less far. */
+export const PARTING_SHARE = 0.6;
+
+export const widthOf = ({ first, last }: Signal): number => last - first + 1;
+export const isWide = (signal: Signal): boolean => widthOf(signal) > NARROW_BINS;
 
 /** The signals that are peaks: high enough over the floor, and clear of any higher peak. In order. */
 export function asPeaks(signals: Signal[], floorDbm: number): Signal[] {

@@ -35,3 +35,14 @@ export function regrid(
   });
   return moved;
 }
+
+export type PerBin = Float32Array | Uint8Array;
+
+/** A copy of `under` with `over` laid on it from bin `first`. It grows where that reaches further. */
+export function overlaid<Bins extends PerBin>(under: Bins, over: PerBin, first: number): Bins {
+  const Kind = under.constructor as new (bins: number) => Bins;
+  const result = new Kind(Math.max(under.length, first + over.length));
+  result.set(under);
+  result.set(over, first);
+  return result;
+}

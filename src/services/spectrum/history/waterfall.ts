@@ -1,4 +1,4 @@
-import { LOWEST_DBM } from './levels';
+import { LOWEST_DBM } from './levelRange';
 
 export const MAX_WATERFALL_ROWS = 600;
 export const LEVEL_STEPS = 256;

@@ -1,4 +1,4 @@
-import { HIGHEST_DBM, LOWEST_DBM } from './levels';
+import { HIGHEST_DBM, LOWEST_DBM } from './levelRange';
 
 /** Bucket `i` holds the levels from `LOWEST_DBM + i` up to the next whole dB. */
 export const LEVEL_BUCKETS = HIGHEST_DBM - LOWEST_DBM;

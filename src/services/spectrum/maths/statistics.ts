@@ -6,7 +6,24 @@ export function percentile(values: ArrayLike<number>, share: number): number {
   return below + (sorted[Math.ceil(rank)] - below) * (rank % 1);
 }
 
-/** From `first` to `last`, both included. */
+export const median = (values: ArrayLike<number>): number => percentile(values, 0.5);
+
+// These three run from `first` to `last`, both included.
+
+export function lowestOver(values: ArrayLike<number>, first: number, last: number): number {
+  let lowest = Infinity;
+  for (let index = first; index <= last; index++)
+    if (values[index] < lowest) lowest = values[index];
+  return lowest;
+}
+
+export function highestOver(values: ArrayLike<number>, first: number, last: number): number {
+  let highest = -Infinity;
+  for (let index = first; index <= last; index++)
+    if (values[index] > highest) highest = values[index];
+  return highest;
+}
+
 export function meanOver(values: ArrayLike<number>, first: number, last: number): number {
   let sum = 0;
   for (let index = first; index <= last; index++) sum += values[index];

@@ -1,8 +1,8 @@
 import { noiseBins } from './noiseBins';
-import type { Reading } from './signalDetector';
-import { standardDeviation } from './statistics';
-import { STEADY_FRAMES } from './steadyFloor';
-import { smoothTrace, type Smoothed, type Smoothing } from './traceSmoother';
+import type { Detection } from '../detect/detector';
+import { standardDeviation } from '../maths/statistics';
+import { STEADY_FRAMES } from '../trace/steadyFloor';
+import { smoothTrace, type Smoothed, type Smoothing } from '../trace/smoothing';
 
 export interface Preview {
   rawDbm: Float32Array;
@@ -13,11 +13,11 @@ export interface Preview {
 
 const MIN_NOISE_BINS = 8;
 
-/** What the newest of `readings` would look like under other settings. */
-export function previewSmoothing(readings: readonly Reading[], smoothing: Smoothing): Preview {
-  const latest = readings[readings.length - 1];
+/** What the newest of `detections` would look like under other settings. */
+export function previewSmoothing(detections: readonly Detection[], smoothing: Smoothing): Preview {
+  const latest = detections[detections.length - 1];
   const { rawDbm } = latest;
-  const { smoothDbm } = readings
+  const { smoothDbm } = detections
     .slice(smoothing.steadyFloor ? -STEADY_FRAMES : -1)
     .reduce<Smoothed>(({ medians }, it) => smoothTrace(it, smoothing, medians), {
       smoothDbm: rawDbm,

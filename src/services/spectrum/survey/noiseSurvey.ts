@@ -1,8 +1,9 @@
-import { biasShare, MAX_BIAS_DB, WINDOWS } from './bias';
-import { movingMedian } from './filters';
-import { liesOnSignals, noiseBins, noiseLevel } from './noiseBins';
-import type { Reading } from './signalDetector';
-import { mean, percentile, toDb, toPower } from './statistics';
+import { biasShare, MAX_BIAS_DB, WINDOWS } from '../trace/bias';
+import { movingMedian } from '../maths/filters';
+import { liesOnSignals, noiseLevel } from '../floor/noiseLevel';
+import { noiseBins } from './noiseBins';
+import type { Detection } from '../detect/detector';
+import { mean, median, toDb, toPower } from '../maths/statistics';
 
 export const BIAS_REFUSALS = {
   clamped: 'The analyzer clamps its noise floor here, so the noise cannot be measured.',
@@ -34,16 +35,16 @@ export class NoiseSurvey {
   private readonly groups: Float32Array[] = [];
   private readonly samplesDbm: number[] = [];
 
-  constructor(frames: readonly Reading[]) {
+  constructor(frames: readonly Detection[]) {
     const newest = frames[frames.length - 1];
-    const { groundDbm } = newest;
-    const levelDbm = noiseLevel(newest);
-    const bins = noiseBins(newest, levelDbm);
+    const level = noiseLevel(newest);
+    const { noiseDbm, shiftDb } = level;
+    const bins = noiseBins(newest, level);
     const clear = bins.filter(
       (bin, at) => (bins[at - 1] ?? bin - 1) === bin - 1 && (bins[at + 1] ?? bin + 1) === bin + 1,
     );
     const isBurst = (rawDbm: Float32Array, bin: number): boolean =>
-      rawDbm[bin] >= groundDbm[bin] + BURST_DB;
+      rawDbm[bin] >= newest.longDbm[bin] + shiftDb + BURST_DB;
     let group: number[] = [];
     for (const bin of clear.length < SCARCE_BINS ? bins : clear) {
       for (const { rawDbm } of frames) {
@@ -57,7 +58,7 @@ export class NoiseSurvey {
     if (this.groups.length === 0 && group.length > 0) this.addGroup(group);
     else this.samplesDbm.push(...group);
 
-    const isFilled = liesOnSignals(levelDbm, newest);
+    const isFilled = liesOnSignals(noiseDbm, newest, shiftDb);
     if (isFilled || this.groups.length === 0) this.refusal = BIAS_REFUSALS.noNoise;
     else if (this.isClamped()) this.refusal = BIAS_REFUSALS.clamped;
   }
@@ -72,7 +73,7 @@ export class NoiseSurvey {
       (levels) => meanPowerOf(levels) - mean(movingMedian(levels, window, 0)),
     );
     // A group of neighbours shares a level even on a slope, and their median shrugs off spurs.
-    return percentile(shortfalls, 0.5);
+    return median(shortfalls);
   }
 
   /** For each window in turn, the bias constant that puts the trace on the mean noise power. */

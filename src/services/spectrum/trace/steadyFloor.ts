@@ -1,11 +1,9 @@
-import { movingMean } from './filters';
+import { medianError, THRESHOLD } from '../detect/noiseModel';
+import { movingMean } from '../maths/filters';
 
 export const STEADY_FRAMES = 5;
-/** A change of this many sigmas, in one bin or averaged over its neighbourhood, is a signal. */
-const CHANGE_HEIGHT = 3.8;
+/** A weak wide signal shows in the mean change of this many bins each way, and in no single one. */
 const NEIGHBOURHOOD_REACH = 7;
-/** A median of n samples is about this much noisier than their mean. */
-const MEDIAN_NOISE = 1.25;
 
 /** Each bin's median over the last frames, except where a wide signal came or went in the newest. */
 export function steadied(
@@ -31,7 +29,7 @@ export function steadied(
   }
 
   const wideChange = movingMean(change, NEIGHBOURHOOD_REACH);
-  const limitOver = (samples: number): number => (CHANGE_HEIGHT * MEDIAN_NOISE) ** 2 / samples;
+  const limitOver = (samples: number): number => (THRESHOLD * medianError(samples)) ** 2;
   const limit = limitOver(window);
   const wideLimit = limitOver(2 * NEIGHBOURHOOD_REACH + 1);
   for (let bin = 0; bin < bins; bin++) {

@@ -1,6 +1,6 @@
 import { biasDb } from './bias';
-import { movingMedian } from './filters';
-import type { Reading } from './signalDetector';
+import { movingMedian } from '../maths/filters';
+import type { Detection } from '../detect/detector';
 import { steadied, STEADY_FRAMES } from './steadyFloor';
 
 export interface Smoothing {
@@ -25,7 +25,7 @@ export interface Smoothed {
 
 /** The trace that every view and the export share. */
 export function smoothTrace(
-  { rawDbm, isSignal, memory }: Reading,
+  { rawDbm, isSignal, sigmaDb }: Detection,
   { smoothWindow, biasConstant, keepNarrowSignals, steadyFloor }: Smoothing,
   pastMedians: Smoothed['medians'],
 ): Smoothed {
@@ -33,7 +33,7 @@ export function smoothTrace(
   const median = movingMedian(rawDbm, smoothWindow, biasDb(smoothWindow, biasConstant), kept);
   const medians = steadyFloor ? [...pastMedians.slice(1 - STEADY_FRAMES), median] : [];
   // Signals go in last, so that the past medians hold only the ground under them.
-  const smoothDbm = steadyFloor ? steadied(medians, smoothWindow, memory.sigmaDb) : median;
+  const smoothDbm = steadyFloor ? steadied(medians, smoothWindow, sigmaDb) : median;
   if (kept) {
     for (let bin = kept.indexOf(1); bin >= 0; bin = kept.indexOf(1, bin + 1)) {
       smoothDbm[bin] = rawDbm[bin];

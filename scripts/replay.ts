@@ -2,10 +2,10 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { parseRecording } from '../src/services/standIn/recording';
 import { biasDb } from '../src/services/spectrum/trace/bias';
-import { mean } from '../src/services/spectrum/maths/statistics';
+import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { formatFrequency, formatLevel, formatRange } from '../src/services/units';
 import { readNumber, type NumberField } from '../src/store/numberSettings';
-import { playRecording, type Playback, type Played } from '../testkit/playRecording';
+import { streamRecording, type Playback, type Played } from '../testkit/playRecording';
 import type { Capture } from './capture';
 import { loadPlayable } from './loadPlayable';
 
@@ -29,13 +29,36 @@ function describeLines({ lines, sweepsLeftOut }: Capture): string[] {
   ];
 }
 
-function summarise({ frames, smoothing }: Played, capture: Capture): string {
-  const { freqsHz, peaks } = frames[frames.length - 1];
+/** All that the summary needs of the frames. */
+interface Tally {
+  frames: number;
+  floorSumDbm: number;
+  framesOnSignals: number;
+  last?: Frame;
+}
+
+function print({ freqsHz, rawDbm, smoothDbm, noiseFloorDbm, peaks }: Frame): void {
+  const arrays = { freqsHz: [...freqsHz], rawDbm: [...rawDbm], smoothDbm: [...smoothDbm] };
+  const listed = peaks.map(({ freqHz, levelDbm, snrDb, confidence }) => ({
+    freqHz,
+    levelDbm,
+    snrDb,
+    confidence,
+  }));
+  console.log(JSON.stringify({ ...arrays, noiseFloorDbm, peaks: listed }));
+}
+
+function summarise(
+  tally: Tally,
+  { freqsHz, peaks }: Frame,
+  { smoothing }: Played,
+  capture: Capture,
+): string {
   const { smoothWindow, biasConstant } = smoothing;
-  const floorDbm = mean(frames.map(({ noiseFloorDbm }) => noiseFloorDbm));
-  const isOnSignals = frames.filter((it) => it.floorOnSignals).length > frames.length / 2;
+  const floorDbm = tally.floorSumDbm / tally.frames;
+  const isOnSignals = tally.framesOnSignals > tally.frames / 2;
   return [
-    `${frames.length} frames of ${freqsHz.length} bins, ${formatRange(freqsHz[0], freqsHz[freqsHz.length - 1])}`,
+    `${tally.frames} frames of ${freqsHz.length} bins, ${formatRange(freqsHz[0], freqsHz[freqsHz.length - 1])}`,
     ...describeLines(capture),
     `Window ${smoothWindow}, bias constant ${biasConstant} (+${biasDb(smoothWindow, biasConstant).toFixed(2)} dB)`,
     `Mean floor: ${formatLevel(floorDbm)} dBm${isOnSignals ? ', on signals that fill the span' : ''}`,
@@ -68,34 +91,33 @@ async function main(): Promise<void> {
     steadyFloor: values.steady ?? false,
   };
 
+  const tally: Tally = { frames: 0, floorSumDbm: 0, framesOnSignals: 0 };
+  const take = (frame: Frame): void => {
+    tally.frames++;
+    tally.floorSumDbm += frame.noiseFloorDbm;
+    tally.framesOnSignals += Number(frame.floorOnSignals);
+    tally.last = frame;
+    if (values.json) print(frame);
+  };
   let capture: Capture;
   let played: Played | undefined;
   try {
     // npm runs scripts in the project's root, and names the folder where it was called.
     capture = loadPlayable(resolve(process.env.INIT_CWD ?? '.', file));
     played =
-      capture.recording && (await playRecording(parseRecording(capture.recording), playback));
+      capture.recording &&
+      (await streamRecording(parseRecording(capture.recording), playback, take));
   } catch (error) {
     throw new Error(`Cannot play ${file}: ${(error as Error).message}`);
   }
-  if (!played)
+  if (!played || !tally.last)
     return console[values.json ? 'error' : 'log'](
       ['No frames', ...describeLines(capture)].join('\n'),
     );
   if (played.measurement && 'refusal' in played.measurement) {
     console.error(`The bias was not measured. ${played.measurement.refusal}`);
   }
-  if (!values.json) return console.log(summarise(played, capture));
-  for (const { freqsHz, rawDbm, smoothDbm, noiseFloorDbm, peaks } of played.frames) {
-    const arrays = { freqsHz: [...freqsHz], rawDbm: [...rawDbm], smoothDbm: [...smoothDbm] };
-    const listed = peaks.map(({ freqHz, levelDbm, snrDb, confidence }) => ({
-      freqHz,
-      levelDbm,
-      snrDb,
-      confidence,
-    }));
-    console.log(JSON.stringify({ ...arrays, noiseFloorDbm, peaks: listed }));
-  }
+  if (!values.json) console.log(summarise(tally, tally.last, played, capture));
 }
 
 // A reader such as `head` may close the pipe early.

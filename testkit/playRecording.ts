@@ -16,7 +16,6 @@ export interface Playback extends Partial<Smoothing> {
 }
 
 export interface Played {
-  frames: Frame[];
   /** Of the last frames. */
   detections: readonly Detection[];
   smoothing: Smoothing;
@@ -25,19 +24,21 @@ export interface Played {
 
 export const TOO_SHORT = 'The recording ends before the measurement does.';
 
-/** Plays a recording as bytes through the stand-in and the app's live scan. */
-export async function playRecording(
+/** Plays a recording as bytes through the stand-in and the app's live scan, and keeps no frames. */
+export async function streamRecording(
   recording: Recording,
-  { measures, ...smoothing }: Playback = {},
+  { measures, ...smoothing }: Playback,
+  onFrame: (frame: Frame) => void,
 ): Promise<Played> {
   const rig = new Rig({ fineResolution: false, ...smoothing });
   rig.standIn.plugIn(recordingPersonality(recording), recordingScene(recording));
 
   const meter = measures ? new BiasMeter() : undefined;
   let measurement: BiasMeasurement | undefined;
-  const frames: Frame[] = [];
+  let played = 0;
   rig.onFrame = (frame): void => {
-    frames.push(frame);
+    played++;
+    onFrame(frame);
     const detection = rig.snapshot.detections.at(-1);
     if (!meter || !detection || measurement) return;
     measurement = meter.add(detection);
@@ -45,12 +46,19 @@ export async function playRecording(
       rig.restart({ biasConstant: constantFor(measurement.constants, rig.settings.smoothWindow) });
     }
   };
-  while (frames.length < recording.sweepsDbm.length) await rig.nextFrame();
+  while (played < recording.sweepsDbm.length) await rig.nextFrame();
   if (meter) measurement ??= { refusal: TOO_SHORT };
   return {
-    frames,
     detections: rig.snapshot.detections,
     smoothing: rig.settings,
     measurement,
   };
+}
+
+export async function playRecording(
+  recording: Recording,
+  playback: Playback = {},
+): Promise<Played & { frames: Frame[] }> {
+  const frames: Frame[] = [];
+  return { ...(await streamRecording(recording, playback, (frame) => frames.push(frame))), frames };
 }

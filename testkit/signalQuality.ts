@@ -10,7 +10,7 @@ import {
 import { NoiseSurvey } from '../src/services/spectrum/survey/noiseSurvey';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { mean } from '../src/services/spectrum/maths/statistics';
-import { playRecording, type Playback, type Played } from './playRecording';
+import { playRecording, type Playback } from './playRecording';
 import { settled } from './quality';
 import { referenceFloor } from './reference';
 
@@ -44,7 +44,7 @@ export function sweepsOfAir(
 export function stage(
   air: Air,
   { bins, frames, fading, ...playback }: Staging = {},
-): Promise<Played> {
+): ReturnType<typeof playRecording> {
   const sweepsDbm = sweepsOfAir(air, { bins, frames, fading });
   const recording = { startHz: START_HZ, stepHz: STEP_HZ, points: sweepsDbm[0].length, sweepsDbm };
   return playRecording(recording, playback);

@@ -13,10 +13,11 @@ import { withRecordings } from './support/sweeps';
 const folder = mkdtempSync(join(tmpdir(), 'replay-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
-const replay = (...args) =>
+const replay = (...args) => replayWithin(512, ...args);
+const replayWithin = (heapMb, ...args) =>
   spawnSync(
     process.execPath,
-    ['--max-old-space-size=512', '--import', 'tsx', 'scripts/replay.ts', ...args],
+    [`--max-old-space-size=${heapMb}`, '--import', 'tsx', 'scripts/replay.ts', ...args],
     {
       encoding: 'utf8',
       maxBuffer: 1e8,
@@ -122,4 +123,9 @@ test('a report with no sweeps tells what its lines were', async () => {
     0,
     expect.stringMatching(/^No frames\nMalformed lines: [1-9]/),
   ]);
+});
+
+test('a long recording plays in a heap that could not hold its frames', () => {
+  const sweepsDbm = Array(16_000).fill(Array(112).fill(-99));
+  expect(replayWithin(64, saved({ points: 112, sweepsDbm })).stdout).toMatch(/^16000 frames/);
 });

@@ -126,6 +126,6 @@ test('a report with no sweeps tells what its lines were', async () => {
 });
 
 test('a long recording plays in a heap that could not hold its frames', () => {
-  const sweepsDbm = Array(16_000).fill(Array(112).fill(-99));
-  expect(replayWithin(64, saved({ points: 112, sweepsDbm })).stdout).toMatch(/^16000 frames/);
+  const sweepsDbm = Array(40_000).fill([-99, -50, -99, -99]);
+  expect(replayWithin(48, saved({ sweepsDbm })).stdout).toMatch(/^40000 frames/);
 });

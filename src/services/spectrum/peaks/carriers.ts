@@ -9,11 +9,12 @@ const STEEP_DB_PER_BIN = 2.5;
 
 /** The sharp tops among the signal bins. Their bins, skirts included, are flagged in `isCarrier`. */
 export function findCarriers(trace: Trace): { carriers: Signal[]; isCarrier: Uint8Array } {
-  const { calmDbm, smoothDbm, isSignal, floorDbm } = trace;
+  const { calmDbm, calmError, smoothDbm, isSignal, sigmaDb, floorDbm } = trace;
   const isCarrier = new Uint8Array(calmDbm.length);
   const carriers: Signal[] = [];
   for (let bin = isSignal.indexOf(1); bin >= 0; bin = isSignal.indexOf(1, bin + 1)) {
-    const first = calmDbm[bin] - floorDbm < MIN_SNR_DB ? undefined : endOfTop(trace, bin, -1);
+    const isHigh = calmDbm[bin] + calmError * sigmaDb[bin] - floorDbm >= MIN_SNR_DB;
+    const first = isHigh ? endOfTop(trace, bin, -1) : undefined;
     const last = first === undefined ? undefined : endOfTop(trace, bin, 1);
     if (first === undefined || last === undefined) continue;
     // This frame follows a retune at once, but a wider, noise-like top would jitter in it.

@@ -55,6 +55,7 @@ function checkManifests(): void {
     /android:launchMode="singleTask"/,
     /android:screenOrientation="landscape"/,
     /android:allowBackup="false"/,
+    /android:supportsRtl="false"/,
   ]) {
     assert.match(manifest, expected);
   }

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { parseRecording } from '../src/services/standIn/recording';
 import { biasDb } from '../src/services/spectrum/trace/bias';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
-import { formatFrequency, formatLevel, formatRange } from '../src/services/units';
+import { formatFrequency, formatLevel, formatRange, formatWidth } from '../src/services/units';
 import { readNumber, type NumberField } from '../src/store/numberSettings';
 import { streamRecording, type Playback, type Played } from '../testkit/playRecording';
 import type { Capture } from './capture';
@@ -64,8 +64,8 @@ function summarise(
     `Mean floor: ${formatLevel(floorDbm)} dBm${isOnSignals ? ', on signals that fill the span' : ''}`,
     `Peaks in the last frame: ${peaks.length}`,
     ...peaks.map(
-      ({ freqHz, accuracyHz, levelDbm, snrDb, confidence }) =>
-        `  ${formatFrequency(freqHz, accuracyHz)}  ${formatLevel(levelDbm)} dBm  SNR ${formatLevel(snrDb)} dB  ${confidence}`,
+      ({ freqHz, accuracyHz, widthHz, levelDbm, snrDb, confidence }) =>
+        `  ${formatFrequency(freqHz, accuracyHz)}  ${formatLevel(levelDbm)} dBm  SNR ${formatLevel(snrDb)} dB  ${confidence}${widthHz ? `  ${formatWidth(widthHz)} wide` : ''}`,
     ),
   ].join('\n');
 }

@@ -38,6 +38,7 @@ export class Rig {
     this.scan = new LiveScan(new FramedPort(this.standIn), this.timers, this.settings, {
       onSnapshot: (snapshot) => this.take(snapshot),
       onDevice: (device) => (this.device = device),
+      onSetAside: () => undefined,
       onFlood: () => this.floods++,
     });
   }
@@ -57,7 +58,7 @@ export class Rig {
   /** As Apply does. */
   restart(change: Partial<ScanSettings>): void {
     this.settings = { ...this.settings, ...change };
-    this.scan.restart(this.settings, () => undefined);
+    this.scan.restart(this.settings);
   }
 
   /** As Android does it, with the app's timers stopped meanwhile. */

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Icon, TouchableRipple } from 'react-native-paper';
 import { Colors } from '../constants/Colors';
 import { Layout } from '../constants/Layout';
-import { shielded } from '../store/shieldStore';
 
 interface Props {
   icon: string;
@@ -18,7 +17,7 @@ export function IconAction({ icon, label, color = Colors.action, onPress }: Prop
       role="button"
       accessibilityLabel={label}
       borderless
-      onPress={shielded(onPress)}
+      onPress={onPress}
       style={styles.button}
     >
       <Icon source={icon} color={color} size={24} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useSheetStore } from '../store/sheetStore';
+import { useViewStore } from '../store/viewStore';
 import { AboutSheet } from './AboutSheet';
 import { ExportSheet } from './ExportSheet';
 import { SettingsSheet } from './SettingsSheet';
@@ -8,6 +8,6 @@ const SHEETS = { settings: <SettingsSheet />, export: <ExportSheet />, about: <A
 
 /** The open sheet, if any. */
 export function Overlays(): ReactElement | null {
-  const open = useSheetStore((state) => state.open);
-  return open ? SHEETS[open] : null;
+  const sheet = useViewStore((state) => state.sheet);
+  return sheet ? SHEETS[sheet] : null;
 }

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Colors } from '../constants/Colors';
 import { Layout } from '../constants/Layout';
-import { useShieldStore } from '../store/shieldStore';
+import { lowerShield, noteTouch, useShieldStore } from '../store/shieldStore';
 
 interface Props {
   children: ReactNode;
@@ -10,10 +10,10 @@ interface Props {
 
 /** Android takes two taps within 300 ms for a double tap. */
 const SHIELD_MS = 350;
-const REACH = Layout.touchTarget;
+const SIZE = Layout.touchTarget;
 
-function noteTouch({ nativeEvent }: GestureResponderEvent): boolean {
-  useShieldStore.setState({ lastTouch: { x: nativeEvent.pageX, y: nativeEvent.pageY } });
+function onTouch({ nativeEvent }: GestureResponderEvent): boolean {
+  noteTouch(nativeEvent.pageX, nativeEvent.pageY);
   return false;
 }
 
@@ -22,18 +22,18 @@ function Shield(): ReactElement | null {
   useEffect(() => {
     if (!at) return;
     // Timed from its drawing, so that a slow phone is covered for as long.
-    const timer = setTimeout(() => useShieldStore.setState({ shielded: undefined }), SHIELD_MS);
+    const timer = setTimeout(lowerShield, SHIELD_MS);
     return () => clearTimeout(timer);
   }, [at]);
   if (!at) return null;
-  const place = { left: at.x - REACH, top: at.y - REACH };
+  const place = { left: at.x - SIZE / 2, top: at.y - SIZE / 2 };
   return <View aria-hidden style={[styles.shield, place]} testID="tap-shield" />;
 }
 
-/** The root of a window. It swallows the second tap that `shieldFromSecondTap` warns of. */
+/** The root of a window. It swallows a second tap where the first has opened or closed a view. */
 export function TapShield({ children }: Props): ReactElement {
   return (
-    <View style={styles.window} onStartShouldSetResponderCapture={noteTouch}>
+    <View style={styles.window} onStartShouldSetResponderCapture={onTouch}>
       {children}
       <Shield />
     </View>
@@ -41,12 +41,6 @@ export function TapShield({ children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, pointerEvents: 'box-none' },
-  // On Android, gesture handlers reach through a view that has no background.
-  shield: {
-    position: 'absolute',
-    width: 2 * REACH,
-    height: 2 * REACH,
-    backgroundColor: Colors.unseen,
-  },
+  window: { flex: 1 },
+  shield: { position: 'absolute', width: SIZE, height: SIZE, backgroundColor: Colors.unseen },
 });

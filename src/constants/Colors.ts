@@ -18,7 +18,8 @@ export const Colors = {
   toastProblem: '#ff9e9e',
   toastDone: '#7be495',
   toastAction: '#9cc9ff',
-  scrim: '#000000',
+  scrim: 'rgba(0, 0, 0, 0.5)',
+  /** On Android, gesture handlers reach through a view that has no background. */
   unseen: 'rgba(128, 128, 128, 0.01)',
 
   grid: '#e6e6e6',
@@ -31,7 +32,7 @@ export const Colors = {
   staleText: '#757575',
   cursor: '#777777',
   waterfallBreak: 'rgba(255, 255, 255, 0.75)',
-  marker: '#007c8c',
+  markers: { M1: '#007c8c', M2: '#d4480b', M3: '#222222', M4: '#c2185b' } as Record<string, string>,
   /** From seldom to always. A single cell of the first must be plain to see. */
   density: ['#f0a500', '#f09000', '#ee7a10', '#ea651a', '#e25022', '#d63c28'],
   confidence: { high: '#1e8e3e', medium: '#e69500', low: '#808080' },

@@ -13,6 +13,8 @@ export const Layout = {
   chartGutter: 40,
   chartRightMargin: 10,
   markerLabelHeight: 48,
+  /** Over the labels, where each marker's line turns towards its own. */
+  markerLeaderHeight: 18,
   plotShare: 0.6,
 };
 

@@ -17,7 +17,7 @@ export const paperTheme: MD3Theme = {
     error: Colors.error,
     inverseSurface: '#2b2b2b',
     inversePrimary: Colors.toastAction,
-    backdrop: 'rgba(0, 0, 0, 0.5)',
+    backdrop: Colors.scrim,
     elevation: { ...MD3LightTheme.colors.elevation, level2: Colors.card, level3: Colors.card },
   },
 };

@@ -25,7 +25,7 @@ export function useCalmScan<Value>(
         const sinceMs = Math.abs(Date.now() - shownAt);
         // Only the stream of frames is calmed: a new scan, a reset or a break shows at once.
         const isNextFrame =
-          before.frame && state.frame !== before.frame && state.waterfall === before.waterfall;
+          before.frame && state.frame !== before.frame && state.scanId === before.scanId;
         if (state.frame === before.frame && state.markers !== before.markers) return;
         if (!isNextFrame || sinceMs >= periodMs) return show();
         timer ??= setTimeout(show, periodMs * (1 + GRACE) - sinceMs);

@@ -8,16 +8,16 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { PeakTable } from '../components/PeakTable';
 import { MainScreen } from '../screens/MainScreen';
-import { shieldFromSecondTap } from '../store/shieldStore';
+import { useViewStore } from '../store/viewStore';
 import type { DrawerRoutes } from './routes';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
 function PeakDrawer({ navigation }: DrawerContentComponentProps): ReactElement | null {
-  const status = useDrawerStatus();
-  useLayoutEffect(shieldFromSecondTap, [status]);
+  const isTableOpen = useDrawerStatus() === 'open';
+  useLayoutEffect(() => useViewStore.setState({ isTableOpen }), [isTableOpen]);
   // A closed drawer stays mounted, and must not follow the frames.
-  return status === 'open' ? <PeakTable onClose={navigation.closeDrawer} /> : null;
+  return isTableOpen ? <PeakTable onClose={navigation.closeDrawer} /> : null;
 }
 
 export function RootDrawer(): ReactElement {

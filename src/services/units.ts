@@ -6,8 +6,8 @@ export interface Span {
   stopHz: number;
 }
 
-export function isSameSpan(a: Span, b: Span): boolean {
-  return a.startHz === b.startHz && a.stopHz === b.stopHz;
+export function isSameSpan(a?: Span, b?: Span): boolean {
+  return a?.startHz === b?.startHz && a?.stopHz === b?.stopHz;
 }
 
 /** With no trailing zeros: 87.5, 108. */

@@ -1,5 +1,6 @@
 import { inWorkbenchSteps, toWorkbenchCsv } from '../services/files/csv';
 import { exportName } from '../services/files/fileNames';
+import { UNSWEPT } from '../services/spectrum/history/maxHold';
 import { exportFolder as folder, newestFirst, recordOf } from './exportFolder';
 import type { ExportRecord } from './savedState';
 import { useSavedStore } from './savedStore';
@@ -8,8 +9,8 @@ import { shareFrom } from './sharing';
 import { offerUndo, showToast } from './toastStore';
 
 export interface ExportRequest {
-  /** As typed. */
-  name: string;
+  /** As typed. Without one, the file is named after the time of the export. */
+  name?: string;
   source: NonNullable<ExportRecord['source']>;
   inWorkbenchSteps: boolean;
 }
@@ -22,13 +23,13 @@ export function exportCsv(request: ExportRequest): ExportRecord | undefined {
   const scan = useScanStore.getState();
   const { freqsHz } = scan;
   const levelsDbm = request.source === 'trace' ? scan.frame?.smoothDbm : scan.maxHoldDbm;
-  if (!freqsHz || !levelsDbm || !selectHasWholeFrame(scan)) {
-    return void showToast('There is nothing to export until the next frame');
+  if (!freqsHz || !levelsDbm || levelsDbm.includes(UNSWEPT) || !selectHasWholeFrame(scan)) {
+    return void showToast('There is nothing to export until the whole span has been swept');
   }
   const now = new Date();
   const lines = { freqsHz, levelsDbm };
   const csv = toWorkbenchCsv(request.inWorkbenchSteps ? inWorkbenchSteps(lines) : lines);
-  const fileName = exportName(request.name, now, isNameTaken);
+  const fileName = exportName(request.name ?? '', now, isNameTaken);
   const record = { ...recordOf(fileName, csv, now.getTime(), request.source), ...scan.span };
   return keep(record, csv)
     ? record

@@ -1,5 +1,6 @@
-import { withMarker, withMarkerMoved, type Markers } from '../services/scan/markers';
-import { snappedHz } from '../services/scan/snapping';
+import { withMarker, withMarkerMoved, type Markers, type Place } from '../services/scan/markers';
+import { placeOf, snapped } from '../services/scan/snapping';
+import type { Peak } from '../services/spectrum/peaks/peakTracker';
 import { useSavedStore } from './savedStore';
 import { liveScan } from './scanOwner';
 import { useScanStore } from './scanStore';
@@ -10,26 +11,25 @@ export interface Aim {
   reachHz: number;
 }
 
-type Change = (markers: Markers, freqHz: number, freqsHz: Float64Array) => Markers;
+type Change = (markers: Markers, place: Place, freqsHz: Float64Array) => Markers;
 
-/** A number is a frequency that needs no snapping. */
-function changeAt(where: Aim | number, change: Change): void {
+function changeAt(where: Aim | Peak, change: Change): void {
   const { freqsHz, frame, maxHoldDbm } = useScanStore.getState();
   if (!freqsHz) return;
   const heldDbm = useSavedStore.getState().toggles.maxHold ? maxHoldDbm : undefined;
-  const freqHz =
-    typeof where === 'number'
-      ? where
-      : snappedHz(where.nearHz, where.reachHz, freqsHz, frame?.allPeaks, heldDbm);
-  liveScan().changeMarkers((markers) => change(markers, freqHz, freqsHz));
+  const place =
+    'nearHz' in where
+      ? snapped(where.nearHz, where.reachHz, freqsHz, frame?.allPeaks, heldDbm)
+      : placeOf(where);
+  liveScan().changeMarkers((markers) => change(markers, place, freqsHz));
 }
 
-export function placeMarker(where: Aim | number): void {
-  changeAt(where, (markers, freqHz, freqsHz) => withMarker(markers, freqHz, freqsHz, Date.now()));
+export function placeMarker(where: Aim | Peak): void {
+  changeAt(where, (markers, place, freqsHz) => withMarker(markers, place, freqsHz, Date.now()));
 }
 
 export function moveMarker(id: string, aim: Aim): void {
-  changeAt(aim, (markers, freqHz, freqsHz) => withMarkerMoved(markers, id, freqHz, freqsHz));
+  changeAt(aim, (markers, place, freqsHz) => withMarkerMoved(markers, id, place, freqsHz));
 }
 
 export function removeMarker(id: string): void {

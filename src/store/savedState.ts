@@ -51,7 +51,7 @@ const device = tuner.extend({ firmware: z.string(), otherModule: tuner.optional(
 
 const exportRecord = z.object({
   id: z.string(),
-  fileName: z.string().regex(/^[^/\\]+\.csv$/i),
+  fileName: z.string().regex(/^[^/]+\.csv$/i),
   uri: z.string(),
   /** Unknown for a file that was found without its record. */
   source: z.enum(['trace', 'maxhold']).optional(),

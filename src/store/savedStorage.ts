@@ -41,7 +41,7 @@ export class SavedStorage implements PersistStorage<SavedState> {
       return this.leaveAlone('Settings are from a newer version');
 
     const { state, isMended } = readSavedFile(stored.json);
-    if (stored.isWhole && !isMended) return state;
+    if (!isMended) return state;
     showToast('Saved settings were damaged, so some are back to their defaults');
     try {
       this.file.keepDamaged(key);

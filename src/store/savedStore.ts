@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import {
   DEFAULT_SAVED_STATE,
+  SAVED_SCHEMAS,
   SAVED_VERSION,
   type SavedState,
   type ScanConfig,
@@ -15,6 +16,11 @@ export const useSavedStore = create<SavedState>()(
     name: 'state',
     version: SAVED_VERSION,
     storage: new SavedStorage(),
+    // A stray file's record may be one that could not be read back. Its file lists it again.
+    partialize: (state) => ({
+      ...state,
+      exports: state.exports.filter((it) => SAVED_SCHEMAS.exportRecord.safeParse(it).success),
+    }),
   }),
 );
 

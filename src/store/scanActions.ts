@@ -1,7 +1,8 @@
+import type { Layer } from '../services/scan/heldLayers';
 import { formatRange } from '../services/units';
 import { scanSettingsOf, type ScanConfig } from './savedState';
 import { saveConfig, useSavedStore } from './savedStore';
-import { liveScan } from './scanOwner';
+import { liveScan, offerScanBack } from './scanOwner';
 import { useScanStore } from './scanStore';
 import { offerUndo, showToast } from './toastStore';
 
@@ -11,30 +12,40 @@ export function playOrPause(): void {
   else link.pause();
 }
 
+/** Each is taken back whole or not at all: a top may not fit a bottom that came later. */
+const DISPLAY_SETTINGS = [['ampTopDbm', 'ampBottomDbm'], ['waterfallRows'], ['palette']] as const;
+
 /** Saves the changed settings and starts a new scan with them. */
 export function startNewScan(change: Partial<ScanConfig>): void {
   const before = useSavedStore.getState().lastConfig;
-  const { frame } = useScanStore.getState();
   saveConfig(change);
-  const settings = scanSettingsOf(useSavedStore.getState().lastConfig);
-  liveScan().restart(settings, (oldSettings, resume) =>
-    offerUndo('A new scan has begun', () => {
-      useSavedStore.setState(({ lastConfig: { mode } }) => ({
-        lastConfig: { ...before, mode, ...oldSettings },
-      }));
-      resume();
-    }),
-  );
-  if (frame && frame === useScanStore.getState().frame && settings.span) {
-    const range = formatRange(settings.span.startHz, settings.span.stopHz);
-    showToast(`${range} is scanned once an analyzer is connected`, { isProblem: false });
-  }
+  const after = useSavedStore.getState().lastConfig;
+  const undoDisplay = (): void => {
+    const now = useSavedStore.getState().lastConfig;
+    const unchanged = DISPLAY_SETTINGS.filter((names) =>
+      names.every((it) => now[it] === after[it]),
+    );
+    saveConfig(Object.fromEntries(unchanged.flat().map((name) => [name, before[name]])));
+  };
+
+  const scan = liveScan();
+  const undo = scan.restart(scanSettingsOf(after));
+  if (undo) offerScanBack(undo, undoDisplay);
+  const { span } = after;
+  const isDue = (): boolean =>
+    !scan.showsItsSettings && useSavedStore.getState().lastConfig.span === span;
+  if (!span || !isDue()) return;
+  const range = formatRange(span.startHz, span.stopHz);
+  showToast(`${range} is scanned once an analyzer is connected`, {
+    isProblem: false,
+    holds: isDue,
+  });
 }
 
-export function resetMaxHold(): void {
-  offerUndo('Max hold was reset', liveScan().reset('maxHold'));
+function reset(layer: Layer, name: string): void {
+  const { run, canRun } = liveScan().reset(layer);
+  offerUndo(`${name} was reset`, run, canRun);
 }
 
-export function resetDensity(): void {
-  offerUndo('Density was reset', liveScan().reset('density'));
-}
+export const resetMaxHold = (): void => reset('maxHold', 'Max hold');
+export const resetDensity = (): void => reset('density', 'Density');

@@ -1,14 +1,14 @@
 import type { DeviceInfo } from '../services/analyzer/device';
 import { LINK_ERRORS } from '../services/analyzer/linkErrors';
 import { systemClock } from '../services/clock';
-import { LiveScan, type ScanSnapshot } from '../services/scan/liveScan';
+import { LiveScan, type ScanSnapshot, type ScanUndo } from '../services/scan/liveScan';
 import { FramedPort } from '../services/serial/serialPort';
 import { createTransport } from '../services/serial/transport';
 import { formatRange, isSameSpan, type Span } from '../services/units';
 import { scanSettingsOf } from './savedState';
 import { saveConfig, useSavedStore } from './savedStore';
 import { useScanStore } from './scanStore';
-import { dismissToasts, showToast } from './toastStore';
+import { dismissToasts, offerUndo, showToast } from './toastStore';
 
 /** The app's one live scan, made on first use. */
 export function liveScan(): LiveScan {
@@ -16,7 +16,12 @@ export function liveScan(): LiveScan {
   if (existing) return existing;
   const transport = createTransport();
   const settings = scanSettingsOf(useSavedStore.getState().lastConfig);
-  const listener = { onSnapshot, onDevice, onFlood: () => showToast('Link unstable') };
+  const listener = {
+    onSnapshot,
+    onDevice,
+    onSetAside: offerScanBack,
+    onFlood: () => showToast('Link unstable'),
+  };
   const owner = new LiveScan(new FramedPort(transport), systemClock, settings, listener);
   useScanStore.setState({ owner, isSimulated: transport.isSimulated ?? false });
   owner.link.connect();
@@ -27,13 +32,26 @@ export function retryConnection(): void {
   liveScan().link.connect(true);
 }
 
+/** `undoMore` takes back what else the same Apply changed. */
+export function offerScanBack({ settings, run, canRun }: ScanUndo, undoMore?: () => void): void {
+  const undo = (): void => {
+    saveConfig({ measuredConstants: undefined, ...settings });
+    undoMore?.();
+    run();
+  };
+  offerUndo('A new scan has begun', undo, canRun);
+}
+
 function onSnapshot(snapshot: ScanSnapshot): void {
-  const { denied } = LINK_ERRORS;
-  const before = useScanStore.getState().error;
+  const isDenied = (): boolean => useScanStore.getState().error === LINK_ERRORS.denied;
+  const wasDenied = isDenied();
   useScanStore.setState(snapshot);
-  if (snapshot.error === before) return;
-  if (snapshot.error !== denied) return dismissToasts(({ text }) => text === denied.text);
-  showToast(denied.text, { action: { label: 'Retry', onPress: retryConnection } });
+  dismissToasts(({ holds }) => holds?.() === false);
+  if (wasDenied || !isDenied()) return;
+  showToast(LINK_ERRORS.denied.text, {
+    action: { label: 'Retry', onPress: retryConnection },
+    holds: isDenied,
+  });
 }
 
 function onDevice(device: DeviceInfo, span: Span): void {
@@ -41,7 +59,7 @@ function onDevice(device: DeviceInfo, span: Span): void {
   const wanted = lastConfig.span;
   if (!wanted) {
     saveConfig({ span, module: device.otherModule && device.module });
-  } else if (!isSameSpan(wanted, span)) {
+  } else if (!isSameSpan(wanted, span) && !isSameSpan(useScanStore.getState().span, span)) {
     const range = formatRange(wanted.startHz, wanted.stopHz);
     showToast(`${device.model} cannot reach ${range}, so its own span is scanned`);
   }

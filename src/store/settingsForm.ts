@@ -24,11 +24,14 @@ export interface Review {
   /** Each of these is present once its own fields are sound. */
   plan?: ScanPlan;
   smoothing?: Smoothing;
-  config?: ScanConfig & { span: Span };
+  /** What Apply saves: only what was touched. */
+  change?: Partial<ScanConfig>;
 }
 
 const DISPLAY_FIELDS = ['ampTopDbm', 'ampBottomDbm', 'waterfallRows', 'palette'];
 const RANGE_FIELDS = ['startHz', 'stopHz', 'module'];
+/** A measured constant follows the window, and a typed one replaces it. */
+const BIAS_FIELDS = ['smoothWindow', 'biasConstant', 'measuredConstants'];
 const MIN_SPAN_HZ = 100 * KHZ;
 const FREQUENCY: Quantity = {
   units: { '': MHZ, mhz: MHZ, m: MHZ, ghz: 1e9, g: 1e9, khz: KHZ, k: KHZ, hz: 1 },
@@ -87,13 +90,6 @@ export function startsNewScan(edits: Edits): boolean {
   return Object.keys(edits).some((field) => !DISPLAY_FIELDS.includes(field));
 }
 
-/** What Apply saves. The range stays the one that the user last chose, unless it was touched. */
-export function changeOf(config: ScanConfig, edits: Edits, saved: ScanConfig): Partial<ScanConfig> {
-  const { span, module, ...rest } = config;
-  const isChosen = !saved.span || RANGE_FIELDS.some((field) => field in edits);
-  return isChosen ? { ...rest, span, module } : rest;
-}
-
 export function chosenTuner({ module }: Draft, device?: DeviceInfo): Tuner | undefined {
   return module && device?.otherModule?.module === module ? device.otherModule : device;
 }
@@ -111,15 +107,17 @@ export function presetsFor(
 }
 
 /** `device` is the connected analyzer or else the last one, if there has been one. */
-export function reviewDraft(draft: Draft, device?: DeviceInfo): Review {
-  const errors: FieldErrors = {};
+export function reviewDraft(draft: Draft, edits: Edits, device?: DeviceInfo): Review {
+  const { span, plan, ...range } = reviewRange(draft, device);
+  const isRangeChosen = RANGE_FIELDS.some((field) => field in edits);
+  // An untouched range is not saved, so only what another resolution does to it counts.
+  const errors = isRangeChosen || (span && 'fineResolution' in edits) ? range.errors : {};
   const read = (field: NumberField): number => {
     const { value = NaN, error } = readNumber(field, draft[field]);
     if (error) errors[field] = error;
     return value;
   };
-  const { startHz: _start, stopHz: _stop, ...choices } = draft;
-  const { span, plan } = reviewRange(draft, device, errors);
+  const { startHz: _start, stopHz: _stop, module, ...choices } = draft;
   const smoothing = {
     smoothWindow: read('smoothWindow'),
     biasConstant: read('biasConstant'),
@@ -136,19 +134,23 @@ export function reviewDraft(draft: Draft, device?: DeviceInfo): Review {
   if (settings.ampTopDbm - settings.ampBottomDbm < MIN_AMPLITUDE_RANGE_DB) {
     errors.ampTopDbm = `Must be at least ${MIN_AMPLITUDE_RANGE_DB} dB above the bottom`;
   }
+  const isTouched = (name: string): boolean =>
+    name in edits || (BIAS_FIELDS.includes(name) && BIAS_FIELDS.some((it) => it in edits));
+  const touched = Object.fromEntries(Object.entries(settings).filter(([name]) => isTouched(name)));
+  const change = isRangeChosen ? { ...touched, span, module } : touched;
   return {
     errors,
     plan,
     smoothing: errors.smoothWindow || errors.biasConstant ? undefined : smoothing,
-    config: span && Object.keys(errors).length === 0 ? { ...settings, span } : undefined,
+    change: Object.keys(errors).length === 0 ? change : undefined,
   };
 }
 
 function reviewRange(
   draft: Draft,
-  device: DeviceInfo | undefined,
-  errors: FieldErrors,
-): { span?: Span; plan?: ScanPlan } {
+  device?: DeviceInfo,
+): Pick<Review, 'errors' | 'plan'> & { span?: Span } {
+  const errors: FieldErrors = {};
   const start = parseQuantity(draft.startHz, FREQUENCY);
   const stop = parseQuantity(draft.stopHz, FREQUENCY);
   const span = { startHz: Math.round(start.value ?? NaN), stopHz: Math.round(stop.value ?? NaN) };
@@ -163,16 +165,16 @@ function reviewRange(
     if (error) errors[field] = error;
     else if (span[field] < minFreqHz || span[field] > maxFreqHz) errors[field] = outOfRange;
   }
-  if (errors.startHz || errors.stopHz) return {};
+  if (errors.startHz || errors.stopHz) return { errors };
 
   const spanHz = span.stopHz - span.startHz;
   if (spanHz < MIN_SPAN_HZ) {
     errors.stopHz = spanHz <= 0 ? 'Must be above the start' : 'The span must be at least 0.1 MHz';
-    return {};
+    return { errors };
   }
   const plan = tuner && planScan(span, tuner, draft.fineResolution);
   const refusal = plan && planRefusal(plan);
-  if (!refusal) return { span, plan };
+  if (!refusal) return { errors, span, plan };
   errors.stopHz = `${refusal}. ${TOO_MANY_BINS_ADVICE}`;
-  return {};
+  return { errors, span };
 }

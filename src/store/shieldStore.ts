@@ -1,21 +1,46 @@
 import { create } from 'zustand';
+import { useSavedStore } from './savedStore';
+import { useScanStore } from './scanStore';
+import { useToastStore } from './toastStore';
+import { useViewStore } from './viewStore';
 
-export interface Point {
+interface Touch {
   x: number;
   y: number;
+  at: number;
 }
 
-/** Where the screen was last touched, and where a second tap is being swallowed. */
-export const useShieldStore = create<{ lastTouch?: Point; shielded?: Point }>(() => ({}));
+/** A change that comes later than this after a touch began is not that tap's doing. */
+const TAP_MS = 500;
 
-/** For a tap that changes what lies under the finger: a second one must not reach the new thing. */
-export function shieldFromSecondTap(): void {
-  useShieldStore.setState(({ lastTouch }) => ({ shielded: lastTouch && { ...lastTouch } }));
+interface Shield {
+  touch?: Touch;
+  /** Where a second tap is being swallowed. */
+  shielded?: Touch;
+  /** From here down, a new marker's label comes up under the finger. */
+  labelsTop: number;
 }
 
-export function shielded(onPress: () => void): () => void {
-  return () => {
-    shieldFromSecondTap();
-    onPress();
-  };
+export const useShieldStore = create<Shield>(() => ({ labelsTop: Infinity }));
+
+export function noteTouch(x: number, y: number): void {
+  useShieldStore.setState({ touch: { x, y, at: Date.now() } });
 }
+
+export function lowerShield(): void {
+  useShieldStore.setState({ shielded: undefined });
+}
+
+function raiseIf(isUnder: (touch: Touch) => boolean): void {
+  const { touch } = useShieldStore.getState();
+  if (touch && Date.now() - touch.at < TAP_MS && isUnder(touch))
+    useShieldStore.setState({ shielded: touch });
+}
+
+// All that a tap can open or close under the finger.
+useViewStore.subscribe(() => raiseIf(() => true));
+useToastStore.subscribe((now, before) => raiseIf(() => now.toasts.length < before.toasts.length));
+useSavedStore.subscribe((now, before) => raiseIf(() => now.exports !== before.exports));
+useScanStore.subscribe((now, before) =>
+  raiseIf(({ y }) => now.markers !== before.markers && y >= useShieldStore.getState().labelsTop),
+);

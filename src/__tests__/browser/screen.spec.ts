@@ -6,6 +6,7 @@ for (const [depth, deviceScaleFactor] of [
   [100, 2],
   [300, 2],
   [600, 1],
+  [300, 1.5],
 ]) {
   test.describe(`at a depth of ${depth} rows and ${deviceScaleFactor} pixels a dp`, () => {
     test.use({ deviceScaleFactor });

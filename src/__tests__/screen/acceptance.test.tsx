@@ -146,8 +146,8 @@ test('9. Scanning: a tap on the waterfall at mid-width', async () => {
   const unit = await launchScanning(flatScene(-90));
   await tap('Waterfall', 0.502);
   expect(screen.getByTestId('marker-label')).toHaveTextContent('100.045 MHzM1 -89.8 dBm');
-  // From the top of the plot to the labels, but for the frequencies between the two views.
-  expect(screen.getByTestId('marker-lines').props.d).toBe('M2 0V171M2 189V278');
+  // From the top of the plot to the label's leader, but for the frequencies between the two views.
+  expect(screen.getByTestId('marker-lines').props.d).toBe('M2 0V171M2 189V260');
   unit.scene = flatScene(-70);
   await wait(500);
   expect(screen.getByTestId('marker-label')).toHaveTextContent('100.045 MHzM1 -69.8 dBm');

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { TextInput } from 'react-native';
+import { Keyboard, Modal, TextInput } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { COMBO } from '../../services/standIn/personalities';
 import { noisyScene } from '../../services/standIn/scenes';
@@ -11,6 +11,7 @@ import {
   drawn,
   launch,
   launchScanning,
+  outside,
   press,
   setAppState,
   toast,
@@ -143,4 +144,64 @@ test('at the largest text size, controls move to the menu to leave their caption
   await launch(800, 2);
   await press('More');
   expect(screen.getByLabelText('Noise line')).toBeOnTheScreen();
+});
+
+test('while the More menu is open, no touch reaches the chart', async () => {
+  await launch(640);
+  await press('More');
+  expect(screen.getByTestId('chart')).toHaveStyle({ pointerEvents: 'none' });
+  await back();
+  expect(screen.getByTestId('chart')).not.toHaveStyle({ pointerEvents: 'none' });
+});
+
+test('each question puts the keyboard away first', async () => {
+  await launchScanning();
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await press('Settings');
+  await type({ 'Start (MHz)': '96' });
+  await back();
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  for (const label of ['Keep editing', 'Measure', 'Apply']) await press(label);
+  expect(dismiss).toHaveBeenCalledTimes(2);
+});
+
+test('the view that greys the waterfall is never flattened, so its strips keep their bitmaps', async () => {
+  await launchScanning();
+  await outside(() => usb().unplug());
+  const [greyed] = screen
+    .getByLabelText('Waterfall')
+    .findAll(({ props }) => props.style?.opacity < 1);
+  expect(greyed.props.collapsable).toBe(false);
+});
+
+test('a tap that opens a view shields its spot, and neither a plain action nor Back does', async () => {
+  await launch();
+  const touch = (label) =>
+    fireEvent(screen.getByLabelText(label), 'startShouldSetResponderCapture', {
+      nativeEvent: { pageX: 9, pageY: 9 },
+    });
+  const isShielded = () => screen.queryAllByTestId('tap-shield').length > 0;
+  const seen = [];
+  for (const label of ['Settings', 'FM broadcast']) {
+    touch(label);
+    await press(label);
+    seen.push(isShielded());
+    await wait(600);
+  }
+  await outside(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  expect([...seen, isShielded()]).toEqual([true, false, false]);
+});
+
+test('a denial says so once: in its toast, and after that in the hint', async () => {
+  await launch();
+  usb().grantsPermission = false;
+  usb().plugIn(COMBO, noisyScene());
+  for (const [ms, hasToast] of [
+    [100, true],
+    [6000, false],
+  ]) {
+    await wait(ms);
+    const counts = [/USB permission denied/, 'Retry'].map((it) => screen.getAllByText(it).length);
+    expect([...counts, toast() !== null]).toEqual([1, 1, hasToast]);
+  }
 });

@@ -190,6 +190,7 @@ test('while damage costs sweeps, "Link unstable" stays up with its advice', asyn
     bytes[0] === 0x24 && sweeps++ % 10 === 0 ? bytes.toSpliced(50, 1) : bytes;
   await wait(12_000);
   expect(screen.getByText('Link unstable')).toBeOnTheScreen();
+  await press(screen.getByText('Link unstable'));
   expect(screen.getByText(/shorter cable.*some may be wrong/)).toBeOnTheScreen();
   expect([chipText(), toast()]).toEqual(['Connected WSUB3G', null]);
   usb().tamper = (bytes) => bytes;

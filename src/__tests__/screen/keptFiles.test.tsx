@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { flatScene } from '../../services/standIn/scenes';
+import { exportFolder } from '../../store/exportFolder';
 import version1 from '../store/savedVersion1.json';
 import { launch, launchScanning, press, quit, toast, type, undo, wait } from '../support/app';
 import { disk } from '../support/disk';
@@ -51,10 +52,10 @@ test.each([
     true,
   ],
   [
-    'cut short in a number',
+    'that is cut short',
     { [STATE]: SAVED.slice(0, SAVED.indexOf('450') + 2) },
     0,
-    ['470', '7', '300'],
+    ['470', '5', '300'],
     true,
   ],
   ['that is empty', { [STATE]: '' }, 0, ['470', '5', '300'], true],
@@ -156,4 +157,36 @@ test('an Undo that meets a full disk is offered again', async () => {
   disk.refuses = undefined;
   await undo();
   expect(disk.namesIn('exports')).toEqual(['a.csv']);
+});
+
+test.each([
+  ['a backslash in its name', 'a\\b.csv', CSV],
+  ['an infinite frequency', 'far.csv', `${'9'.repeat(400)}.0,-100.0\n`],
+])('a stray file with %s is listed, and damages no settings', async (_, name, csv) => {
+  disk.files.set(`file:///documents/exports/${name}`, csv);
+  await launch();
+  await press('Density');
+  await restart();
+  expect([toast(), disk.namesIn('settings')]).toEqual([null, ['state.json']]);
+  await press('Export');
+  expect(rows()[0]).toHaveTextContent(name, { exact: false });
+  expect(rows()[0]).not.toHaveTextContent(/Infinity/);
+});
+
+test('a stray file whose record could not be read back is listed, and its record not saved', async () => {
+  disk.files.set(HALL, CSV);
+  jest.spyOn(exportFolder, 'modifiedAt').mockReturnValueOnce(-1);
+  await launch();
+  await press('Density');
+  await restart();
+  await press('Export');
+  expect([toast(), rows().length]).toEqual([null, 1]);
+});
+
+test('a name that was not edited holds the time of the export', async () => {
+  await launchScanning(flatScene(-90));
+  await press('Export');
+  jest.setSystemTime(new Date(2027, 0, 6, 9, 30, 15));
+  await press('Export CSV');
+  expect(disk.namesIn('exports')).toEqual(['scan_20270106_093015.csv']);
 });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { CROWDED_UHF } from '../../../testkit/scenes';
 import { Colors } from '../../constants/Colors';
+import { seededRandom } from '../../services/standIn/random';
 import { noisyScene } from '../../services/standIn/scenes';
 import {
   apply,
@@ -14,6 +16,7 @@ import {
   press,
   range,
   shareOfUhf,
+  svgTexts,
   tap,
   usb,
   wait,
@@ -113,4 +116,58 @@ test('read-outs grey with a stale trace, in which max hold is still told apart',
     Colors.stale,
     Colors.staleMaxHold,
   ]);
+});
+
+test("a marker on a ragged station's row reads that row, and its bin once the station is gone", async () => {
+  const [random, noise] = [seededRandom(3), noisyScene()];
+  const isOn = (bin) => random() < 0.6 * Math.exp(-(((bin - 56) / 9) ** 2));
+  const swinging = (bins) => noise(bins).map((level, bin) => (isOn(bin) ? -84 : level));
+  const unit = await launchScanning(swinging);
+  await wait(3000);
+  await press('Peak table');
+  await press(screen.getAllByTestId('peak-row')[0]);
+  const readOut = () => parseFloat(screen.getByText(/^M1 /).props.children.slice(2));
+  for (let look = 0; look < 20; look++) {
+    await wait(300);
+    expect(readOut()).toBeGreaterThan(-86);
+  }
+  unit.scene = noisyScene();
+  await wait(6000);
+  expect(readOut()).toBeLessThan(-98);
+});
+
+test.each([-85, -30])(
+  'the flags of a rack at %d dBm count all 12, and sit on their peaks',
+  async (levelDbm) => {
+    const carriers = Array.from({ length: 12 }, (_, at) => ({
+      freqHz: 506e6 + 450e3 * at,
+      levelDbm,
+    }));
+    await launchOnUhf({ carriers });
+    const paths = screen.getByTestId('flags-medium').props.d;
+    const tips = [...paths.matchAll(/M[\d.]+ (\d+)/g)].map(([, y]) => -20 - (100 * (y - 16)) / 171);
+    const counts = svgTexts('traces').map(Number);
+    expect(counts.reduce((sum, it) => sum + it - 1, tips.length)).toBe(12);
+    expect(Math.max(...tips) - levelDbm).toBeLessThan(3);
+  },
+);
+
+test('close markers each have a colour of their own, and a leader to the middle of their label', async () => {
+  await launchOnUhf({
+    carriers: [518.3e6, 521.1e6, 524.85e6].map((freqHz) => ({ freqHz, levelDbm: -60 })),
+  });
+  for (const mhz of [518.3, 521.1, 524.85]) await tap('Spectrum', shareOfUhf(mhz));
+  const styles = (testId) =>
+    screen.getAllByTestId(testId).map(({ props }) => StyleSheet.flatten(props.style));
+  const lines = screen
+    .getAllByTestId('marker-lines')
+    .map(({ props }) => props.stroke.payload & 0xffffff);
+  expect(new Set(lines).size).toBe(3);
+  styles('marker-leader').forEach(({ left, width, backgroundColor }, at) => {
+    const label = styles('marker-label')[at];
+    const lineX = shareOfUhf(marked()[at]) * AXIS_WIDTH;
+    expect(left + width / 2).toBeCloseTo((lineX + label.left + label.width / 2) / 2, 0);
+    expect(parseInt(backgroundColor.slice(1), 16)).toBe(lines[at]);
+  });
+  expect(styles('marker-label')[1].left + 56).toBeCloseTo(shareOfUhf(521.3) * AXIS_WIDTH, -1);
 });

@@ -26,11 +26,18 @@ function user(unit) {
   let scan = fresh(105);
   let [isPlugged, burstDbm, savedStop, count] = [true, -95, 105, 0];
   const files = new Map();
-  const undos = [];
+  let undos = [];
+  const offer = (next) => {
+    undos.push({ holds: () => true, ...next });
+    const oneTooMany = undos.filter(({ isOfScan }) => isOfScan).at(-6);
+    undos = undos.filter((it) => it !== oneTooMany);
+  };
   const giveWay = (next) => {
     const before = scan;
     [scan, savedStop] = [next, next.stop];
-    if (Date.now() - before.startedAt >= 30_000) undos.push(() => giveWay(before));
+    undos = undos.filter(({ holds }) => holds());
+    if (Date.now() - before.startedAt < 30_000) return;
+    offer({ run: () => giveWay(before), holds: () => scan !== before, isOfScan: true });
   };
 
   const steps = {
@@ -57,7 +64,8 @@ function user(unit) {
       await apply({}, 'Reset max hold');
       await wait(700);
       of.heldDbm = QUIET_DBM;
-      undos.push(() => (of.heldDbm = Math.max(of.heldDbm, heldDbm)));
+      const run = () => (of.heldDbm = Math.max(of.heldDbm, heldDbm));
+      offer({ run, holds: () => scan === of, isOfScan: true });
     },
     async export() {
       const name = `file${count++}`;
@@ -74,12 +82,12 @@ function user(unit) {
       await press(`Delete ${name}`);
       await press('Close');
       files.delete(name);
-      undos.push(() => files.set(name, csv));
+      offer({ run: () => files.set(name, csv) });
     },
     async undo() {
       if (undos.length === 0) return;
       await undo();
-      undos.pop()();
+      undos.pop().run();
     },
     async plug() {
       isPlugged = !isPlugged;

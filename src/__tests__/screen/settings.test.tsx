@@ -125,7 +125,7 @@ test('Back asks before it drops what was typed', async () => {
   fireEvent(screen.UNSAFE_getByType(Modal), 'backButtonPress');
   await press('Keep editing');
   expect(valueOf('Start (MHz)')).toBe('500');
-  fireEvent(screen.UNSAFE_getByType(Modal), 'backdropPress');
+  await press(screen.getByTestId('scrim'));
   await press('Discard');
   expect(screen.getByTestId('span-readout')).toHaveTextContent('470–698 MHz');
 });

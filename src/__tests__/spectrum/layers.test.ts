@@ -7,7 +7,7 @@ const binsHz = (bins) => Float64Array.from({ length: bins }, (_, bin) => bin);
 
 describe('a scan', () => {
   const settings = DEFAULT_SAVED_STATE.lastConfig;
-  const scanOf = (change) => new Measurement({ ...settings, ...change }, {}, [], 0);
+  const scanOf = (change) => new Measurement(1, { ...settings, ...change }, {}, [], 0);
   const feed = (scan, sweeps, freqsHz = scan.results.freqsHz ?? binsHz(sweeps[0].length)) =>
     sweeps.map((raw, completedAt) => {
       scan.take({
@@ -31,16 +31,17 @@ describe('a scan', () => {
     );
     expect([...scan.results.maxHoldDbm]).toEqual(highest);
     expect(highest[25]).toBe(-50);
-    scan.resetMaxHold();
-    const [next] = feed(scan, noise({ frames: 1 }));
+    scan.layers.reset('maxHold');
+    // The first was under way at the reset.
+    const [, next] = feed(scan, noise({ frames: 2 }));
     expect(scan.results.maxHoldDbm).toEqual(next.smoothDbm);
   });
 
   test('counts density in whole dB and past 16 bits, and Undo adds a reset back', () => {
     const scan = scanOf({ smoothWindow: 1 });
     feed(scan, Array(69_999).fill([-160, -70, 55]));
-    const undo = scan.resetDensity();
-    feed(scan, [[-160, -70, 55]]);
+    const undo = scan.layers.reset('density');
+    feed(scan, Array(2).fill([-160, -70, 55]));
     undo();
     const { counts, frames } = scan.results.density;
     expect([frames, counts[0], counts[LEVEL_BUCKETS + 80], counts[3 * LEVEL_BUCKETS - 1]]).toEqual(

@@ -7,12 +7,9 @@ import { draftOf, reviewDraft } from '../../store/settingsForm';
 jest.mock('expo-file-system', () => jest.requireActual('../support/disk'));
 
 function readStart(startHz) {
-  const { config, errors } = reviewDraft({
-    ...draftOf(DEFAULT_SAVED_STATE),
-    startHz,
-    stopHz: '6100',
-  });
-  return errors.startHz ?? config.span.startHz / 1e6;
+  const edits = { startHz, stopHz: '6100' };
+  const { change, errors } = reviewDraft(draftOf(DEFAULT_SAVED_STATE, edits), edits);
+  return errors.startHz ?? change.span.startHz / 1e6;
 }
 
 test.each([

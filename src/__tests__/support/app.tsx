@@ -12,7 +12,7 @@ import { noisyScene, TONE_SCENE } from '../../services/standIn/scenes';
 import { StandIn } from '../../services/standIn/standIn';
 import { useSavedStore } from '../../store/savedStore';
 import { useScanStore } from '../../store/scanStore';
-import { useSheetStore } from '../../store/sheetStore';
+import { useViewStore } from '../../store/viewStore';
 import { useShieldStore } from '../../store/shieldStore';
 import { useToastStore } from '../../store/toastStore';
 import { disk } from './disk';
@@ -60,7 +60,7 @@ let app;
 export async function launch(width = 915, fontScale = 1) {
   const { files, failsAfter, failingReads } = disk;
   Object.assign(disk, { files: new Map(), failsAfter: Infinity, failingReads: 0 });
-  const stores = [useSavedStore, useScanStore, useSheetStore, useShieldStore, useToastStore];
+  const stores = [useSavedStore, useScanStore, useViewStore, useShieldStore, useToastStore];
   for (const store of stores) store.setState(store.getInitialState(), true);
   Object.assign(disk, { files, failsAfter, failingReads });
   useToastStore.setState({ toasts: [] });
@@ -94,8 +94,8 @@ export async function launchScanning(scene = noisyScene(TONE_SCENE), personality
 /** Takes a label or an element. */
 export async function press(target) {
   fireEvent.press(typeof target === 'string' ? screen.getByLabelText(target) : target);
-  // A sheet fills over several paints.
-  for (let paint = 0; paint < 4; paint++) await wait(20);
+  // A sheet fills after its first paint.
+  for (let paint = 0; paint < 2; paint++) await wait(40);
 }
 
 export async function type(fields) {

@@ -1,13 +1,12 @@
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
-import { usePaints } from '../../hooks/usePaints';
 import { shareConnectionReport } from '../../store/reportActions';
-import { closeSheet } from '../../store/sheetStore';
+import { ask, closeQuestion, closeSheet, useViewStore } from '../../store/viewStore';
 import { showToast } from '../../store/toastStore';
 import { Sheet } from '../Sheet';
 import { Action } from '../Sheet/Action';
@@ -19,9 +18,9 @@ const LINKS = [
 ];
 
 export function AboutSheet(): ReactElement {
-  const [askedUrl, setAskedUrl] = useState<string>();
+  const askedUrl = useViewStore((state) => state.question);
   const follow = (url: string): void => {
-    setAskedUrl(undefined);
+    closeQuestion();
     openURL(url).catch(() => showToast('No browser could open the link'));
   };
   const question =
@@ -32,10 +31,8 @@ export function AboutSheet(): ReactElement {
           text: `This opens ${askedUrl} in your browser.`,
           noLabel: 'Cancel',
           yesLabel: 'Open',
-          onNo: () => setAskedUrl(undefined),
           onYes: () => follow(askedUrl),
         };
-  const paints = usePaints(1);
   return (
     <Sheet
       title={`About ${Constants.expoConfig?.name}`}
@@ -43,36 +40,34 @@ export function AboutSheet(): ReactElement {
       onDismiss={closeSheet}
       question={question}
     >
-      {paints > 0 && (
-        <ScrollView contentContainerStyle={styles.content}>
-          <Section title="Privacy">
-            <Text style={styles.paragraph}>
-              This app has no accounts and no ads. It collects no personal data and sends nothing to
-              any third party. Settings and exports stay on this device until you share them.
-            </Text>
-          </Section>
-          <Section title="Connection report">
-            <Text style={styles.paragraph}>
-              A file of what the app and the analyzer last said to each other, for tracking down a
-              fault. It holds the latest sweeps, and no serial number.
-            </Text>
-            <Row>
-              <Action label="Share report" onPress={shareConnectionReport} />
-            </Row>
-          </Section>
-          <Section title="Links">
-            <Text style={styles.paragraph}>
-              An independent app for RF Explorer analyzers, not made or endorsed by their maker.
-            </Text>
-            <Row>
-              {LINKS.map(({ label, url }) => (
-                <Action key={url} label={label} onPress={() => setAskedUrl(url)} />
-              ))}
-            </Row>
-          </Section>
-          <Text style={styles.version}>Version {Constants.expoConfig?.version}</Text>
-        </ScrollView>
-      )}
+      <ScrollView contentContainerStyle={styles.content}>
+        <Section title="Privacy">
+          <Text style={styles.paragraph}>
+            This app has no accounts and no ads. It collects no personal data and sends nothing to
+            any third party. Settings and exports stay on this device until you share them.
+          </Text>
+        </Section>
+        <Section title="Connection report">
+          <Text style={styles.paragraph}>
+            A file of what the app and the analyzer last said to each other, for tracking down a
+            fault. It holds the latest sweeps, and no serial number.
+          </Text>
+          <Row>
+            <Action label="Share report" onPress={shareConnectionReport} />
+          </Row>
+        </Section>
+        <Section title="Links">
+          <Text style={styles.paragraph}>
+            An independent app for RF Explorer analyzers, not made or endorsed by their maker.
+          </Text>
+          <Row>
+            {LINKS.map(({ label, url }) => (
+              <Action key={url} label={label} onPress={() => ask(url)} />
+            ))}
+          </Row>
+        </Section>
+        <Text style={styles.version}>Version {Constants.expoConfig?.version}</Text>
+      </ScrollView>
     </Sheet>
   );
 }

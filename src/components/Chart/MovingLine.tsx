@@ -11,8 +11,9 @@ interface Props extends ViewProps {
   /** Where it is left out, from its own top. */
   gapFrom?: number;
   gapTo?: number;
+  colour: string;
   /** Draws on the path that it is given. It must be the same function every time. */
-  draw: (d: string) => ReactNode;
+  draw: (d: string, colour: string) => ReactNode;
 }
 
 const WIDTH = 4;
@@ -21,20 +22,30 @@ const Line = memo(function Line({
   height,
   gapFrom = 0,
   gapTo = 0,
+  colour,
   draw,
-}: Pick<Props, 'height' | 'gapFrom' | 'gapTo' | 'draw'>): ReactElement {
+}: Pick<Props, 'height' | 'gapFrom' | 'gapTo' | 'colour' | 'draw'>): ReactElement {
   return (
     <Svg width={WIDTH} height={height} fill="none">
-      {draw(`M${WIDTH / 2} 0V${gapFrom}M${WIDTH / 2} ${gapTo}V${height}`)}
+      {draw(`M${WIDTH / 2} 0V${gapFrom}M${WIDTH / 2} ${gapTo}V${height}`, colour)}
     </Svg>
   );
 });
 
 /** An upright line in a narrow Svg, which is drawn once and then only moved. */
-export function MovingLine({ x, top, height, gapFrom, gapTo, draw, ...view }: Props): ReactElement {
+export function MovingLine({
+  x,
+  top,
+  height,
+  gapFrom,
+  gapTo,
+  colour,
+  draw,
+  ...view
+}: Props): ReactElement {
   return (
     <View {...view} style={[styles.line, { top, transform: [{ translateX: x }] }]}>
-      <Line {...{ height, gapFrom, gapTo, draw }} />
+      <Line {...{ height, gapFrom, gapTo, colour, draw }} />
     </View>
   );
 }

@@ -1,19 +1,23 @@
-import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
+import { Icon } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout, CONTROL_FONT_SCALE, Shadows } from '../../constants/Layout';
 import { LINK_ERRORS, type LinkError } from '../../services/analyzer/linkErrors';
 import { shareConnectionReport } from '../../store/reportActions';
 import { retryConnection } from '../../store/scanOwner';
 import { useScanStore, type ScanState } from '../../store/scanStore';
-import { useSheetStore } from '../../store/sheetStore';
+import { useToastStore } from '../../store/toastStore';
+import { useViewStore } from '../../store/viewStore';
 import { Action } from '../Sheet/Action';
+import { Note } from '../Sheet/Note';
 import { Toast } from '../Toast';
 
 interface Props {
   waterfallHeight: number;
 }
 
+const LINE_HEIGHT = 24;
 const NO_DEVICE = {
   text: 'Connect the analyzer with a data-capable OTG cable',
   advice:
@@ -32,38 +36,60 @@ function selectNotice({ connection, error, isUnstable }: ScanState): LinkError |
 }
 
 /** Why there is no live trace, or why not to trust it, and what to do about that. */
-function Hint(): ReactElement | null {
-  const notice = useScanStore(selectNotice);
+function Hint({ notice, isOverScan }: { notice: LinkError; isOverScan: boolean }): ReactElement {
+  const [isOpen, setIsOpen] = useState(!isOverScan);
   const isStopped = useScanStore(
     ({ connection }) => connection === 'error' || connection === 'permissionPending',
   );
-  if (!notice) return null;
   const isFault = notice !== NO_DEVICE && notice !== AWAITING_PERMISSION;
   return (
-    <View role="alert" style={[styles.hint, notice === NO_DEVICE && styles.untouchable]}>
-      <View style={styles.words}>
-        <Text maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.text}>
-          {notice.text}
-        </Text>
-        <Text maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.advice}>
-          {notice.advice}
-        </Text>
-      </View>
-      {isFault && <Action label="Share report" onPress={shareConnectionReport} />}
-      {isStopped && <Action label="Retry" mode="contained" onPress={retryConnection} />}
+    <View role="alert" style={[styles.hint, !isOpen && styles.line]}>
+      <Pressable
+        role={isOverScan ? 'button' : undefined}
+        aria-expanded={isOverScan ? isOpen : undefined}
+        disabled={!isOverScan}
+        onPress={() => setIsOpen(!isOpen)}
+        style={styles.target}
+      >
+        <View style={styles.words}>
+          <Text
+            numberOfLines={isOpen ? undefined : 1}
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+            style={styles.text}
+          >
+            {notice.text}
+          </Text>
+          {isOpen && <Note isCompact>{notice.advice}</Note>}
+        </View>
+        {isOverScan && (
+          <Icon source={isOpen ? 'chevron-down' : 'chevron-up'} color={Colors.action} size={20} />
+        )}
+      </Pressable>
+      {isOpen && isFault && <Action label="Share report" onPress={shareConnectionReport} />}
+      {isOpen && isStopped && <Action label="Retry" mode="contained" onPress={retryConnection} />}
     </View>
   );
 }
 
-/** Over the waterfall and above the markers' labels, so that they cover no control and no trace. */
+/** Over the waterfall's oldest rows and above the markers' labels, where they cover no control and no trace. */
 export const Notices = memo(function Notices({ waterfallHeight }: Props): ReactElement {
   // A sheet is a window of its own, and carries the toast while it is open.
-  const hasSheet = useSheetStore((state) => state.open !== undefined);
-  const bottom = Math.max(Layout.markerLabelHeight + Layout.gap, waterfallHeight / 2 - 30);
+  const hasSheet = useViewStore((state) => state.sheet !== undefined);
+  const toastText = useToastStore((state) => state.toasts.at(-1)?.text);
+  const notice = useScanStore(selectNotice);
+  const isOverScan = useScanStore((state) => state.frame !== undefined);
+  const hasLabels = useScanStore((state) => state.markers.length > 0);
+  const labelsHeight = hasLabels ? Layout.markerLabelHeight : 0;
+  const bottom = Math.max(
+    labelsHeight + (Layout.touchTarget - LINE_HEIGHT) / 2,
+    isOverScan ? 0 : waterfallHeight / 2 - 30,
+  );
   return (
     <View style={[styles.stack, { bottom }]}>
       {!hasSheet && <Toast />}
-      <Hint />
+      {notice && notice.text !== toastText && (
+        <Hint key={`${notice.text} ${isOverScan}`} notice={notice} isOverScan={isOverScan} />
+      )}
     </View>
   );
 });
@@ -88,8 +114,16 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.card,
     ...Shadows.card,
   },
-  untouchable: { pointerEvents: 'none' },
+  // The line is lower than its touch target, which reaches past it.
+  line: { height: LINE_HEIGHT, paddingVertical: 0 },
+  target: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Layout.gap,
+    minHeight: Layout.touchTarget,
+    backgroundColor: Colors.unseen,
+  },
   words: { flexShrink: 1 },
   text: { fontSize: FontSizes.body, fontWeight: '500', color: Colors.text },
-  advice: { fontSize: FontSizes.small, color: Colors.secondaryText },
 });

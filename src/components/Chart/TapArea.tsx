@@ -3,38 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Layout } from '../../constants/Layout';
 import { placeMarker } from '../../store/markerActions';
-import { shieldFromSecondTap } from '../../store/shieldStore';
 import { aimAt, type FrequencyAxis } from './frequencyAxis';
 
 interface Props {
   label: string;
   axis: FrequencyAxis;
   height: number;
-  /** From this height on, the new marker's label comes up under the finger. */
-  labelsFromY?: number;
   children: ReactNode;
 }
 
 const TAP_REACH_DP = 12;
 
 /** A view exactly as wide as the frequency axis, on which a tap places a marker. */
-export function TapArea({
-  label,
-  axis,
-  height,
-  labelsFromY = Infinity,
-  children,
-}: Props): ReactElement {
+export function TapArea({ label, axis, height, children }: Props): ReactElement {
   const tap = useMemo(
     () =>
       Gesture.Tap()
         .runOnJS(true)
         .withTestId(`${label} tap`)
-        .onStart(({ x, y }) => {
-          if (y >= labelsFromY) shieldFromSecondTap();
-          placeMarker(aimAt(axis, x, TAP_REACH_DP));
-        }),
-    [axis, label, labelsFromY],
+        .onStart(({ x }) => placeMarker(aimAt(axis, x, TAP_REACH_DP))),
+    [axis, label],
   );
   return (
     <GestureDetector gesture={tap}>

@@ -1,10 +1,12 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Layout, Shadows } from '../../constants/Layout';
 import { useShownSpan } from '../../hooks/useShownSpan';
 import { useSavedStore } from '../../store/savedStore';
+import { useShieldStore } from '../../store/shieldStore';
+import { useViewStore } from '../../store/viewStore';
 import { MarkerLabels } from '../Markers/MarkerLabels';
 import { MarkerLines } from '../Markers/MarkerLines';
 import { Axes } from '../TracePlot/Axes';
@@ -25,6 +27,8 @@ const MIN_HEIGHT = 100;
 /** The card that holds the plot over the waterfall, on one frequency axis. */
 export function Chart(): ReactElement {
   const { left, right, bottom } = useSafeAreaInsets();
+  // On Android, gesture handlers reach through the menu's overlay, which has no background.
+  const isUnderMenu = useViewStore((state) => state.isMenuOpen);
   const [size, setSize] = useState<Pick<LayoutRectangle, 'width' | 'height'>>({
     width: 0,
     height: 0,
@@ -38,8 +42,12 @@ export function Chart(): ReactElement {
   };
   return (
     <View
-      style={[styles.card, clearance]}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={[styles.card, clearance, isUnderMenu && styles.untouchable]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setSize(layout);
+        const labelsTop = layout.y + layout.height - MARGIN - Layout.markerLabelHeight;
+        useShieldStore.setState({ labelsTop });
+      }}
       testID="chart"
     >
       {width > 0 && height >= MIN_HEIGHT && <Layers width={width} height={height} />}
@@ -50,7 +58,10 @@ export function Chart(): ReactElement {
 }
 
 /** From the back to the front. Android redraws a whole Svg on any change in it, so each has its own. */
-function Layers({ width, height }: Pick<LayoutRectangle, 'width' | 'height'>): ReactElement {
+const Layers = memo(function Layers({
+  width,
+  height,
+}: Pick<LayoutRectangle, 'width' | 'height'>): ReactElement {
   const { startHz, stopHz } = useShownSpan();
   const mode = useSavedStore((state) => state.lastConfig.mode);
   const ampTopDbm = useSavedStore((state) => state.lastConfig.ampTopDbm);
@@ -68,7 +79,7 @@ function Layers({ width, height }: Pick<LayoutRectangle, 'width' | 'height'>): R
         axis={axis}
         levels={levels}
         waterfallTop={plotHeight}
-        bottom={height - Layout.markerLabelHeight}
+        bottom={height - Layout.markerLabelHeight - Layout.markerLeaderHeight}
       />
       <SweepCursor axis={axis} levels={levels} />
       <TapArea label="Spectrum" axis={axis} height={plotHeight}>
@@ -78,7 +89,7 @@ function Layers({ width, height }: Pick<LayoutRectangle, 'width' | 'height'>): R
       <MarkerLabels axis={axis} top={height - Layout.markerLabelHeight} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {
@@ -89,4 +100,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...Shadows.card,
   },
+  untouchable: { pointerEvents: 'none' },
 });

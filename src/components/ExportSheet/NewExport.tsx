@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MAX_NAME_LENGTH } from '../../services/files/fileNames';
+import { defaultExportName, MAX_NAME_LENGTH } from '../../services/files/fileNames';
 import type { ExportRequest } from '../../store/exportActions';
 import { Choice } from '../Sheet/Choice';
 import { Field } from '../Sheet/Field';
@@ -28,7 +28,7 @@ export function NewExport({ request, hasFineBins, onChange }: Props): ReactEleme
       <Row>
         <Field
           label="File name"
-          value={request.name}
+          value={request.name ?? defaultExportName(new Date())}
           onChangeText={(name) => onChange({ name })}
           maxLength={MAX_NAME_LENGTH}
         />

@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, type ScrollViewProps } from 'react-native';
 import { Layout } from '../../constants/Layout';
-import { usePaints } from '../../hooks/usePaints';
 import { areFinerThanWorkbench } from '../../services/files/csv';
-import { defaultExportName } from '../../services/files/fileNames';
 import { exportCsv, shareExport, type ExportRequest } from '../../store/exportActions';
 import type { ExportRecord } from '../../store/savedState';
 import { useSavedStore } from '../../store/savedStore';
 import { selectHasWholeFrame, useScanStore } from '../../store/scanStore';
-import { closeSheet } from '../../store/sheetStore';
+import { closeSheet } from '../../store/viewStore';
 import { Sheet } from '../Sheet';
 import { Action } from '../Sheet/Action';
 import { FormScroll } from '../Sheet/FormScroll';
@@ -24,7 +22,6 @@ const renderScroll = (props: ScrollViewProps): ReactElement<ScrollViewProps> => 
 
 export function ExportSheet(): ReactElement {
   const [request, setRequest] = useState<ExportRequest>(() => ({
-    name: defaultExportName(new Date()),
     source: useSavedStore.getState().toggles.maxHold ? 'maxhold' : 'trace',
     inWorkbenchSteps: false,
   }));
@@ -34,7 +31,6 @@ export function ExportSheet(): ReactElement {
   const hasFineBins = useScanStore(
     ({ freqsHz }) => freqsHz !== undefined && areFinerThanWorkbench(freqsHz),
   );
-  const paints = usePaints(1);
   const change = (more: Partial<ExportRequest>): void => setRequest((it) => ({ ...it, ...more }));
 
   const run = (): void => {
@@ -43,7 +39,7 @@ export function ExportSheet(): ReactElement {
       inWorkbenchSteps: hasFineBins && request.inWorkbenchSteps,
     });
     if (!record) return;
-    change({ name: defaultExportName(new Date()) });
+    change({ name: undefined });
     setIsSharing(true);
     shareExport(record).finally(() => setIsSharing(false));
   };
@@ -63,19 +59,17 @@ export function ExportSheet(): ReactElement {
   );
   return (
     <Sheet title="Export for Wireless Workbench" actions={actions} onDismiss={closeSheet}>
-      {paints > 0 && (
-        <FlatList
-          data={records}
-          testID="past-exports"
-          renderItem={renderItem}
-          renderScrollComponent={renderScroll}
-          ListHeaderComponent={form}
-          initialNumToRender={3}
-          maxToRenderPerBatch={4}
-          windowSize={3}
-          contentContainerStyle={{ paddingBottom: Layout.gap }}
-        />
-      )}
+      <FlatList
+        data={records}
+        testID="past-exports"
+        renderItem={renderItem}
+        renderScrollComponent={renderScroll}
+        ListHeaderComponent={form}
+        initialNumToRender={3}
+        maxToRenderPerBatch={4}
+        windowSize={3}
+        contentContainerStyle={{ paddingBottom: Layout.gap }}
+      />
     </Sheet>
   );
 }

@@ -5,12 +5,13 @@ import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
 import type { Marker } from '../../services/scan/markers';
+import { peakUnder } from '../../services/scan/snapping';
 import { nearestBin } from '../../services/spectrum/maths/bins';
+import { highestOver } from '../../services/spectrum/maths/statistics';
 import { formatFrequency } from '../../services/units';
 import { moveMarker, removeMarker } from '../../store/markerActions';
 import { useSavedStore } from '../../store/savedStore';
 import { selectLiveBins, useScanStore } from '../../store/scanStore';
-import { shieldFromSecondTap } from '../../store/shieldStore';
 import { aimAt, xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
 import { levelText } from '../Chart/shownLevel';
 
@@ -48,26 +49,26 @@ function labelGesture(
     .runOnJS(true)
     .withTestId(`${id} tap`)
     .maxDistance(10)
-    .onStart(() => {
-      shieldFromSecondTap();
-      removeMarker(id);
-    });
+    .onStart(() => removeMarker(id));
   return Gesture.Exclusive(drag, tap);
 }
 
 /** On its own, so that a frame does not render the gesture around it. */
-function ReadOut({
-  id,
-  freqHz,
-  layer,
-}: Pick<Marker, 'id' | 'freqHz'> & { layer: 'trace' | 'held' }): ReactElement {
+function ReadOut({ marker, layer }: { marker: Marker; layer: 'trace' | 'held' }): ReactElement {
+  const { id, freqHz } = marker;
   const mode = useSavedStore((state) => state.lastConfig.mode);
   const bin = useScanStore(({ freqsHz }) => (freqsHz ? nearestBin(freqsHz, freqHz) : 0));
   const isLive = useScanStore((state) => bin < selectLiveBins(state));
   const level = useCalmScan(({ frame, maxHoldDbm }) => {
-    // A first frame may not have reached the marker yet.
-    const levelDbm = (layer === 'held' ? maxHoldDbm : frame?.smoothDbm)?.[bin];
-    return frame && levelDbm !== undefined ? levelText(levelDbm, frame.noiseFloorDbm, mode) : '…';
+    if (!frame) return '…';
+    const peak = peakUnder(marker, frame);
+    const { first = bin, last = bin } = peak?.signal ?? {};
+    const levelDbm =
+      layer === 'held'
+        ? highestOver(maxHoldDbm ?? [], first, last)
+        : (peak?.levelDbm ?? frame.smoothDbm[bin]);
+    // The sweep may not have reached the marker yet.
+    return Number.isFinite(levelDbm) ? levelText(levelDbm, frame.noiseFloorDbm, mode) : '…';
   });
   const colour = !isLive ? Colors.staleText : layer === 'held' ? Colors.maxHold : Colors.text;
   return (
@@ -78,11 +79,12 @@ function ReadOut({
 }
 
 export const MarkerLabel = memo(function MarkerLabel({
-  marker: { id, freqHz },
+  marker,
   axis,
   left,
   width,
 }: Props): ReactElement {
+  const { id, freqHz } = marker;
   const [isHeld, setIsHeld] = useState(false);
   const showsMaxHold = useSavedStore((state) => state.toggles.maxHold);
   const gesture = useMemo(() => labelGesture(id, axis, setIsHeld), [id, axis]);
@@ -99,12 +101,12 @@ export const MarkerLabel = memo(function MarkerLabel({
         style={[styles.target, { left, width }]}
         testID="marker-label"
       >
-        <View style={[styles.label, isHeld && styles.held]}>
+        <View style={[styles.label, { borderColor: Colors.markers[id] }, isHeld && styles.held]}>
           <Text numberOfLines={1} allowFontScaling={false} style={[styles.text, styles.frequency]}>
             {formatFrequency(freqHz)}
           </Text>
-          <ReadOut id={id} freqHz={freqHz} layer="trace" />
-          {showsMaxHold && <ReadOut id={id} freqHz={freqHz} layer="held" />}
+          <ReadOut marker={marker} layer="trace" />
+          {showsMaxHold && <ReadOut marker={marker} layer="held" />}
         </View>
       </View>
     </GestureDetector>
@@ -118,8 +120,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 6,
-    borderWidth: 1.5,
-    borderColor: Colors.marker,
+    borderWidth: 2.5,
     backgroundColor: Colors.card,
   },
   held: { backgroundColor: Colors.actionTint },

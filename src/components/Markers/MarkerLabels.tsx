@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Layout, OWN_LAYER } from '../../constants/Layout';
 import { useShownMarkers } from '../../hooks/useShownMarkers';
-import { clamp } from '../../services/units';
 import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
 import { spreadLabels } from './labelLayout';
 import { MarkerLabel } from './MarkerLabel';
@@ -14,17 +13,15 @@ interface Props {
 }
 
 const LABEL_WIDTH = 112;
-/** A leader meets its label at least this far from a corner, and rises this much on the way. */
-const CORNER = 12;
-const RISE = 8;
+const RISE = Layout.markerLeaderHeight;
 
-/** From the foot of a marker's line to its label, where the label has had to move aside. */
-function Leader({ from, to }: Record<'from' | 'to', number>): ReactElement | null {
-  if (from === to) return null;
-  const length = Math.hypot(to - from, RISE);
+/** From the foot of a marker's line to the middle of its label. */
+function Leader({ from, to, colour }: { from: number; to: number; colour: string }): ReactElement {
+  const width = Math.hypot(to - from, RISE);
   const transform = [{ rotate: `${Math.atan2(RISE, to - from)}rad` }];
+  const place = { left: (from + to - width) / 2, width, transform };
   return (
-    <View style={[styles.leader, { left: (from + to - length) / 2, width: length, transform }]} />
+    <View style={[styles.leader, place, { backgroundColor: colour }]} testID="marker-leader" />
   );
 }
 
@@ -41,7 +38,8 @@ export const MarkerLabels = memo(function MarkerLabels({ axis, top }: Props): Re
         <Fragment key={marker.id}>
           <Leader
             from={xs[index]}
-            to={clamp(xs[index], lefts[index] + CORNER, lefts[index] + width - CORNER)}
+            to={lefts[index] + width / 2}
+            colour={Colors.markers[marker.id]}
           />
           <MarkerLabel marker={marker} axis={axis} left={lefts[index]} width={width} />
         </Fragment>
@@ -60,9 +58,10 @@ const styles = StyleSheet.create({
   },
   leader: {
     position: 'absolute',
-    top: 1 - RISE / 2,
-    height: 1.5,
-    backgroundColor: Colors.marker,
+    top: -1 - RISE / 2,
+    height: 3.5,
+    borderWidth: 0.75,
+    borderColor: Colors.card,
     pointerEvents: 'none',
   },
 });

@@ -14,16 +14,10 @@ interface Props {
 }
 
 /** Dashed over white, to show on any palette and to let the carrier under it show too. */
-const draw = (d: string): ReactElement => (
+const draw = (d: string, colour: string): ReactElement => (
   <>
     <Path d={d} stroke={Colors.card} strokeDasharray="3 5" strokeWidth={3} />
-    <Path
-      d={d}
-      stroke={Colors.marker}
-      strokeDasharray="3 5"
-      strokeWidth={1.5}
-      testID="marker-lines"
-    />
+    <Path d={d} stroke={colour} strokeDasharray="3 5" strokeWidth={1.5} testID="marker-lines" />
   </>
 );
 
@@ -43,6 +37,7 @@ export const MarkerLines = memo(function MarkerLines({
       height={bottom - top}
       gapFrom={levels.bottomY - top}
       gapTo={waterfallTop - top}
+      colour={Colors.markers[id]}
       draw={draw}
     />
   ));

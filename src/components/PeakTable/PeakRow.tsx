@@ -1,48 +1,50 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
-import type { Confidence } from '../../services/spectrum/peaks/peakTracker';
+import type { Peak } from '../../services/spectrum/peaks/peakTracker';
+import { formatFrequency, formatLevel, formatWidth } from '../../services/units';
 
 interface Props {
-  freqHz: number;
-  frequency: string;
-  levels: string;
-  /** Absent once the signal has gone. */
-  confidence?: Confidence;
+  peak: Peak;
+  isGone: boolean;
   isLive: boolean;
-  onPress: (freqHz: number) => void;
+  onPress: () => void;
 }
 
-export const PeakRow = memo(function PeakRow({
-  freqHz,
-  frequency,
-  levels,
-  confidence,
-  isLive,
-  onPress,
-}: Props): ReactElement {
-  const tone = isLive ? confidence : undefined;
+export function PeakRow({ peak, isGone, isLive, onPress }: Props): ReactElement {
+  const { freqHz, accuracyHz, widthHz, levelDbm, snrDb, confidence } = peak;
+  const tone = isLive && !isGone ? confidence : undefined;
+  const levels = `${formatLevel(levelDbm)} dBm · SNR ${formatLevel(snrDb)} dB`;
   return (
     <Pressable
       role="button"
-      onPress={() => onPress(freqHz)}
+      onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       testID="peak-row"
     >
       <View style={styles.words}>
-        <Text style={[styles.frequency, !tone && styles.dimmed]}>{frequency}</Text>
+        <View style={styles.heading}>
+          <Text style={[styles.frequency, !tone && styles.dimmed]}>
+            {formatFrequency(freqHz, accuracyHz)}
+          </Text>
+          {widthHz !== undefined && (
+            <Text style={styles.levels}>{`${formatWidth(widthHz)} wide`}</Text>
+          )}
+        </View>
         <Text style={[styles.levels, !tone && styles.dimmed]}>{levels}</Text>
       </View>
       <View style={[styles.chip, tone && { backgroundColor: Colors.confidenceTint[tone] }]}>
         <View
           style={[styles.dot, { backgroundColor: tone ? Colors.confidence[tone] : Colors.rule }]}
         />
-        <Text style={[styles.confidence, !tone && styles.dimmed]}>{confidence ?? 'gone'}</Text>
+        <Text style={[styles.confidence, !tone && styles.dimmed]}>
+          {isGone ? 'gone' : confidence}
+        </Text>
       </View>
     </Pressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {
@@ -55,6 +57,12 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: Colors.page },
   words: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: Layout.gap,
+  },
   frequency: { fontSize: FontSizes.body, fontWeight: 'bold', color: Colors.text },
   levels: { fontSize: FontSizes.small, color: Colors.secondaryText, fontVariant: ['tabular-nums'] },
   dimmed: { fontWeight: 'normal', color: Colors.staleText },

@@ -1,28 +1,27 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Layout } from '../../constants/Layout';
-import { useCalmScan } from '../../hooks/useCalmScan';
-import { usePaints } from '../../hooks/usePaints';
-import type { Frame } from '../../services/spectrum/scanProcessor';
-import { formatFrequency, formatLevel, roundFrequency } from '../../services/units';
+import { placeMarker } from '../../store/markerActions';
 import type { PeakOrder } from '../../store/savedState';
+import { useSavedStore } from '../../store/savedStore';
 import { selectLiveBins, useScanStore } from '../../store/scanStore';
+import { Choice } from '../Sheet/Choice';
 import { Note } from '../Sheet/Note';
 import { PeakRow } from './PeakRow';
-import { settledRows, sortedRows, type Row } from './settledRows';
+import { useHeldRows, type HeldRows } from './useHeldRows';
 
 interface Props {
-  /** It orders the rows once, as they first appear. */
-  order: PeakOrder;
-  onMark: (freqHz: number) => void;
+  onMarked: () => void;
 }
 
-const FIRST_ROWS = 5;
+const ORDERS: { value: PeakOrder; label: string }[] = [
+  { value: 'frequency', label: 'Frequency' },
+  { value: 'level', label: 'Level' },
+];
 
-function footnote(frame: Frame | undefined, rows: Row[]): string | undefined {
-  const leftOut = frame
-    ? frame.allPeaks.length - rows.filter(({ goneFor }) => goneFor === 0).length
-    : 0;
+function footnote({ frame, rows }: HeldRows): string | undefined {
+  const leftOut = (frame?.allPeaks.length ?? 0) - rows.filter((it) => it.state === 'on').length;
   if (leftOut > 0)
     return `${leftOut} more ${leftOut === 1 ? 'is' : 'are'} left out. A narrower span lists them.`;
   if (rows.length > 0) return undefined;
@@ -31,42 +30,59 @@ function footnote(frame: Frame | undefined, rows: Row[]): string | undefined {
     : 'No peaks. A signal 6 dB or more above the floor is listed here.';
 }
 
-export function Rows({ order, onMark }: Props): ReactElement {
-  const frame = useCalmScan((state) => state.frame);
+export function Rows({ onMarked }: Props): ReactElement {
+  const { right, bottom } = useSafeAreaInsets();
+  const order = useSavedStore((state) => state.peakOrder ?? 'frequency');
   const liveBins = useScanStore(selectLiveBins);
-  const [shown, setShown] = useState(() => ({ frame, rows: sortedRows(frame, order) }));
-  if (shown.frame !== frame) {
-    const isSameScan = frame && frame.freqsHz === shown.frame?.freqsHz;
-    setShown({
-      frame,
-      rows: isSameScan ? settledRows(shown.rows, frame) : sortedRows(frame, order),
-    });
-  }
-  // What lies under the fold follows a moment after the drawer opens.
-  const rowLimit = usePaints(1) ? Infinity : FIRST_ROWS;
-  const note = footnote(shown.frame, shown.rows);
+  const held = useHeldRows(order);
+  const sort = (peakOrder: PeakOrder): void => {
+    useSavedStore.setState({ peakOrder });
+    held.sort(peakOrder);
+  };
+  const mark = (index: number): void => {
+    placeMarker(held.aimedAt(index).peak);
+    onMarked();
+  };
+  const note = footnote(held);
   return (
-    <>
-      {shown.rows.slice(0, rowLimit).map(({ key, peak, goneFor }) => (
+    <ScrollView
+      onTouchStart={held.hold}
+      onTouchEnd={held.release}
+      onTouchCancel={held.release}
+      onScroll={held.release}
+      scrollEventThrottle={100}
+      contentContainerStyle={{ paddingRight: right, paddingBottom: bottom }}
+      testID="peak-rows"
+    >
+      <View style={styles.line}>
+        <Note>Sort by</Note>
+        <Choice label="Sort by" options={ORDERS} value={order} onChange={sort} />
+      </View>
+      {held.rows.map(({ peak, state }, index) => (
         <PeakRow
-          key={key}
-          freqHz={roundFrequency(peak.freqHz, peak.accuracyHz)}
-          frequency={formatFrequency(peak.freqHz, peak.accuracyHz)}
-          levels={`${formatLevel(peak.levelDbm)} dBm · SNR ${formatLevel(peak.snrDb)} dB`}
-          confidence={goneFor === 0 ? peak.confidence : undefined}
+          // A row is its place, so that a press on it outlasts a tidy.
+          key={index}
+          peak={peak}
+          isGone={state === 'gone'}
           isLive={peak.signal.first < liveBins}
-          onPress={onMark}
+          onPress={() => mark(index)}
         />
       ))}
       {note && (
-        <View style={styles.note}>
+        <View style={styles.line}>
           <Note>{note}</Note>
         </View>
       )}
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: Layout.padding, paddingVertical: Layout.gap },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: Layout.padding,
+    paddingVertical: Layout.gap,
+  },
 });

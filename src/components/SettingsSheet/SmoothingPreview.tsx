@@ -9,10 +9,10 @@ import { evenColumns } from '../Chart/columns';
 import { Note } from '../Sheet/Note';
 import { tracePath } from '../TracePlot/tracePath';
 
-/** Empty while the typed settings are not sound. */
+/** Empty while the typed settings are not valid. */
 type Props = Partial<Smoothing>;
 
-const isSound = (props: Props): props is Smoothing => 'smoothWindow' in props;
+const isValid = (props: Props): props is Smoothing => 'smoothWindow' in props;
 
 const WIDTH = 600;
 const HEIGHT = 72;
@@ -21,13 +21,13 @@ export const SmoothingPreview = memo(function SmoothingPreview(props: Props): Re
   const detections = useCalmScan((state) => state.detections);
   const preview = useMemo(
     () =>
-      isSound(props) && detections.length > 0 ? previewSmoothing(detections, props) : undefined,
+      isValid(props) && detections.length > 0 ? previewSmoothing(detections, props) : undefined,
     [detections, props],
   );
   if (!preview) {
     return (
       <View style={[styles.box, styles.empty]}>
-        <Note>The preview needs a frame and sound settings.</Note>
+        <Note>The preview needs a first frame, and a valid window and bias constant.</Note>
       </View>
     );
   }

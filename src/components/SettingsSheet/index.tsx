@@ -1,10 +1,8 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { usePaints } from '../../hooks/usePaints';
 import { saveConfig, useSavedStore } from '../../store/savedStore';
 import { startNewScan } from '../../store/scanActions';
 import { useScanStore } from '../../store/scanStore';
 import {
-  changeOf,
   draftOf,
   reviewDraft,
   startsNewScan,
@@ -12,7 +10,7 @@ import {
   type Edits,
   type TextField,
 } from '../../store/settingsForm';
-import { closeSheet } from '../../store/sheetStore';
+import { ask, closeQuestion, closeSheet, useViewStore } from '../../store/viewStore';
 import { Sheet } from '../Sheet';
 import { Action } from '../Sheet/Action';
 import { FormScroll } from '../Sheet/FormScroll';
@@ -43,34 +41,32 @@ export function SettingsSheet(): ReactElement {
   const scanned = useScanStore((state) => state.span);
   // Only the edits are held, so that untouched fields follow an analyzer that connects meanwhile.
   const [edits, setEdits] = useState<Edits>({});
-  const [asked, setAsked] = useState<keyof typeof QUESTIONS>();
+  const asked = useViewStore((state) => state.question) as keyof typeof QUESTIONS | undefined;
   const edit = useCallback((change: Edits) => setEdits((it) => withEdit(it, change)), []);
   const measuring = useBiasMeasuring(
     useCallback(
       (measuredConstants) => {
         edit({ measuredConstants });
-        setAsked((it) => (it === 'apply' ? undefined : it));
+        if (useViewStore.getState().question === 'apply') closeQuestion();
       },
       [edit],
     ),
   );
   const form = useMemo(() => {
     const draft = draftOf(saved, edits, scanned);
-    return { draft, edits, edit, review: reviewDraft(draft, saved.lastDevice) };
+    return { draft, edits, edit, review: reviewDraft(draft, edits, saved.lastDevice) };
   }, [saved, scanned, edits, edit]);
 
-  // The frame answers the tap at once, and the sections follow from the top down.
-  const paints = usePaints(3);
-  const { config, errors } = form.review;
+  const { change, errors } = form.review;
   const [firstFault] = Object.keys(errors) as TextField[];
   const isMeasuring = measuring.progress !== undefined;
-  const isNewScan = startsNewScan(edits) || !saved.lastConfig.span;
+  const isNewScan = startsNewScan(edits);
   const apply = (): void => {
     closeSheet();
-    if (config) (isNewScan ? startNewScan : saveConfig)(changeOf(config, edits, saved.lastConfig));
+    if (change) (isNewScan ? startNewScan : saveConfig)(change);
   };
   const dismiss = (): void =>
-    isMeasuring || Object.keys(edits).length > 0 ? setAsked('discard') : closeSheet();
+    isMeasuring || Object.keys(edits).length > 0 ? ask('discard') : closeSheet();
   const note = firstFault ? (
     <Note isError isCompact>{`Check ${LABELS[firstFault].split(' (')[0]}`}</Note>
   ) : (
@@ -82,14 +78,13 @@ export function SettingsSheet(): ReactElement {
       <Action
         label="Apply"
         mode="contained"
-        disabled={!config}
-        onPress={isMeasuring ? () => setAsked('apply') : apply}
+        disabled={!change}
+        onPress={isMeasuring ? () => ask('apply') : apply}
       />
     </>
   );
   const question = asked && {
     ...QUESTIONS[asked],
-    onNo: () => setAsked(undefined),
     onYes: asked === 'apply' ? apply : closeSheet,
   };
   return (
@@ -101,9 +96,9 @@ export function SettingsSheet(): ReactElement {
       question={question}
     >
       <FormScroll>
-        {paints > 0 && <RangeSection form={form} device={saved.lastDevice} />}
-        {paints > 1 && <SmoothingSection form={form} measuring={measuring} />}
-        {paints > 2 && <DisplaySection form={form} />}
+        <RangeSection form={form} device={saved.lastDevice} />
+        <SmoothingSection form={form} measuring={measuring} />
+        <DisplaySection form={form} />
       </FormScroll>
     </Sheet>
   );

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
-import { shielded } from '../../store/shieldStore';
 
 interface Props {
   label: string;
@@ -17,7 +16,7 @@ export function Action({ label, onPress, mode, disabled }: Props): ReactElement 
     <Button
       mode={mode}
       disabled={disabled}
-      onPress={shielded(onPress)}
+      onPress={onPress}
       maxFontSizeMultiplier={CONTROL_FONT_SCALE}
       accessibilityLabel={label}
       style={styles.pill}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Dialog, Text } from 'react-native-paper';
 import { Layout } from '../../constants/Layout';
+import { closeQuestion } from '../../store/viewStore';
 import { Action } from './Action';
 
 export interface QuestionProps {
@@ -9,26 +10,18 @@ export interface QuestionProps {
   text: string;
   noLabel: string;
   yesLabel: string;
-  onNo: () => void;
   onYes: () => void;
 }
 
-export function Question({
-  title,
-  text,
-  noLabel,
-  yesLabel,
-  onNo,
-  onYes,
-}: QuestionProps): ReactElement {
+export function Question({ title, text, noLabel, yesLabel, onYes }: QuestionProps): ReactElement {
   return (
-    <Dialog visible onDismiss={onNo} style={styles.dialog}>
+    <Dialog visible onDismiss={closeQuestion} style={styles.dialog}>
       <Dialog.Title>{title}</Dialog.Title>
       <Dialog.Content>
         <Text>{text}</Text>
       </Dialog.Content>
       <Dialog.Actions>
-        <Action label={noLabel} onPress={onNo} />
+        <Action label={noLabel} onPress={closeQuestion} />
         <Action label={yesLabel} onPress={onYes} />
       </Dialog.Actions>
     </Dialog>

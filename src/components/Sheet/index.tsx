@@ -1,10 +1,20 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
+import { useIsPainted } from '../../hooks/useAfterPaint';
+import { useToastStore } from '../../store/toastStore';
+import { closeQuestion } from '../../store/viewStore';
 import { TapShield } from '../TapShield';
 import { Toast } from '../Toast';
 import { CrampedContext } from './FormScroll';
@@ -12,7 +22,7 @@ import { Question, type QuestionProps } from './Question';
 
 interface Props {
   title: string;
-  /** One line under the title. */
+  /** One line under the title, or at the foot while a toast covers that. */
   note?: ReactNode;
   /** They share the title's row, where a keyboard cannot cover them. */
   actions: ReactNode;
@@ -37,25 +47,32 @@ export function Sheet({
   children,
 }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const isFilled = useIsPainted();
+  const hasToast = useToastStore((state) => state.toasts.length > 0);
   const [isCramped, setIsCramped] = useState(false);
   const clearance = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
   // Android gives Back to the sheet's window alone, so a question on it never hears of it.
-  const dismissTopmost = question?.onNo ?? onDismiss;
+  const dismissTopmost = question ? closeQuestion : onDismiss;
   return (
     <Modal
       isVisible
       animationIn="fadeIn"
       animationInTiming={120}
-      backdropTransitionInTiming={120}
-      backdropColor={Colors.scrim}
-      backdropOpacity={0.5}
+      hasBackdrop={false}
       useNativeDriver={Platform.OS !== 'web'}
       statusBarTranslucent
-      onBackdropPress={dismissTopmost}
       onBackButtonPress={dismissTopmost}
       style={styles.modal}
     >
       <TapShield>
+        {/* The modal's own backdrop would lie outside the shield. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={styles.scrim}
+          testID="scrim"
+        />
         <KeyboardAvoidingView behavior="padding" style={[styles.frame, clearance]}>
           <View
             style={[styles.frame, styles.room]}
@@ -72,7 +89,7 @@ export function Sheet({
                   >
                     {title}
                   </Text>
-                  {note}
+                  {!hasToast && note}
                   {/* Over the title, which is the one place in a sheet that holds no control. */}
                   <View style={styles.toast}>
                     <Toast />
@@ -80,7 +97,8 @@ export function Sheet({
                 </View>
                 {actions}
               </View>
-              <CrampedContext value={isCramped}>{children}</CrampedContext>
+              <CrampedContext value={isCramped}>{isFilled && children}</CrampedContext>
+              {hasToast && note && <View style={styles.footer}>{note}</View>}
             </View>
           </View>
         </KeyboardAvoidingView>
@@ -92,6 +110,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: Colors.scrim },
   frame: { flex: 1, pointerEvents: 'box-none' },
   room: { alignItems: 'center', justifyContent: 'center' },
   card: {
@@ -117,5 +136,6 @@ const styles = StyleSheet.create({
   crampedHeader: { minHeight: Layout.touchTarget },
   words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: Layout.padding },
   title: { fontSize: FontSizes.title, fontWeight: 'bold' },
+  footer: { paddingHorizontal: Layout.padding, paddingVertical: 2, backgroundColor: Colors.page },
   toast: { position: 'absolute', top: 2, left: 2, right: 0, pointerEvents: 'box-none' },
 });

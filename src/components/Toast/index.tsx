@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Snackbar, Text } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
-import { shielded } from '../../store/shieldStore';
 import { dismissToasts, useToastStore } from '../../store/toastStore';
 
 const DURATION_MS = 5000;
+/** Long enough to see a whole UHF frame before deciding. */
+const UNDO_MS = 10_000;
 
 /** Its place is the caller's to choose, so that it covers no control. */
 export function Toast(): ReactElement | null {
@@ -18,16 +19,10 @@ export function Toast(): ReactElement | null {
     <Snackbar
       key={id}
       visible
-      duration={DURATION_MS}
-      action={
-        action && {
-          ...action,
-          onPress: shielded(action.onPress),
-          maxFontSizeMultiplier: CONTROL_FONT_SCALE,
-        }
-      }
+      duration={action?.label === 'Undo' ? UNDO_MS : DURATION_MS}
+      action={action && { ...action, maxFontSizeMultiplier: CONTROL_FONT_SCALE }}
       onDismiss={dismiss}
-      onIconPress={shielded(dismiss)}
+      onIconPress={dismiss}
       iconAccessibilityLabel="Dismiss"
       wrapperStyle={styles.wrapper}
       style={styles.bar}
@@ -41,7 +36,7 @@ export function Toast(): ReactElement | null {
           color={isProblem ? Colors.toastProblem : Colors.toastDone}
           size={22}
         />
-        <Text maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.text}>
+        <Text numberOfLines={2} maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.text}>
           {text}
         </Text>
       </View>
@@ -52,7 +47,7 @@ export function Toast(): ReactElement | null {
 const styles = StyleSheet.create({
   wrapper: { position: 'relative', maxWidth: 600, paddingBottom: 0, paddingHorizontal: 0 },
   bar: { margin: 0 },
-  content: { justifyContent: 'center', marginVertical: 4, marginLeft: Layout.gap },
+  content: { minWidth: 0, justifyContent: 'center', marginVertical: 4, marginLeft: Layout.gap },
   message: { flexDirection: 'row', alignItems: 'center', gap: Layout.gap },
   text: { flex: 1, fontSize: FontSizes.small, color: Colors.onHeader },
 });

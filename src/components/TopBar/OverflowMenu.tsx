@@ -1,7 +1,7 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Menu } from 'react-native-paper';
 import { useBack } from '../../hooks/useBack';
-import { shieldFromSecondTap } from '../../store/shieldStore';
+import { useViewStore } from '../../store/viewStore';
 import { BarButton } from './BarButton';
 import type { Control } from './controls';
 
@@ -11,11 +11,14 @@ interface Props {
   anchor: { x: number; y: number };
 }
 
-function OpenMenu({ controls, anchor, onClose }: Props & { onClose: () => void }): ReactElement {
+const open = (): void => useViewStore.setState({ isMenuOpen: true });
+const close = (): void => useViewStore.setState({ isMenuOpen: false });
+
+function OpenMenu({ controls, anchor }: Props): ReactElement {
   // Paper's menu closes on Back too, but lets the press go on to close the app.
-  useBack(onClose);
+  useBack(close);
   return (
-    <Menu visible anchor={anchor} onDismiss={onClose}>
+    <Menu visible anchor={anchor} onDismiss={close}>
       {controls.map(({ label, icon, onPress, isOn, isDisabled }) => (
         <Menu.Item
           key={label}
@@ -28,7 +31,7 @@ function OpenMenu({ controls, anchor, onClose }: Props & { onClose: () => void }
           }
           disabled={isDisabled}
           onPress={() => {
-            onClose();
+            close();
             onPress();
           }}
         />
@@ -38,16 +41,13 @@ function OpenMenu({ controls, anchor, onClose }: Props & { onClose: () => void }
 }
 
 export function OverflowMenu(props: Props): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const show = useCallback((isShown: boolean) => {
-    shieldFromSecondTap();
-    setIsOpen(isShown);
-  }, []);
-  const close = useCallback(() => show(false), [show]);
+  const isOpen = useViewStore((state) => state.isMenuOpen);
+  // A wider window does away with the menu, open or not.
+  useEffect(() => close, []);
   return (
     <>
-      <BarButton label="More" icon="dots-vertical" onPress={() => show(true)} />
-      {isOpen && <OpenMenu {...props} onClose={close} />}
+      <BarButton label="More" icon="dots-vertical" onPress={open} />
+      {isOpen && <OpenMenu {...props} />}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { playOrPause } from '../../store/scanActions';
 import type { Toggle } from '../../store/savedState';
 import { flipMode, flipToggle, useSavedStore } from '../../store/savedStore';
 import { selectHasWholeFrame, selectIsConnected, useScanStore } from '../../store/scanStore';
-import { openSheet } from '../../store/sheetStore';
+import { openSheet } from '../../store/viewStore';
 
 export interface Control {
   label: string;

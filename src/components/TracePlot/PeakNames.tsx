@@ -67,7 +67,7 @@ export const PeakNames = memo(function PeakNames({ axis, levels }: Props): React
     })),
   ];
   const names = flags
-    .filter(({ peak }) => peak.confidence !== 'low')
+    .filter(({ peak, count }) => count === 1 && peak.confidence !== 'low')
     .flatMap((flag) => {
       const { id, freqHz, accuracyHz } = flag.peak;
       const text = formatDigits(freqHz, accuracyHz);

@@ -11,7 +11,7 @@ interface Props {
   levels: LevelAxis;
 }
 
-const draw = (d: string): ReactElement => <Path d={d} stroke={Colors.cursor} />;
+const draw = (d: string, colour: string): ReactElement => <Path d={d} stroke={colour} />;
 
 /** Where the sweep is, on a scan of several sub-bands. */
 export function SweepCursor({ axis, levels }: Props): ReactElement | null {
@@ -31,6 +31,7 @@ export function SweepCursor({ axis, levels }: Props): ReactElement | null {
       x={x}
       top={levels.topY}
       height={levels.bottomY - levels.topY}
+      colour={Colors.cursor}
       draw={draw}
     />
   );

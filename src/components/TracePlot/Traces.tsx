@@ -9,7 +9,8 @@ import { selectLiveBins, useScanStore } from '../../store/scanStore';
 import { MemoPath } from '../Chart/Cells';
 import { columnsOf } from '../Chart/columns';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
-import { placeFlags, type Flag } from './annotations';
+import { Label } from '../Chart/Label';
+import { FLAG, placeFlags, type Flag } from './annotations';
 import type { LevelAxis } from './levelAxis';
 import { plotOf } from './plotOf';
 import { tracePath } from './tracePath';
@@ -33,7 +34,7 @@ const line = (d: string, colour: string, testID: string): ReactElement => (
 );
 
 const flagPath = ({ left, top, width, height }: Flag): string =>
-  `M${(left + width / 2).toFixed(1)} ${top + height}l${-width / 2} ${-height}h${width}z`;
+  `M${(left + width / 2).toFixed(1)} ${top + height}l${-FLAG.width / 2} ${-FLAG.height}h${FLAG.width}z`;
 
 /** All that each sweep changes, in one Svg. What has not been measured since a break is grey. */
 export const Traces = memo(function Traces({ axis, levels }: Props): ReactElement | null {
@@ -63,7 +64,7 @@ export const Traces = memo(function Traces({ axis, levels }: Props): ReactElemen
   );
   return (
     <View style={styles.layer}>
-      <Svg width={axis.width} height={levels.bottomY + 1}>
+      <Svg width={axis.width} height={levels.bottomY + 1} testID="traces">
         {maxHoldDbm &&
           line(path(maxHoldDbm), isStale ? Colors.staleMaxHold : Colors.maxHold, 'max-hold')}
         {liveBins < smoothDbm.length &&
@@ -86,6 +87,19 @@ export const Traces = memo(function Traces({ axis, levels }: Props): ReactElemen
             ),
           )}
         {flags.some(isOld) && flagLayer('old', Colors.stale, flags.filter(isOld))}
+        {flags
+          .filter(({ count }) => count > 1)
+          .map(({ peak, count, left, top, width }) => (
+            <Label
+              key={peak.id}
+              x={left + width / 2}
+              y={top + 9}
+              anchor="middle"
+              color={Colors.text}
+            >
+              {String(count)}
+            </Label>
+          ))}
       </Svg>
     </View>
   );

@@ -8,8 +8,11 @@ export interface Box {
   height: number;
 }
 
+/** Its box holds the flag and, over that, any count. */
 export interface Flag extends Box {
+  /** The strongest of those that it stands for. */
   peak: Peak;
+  count: number;
 }
 
 export interface Plot {
@@ -19,8 +22,9 @@ export interface Plot {
   yOf(levelDbm: number): number;
 }
 
-const FLAG = { width: 9, height: 7, rise: 3 };
-const MAX_STACKED_FLAGS = 4;
+export const FLAG = { width: 9, height: 7, rise: 3 };
+/** Room for two digits. */
+const COUNT = { width: 13, height: 11 };
 
 function overlap(a: Box, b: Box): boolean {
   return (
@@ -31,21 +35,20 @@ function overlap(a: Box, b: Box): boolean {
   );
 }
 
-/** A flag over each peak, strongest first. One that would cover another goes above it, if there is room. */
+/** A flag over each peak, strongest first. Peaks too close for their own share one, with a count. */
 export function placeFlags(peaks: readonly Peak[], plot: Plot): Flag[] {
-  const { width, height, rise } = FLAG;
-  const flags: Flag[] = [];
+  const groups: { peak: Peak; x: number; count: number }[] = [];
   for (const peak of [...peaks].sort((a, b) => b.levelDbm - a.levelDbm)) {
-    const left = plot.xOf(peak.freqHz) - width / 2;
-    const lowest = Math.max(plot.topY, Math.round(plot.yOf(peak.levelDbm)) - rise - height);
-    for (let step = 0; step < MAX_STACKED_FLAGS; step++) {
-      const flag = { peak, left, top: lowest - step * (height + 1), width, height };
-      if (flag.top < plot.topY || flags.some((other) => overlap(flag, other))) continue;
-      flags.push(flag);
-      break;
-    }
+    const x = plot.xOf(peak.freqHz);
+    const group = groups.find((it) => Math.abs(it.x - x) < COUNT.width);
+    if (group) group.count++;
+    else groups.push({ peak, x, count: 1 });
   }
-  return flags;
+  return groups.map(({ peak, x, count }) => {
+    const height = FLAG.height + (count > 1 ? COUNT.height : 0);
+    const top = Math.max(plot.topY, Math.round(plot.yOf(peak.levelDbm)) - FLAG.rise - height);
+    return { peak, count, left: x - COUNT.width / 2, top, width: COUNT.width, height };
+  });
 }
 
 /** A place for a name over or beside its flag that is clear of the obstacles and of the traces, if any is. */

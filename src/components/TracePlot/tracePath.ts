@@ -1,3 +1,4 @@
+import { UNSWEPT } from '../../services/spectrum/history/maxHold';
 import type { Columns } from '../Chart/columns';
 
 /** Turning a fraction into text is slow, and a plot has few enough of them to keep. */
@@ -17,7 +18,7 @@ export function tracePath(
   toY: (level: number) => number,
 ): string {
   const y = (bin: number): string => toTenths(toY(levels[bin]));
-  let path = '';
+  let [path, pen] = ['', 'M'];
   for (let column = 0; firstBins[column] < levels.length; column++) {
     let highest = firstBins[column];
     let lowest = highest;
@@ -25,8 +26,14 @@ export function tracePath(
       if (levels[bin] > levels[highest]) highest = bin;
       if (levels[bin] < levels[lowest]) lowest = bin;
     }
-    path += `${column === 0 ? 'M' : 'L'}${toTenths(centres[column])} ${y(Math.min(highest, lowest))}`;
+    if (levels[lowest] === UNSWEPT) lowest = highest;
+    if (levels[highest] === UNSWEPT) {
+      pen = 'M';
+      continue;
+    }
+    path += `${pen}${toTenths(centres[column])} ${y(Math.min(highest, lowest))}`;
     if (highest !== lowest) path += `V${y(Math.max(highest, lowest))}`;
+    pen = 'L';
   }
   return path;
 }

@@ -5,7 +5,14 @@ import { Colors } from '../../constants/Colors';
 import { OWN_LAYER } from '../../constants/Layout';
 import type { WaterfallHistory } from '../../services/spectrum/history/waterfall';
 import { Cells } from '../Chart/Cells';
-import { breakLines, LINES_PER_STRIP, pixelsOf, stripPaths, type Geometry } from './geometry';
+import {
+  breakLines,
+  LINES_PER_STRIP,
+  lowestLineOf,
+  pixelsOf,
+  stripPaths,
+  type Geometry,
+} from './geometry';
 
 interface Props {
   history: WaterfallHistory;
@@ -25,7 +32,7 @@ export const Strip = memo(function Strip(props: Props): ReactElement {
   const { history, geometry, palette, colourOfStep, strip, origin } = props;
   const { widthPixels, pixelsPerDp } = geometry;
   const top = pixelsOf(geometry, (strip + 1) * LINES_PER_STRIP);
-  const heightPixels = top - pixelsOf(geometry, strip * LINES_PER_STRIP);
+  const heightPixels = top - pixelsOf(geometry, lowestLineOf(strip));
   // Layout rounds to its own grid, so the exact pixels come from transforms alone.
   const transform = [{ translateY: (origin - top) / pixelsPerDp }];
   return (

@@ -39,7 +39,8 @@ export function Strips({ axis, height, palette, window, depth }: Props): ReactEl
   const translateY = (pixelsOf(geometry, lines) - origin) / geometry.pixelsPerDp;
   const rowsPerStrip = LINES_PER_STRIP * geometry.rowsPerLine;
   return (
-    <View style={{ height, opacity: isGreyed ? STALE_OPACITY : 1 }}>
+    // Android flattens an opaque view, so greying would move every strip and drop its bitmap.
+    <View collapsable={false} style={{ height, opacity: isGreyed ? STALE_OPACITY : 1 }}>
       <View style={[OWN_LAYER, { height, transform: [{ translateY }] }]} testID="strips">
         {Array.from({ length: count }, (_, index) => oldest + index).map((strip) => (
           <Strip

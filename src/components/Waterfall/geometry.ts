@@ -89,6 +89,9 @@ export function coloursOfSteps({ ampTopDbm, ampBottomDbm }: AmplitudeWindow): Ui
   });
 }
 
+/** A strip repeats the top line of the one under it, so that no seam can open between them. */
+export const lowestLineOf = (strip: number): number => Math.max(0, strip * LINES_PER_STRIP - 1);
+
 /** One strip's cells, newest line on top. */
 export function stripPaths(
   history: WaterfallHistory,
@@ -100,7 +103,7 @@ export function stripPaths(
   const { firstBins } = columns;
   const endLine = (strip + 1) * LINES_PER_STRIP;
   const paths = new CellPaths(columns.edges);
-  for (let line = strip * LINES_PER_STRIP; line < endLine; line++) {
+  for (let line = lowestLineOf(strip); line < endLine; line++) {
     let colours: Uint8Array | undefined;
     for (let number = line * rowsPerLine; number < (line + 1) * rowsPerLine; number++) {
       const levels = history.row(number)?.levels;

@@ -1,9 +1,8 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
-import { Layout } from '../../constants/Layout';
 import { Palettes } from '../../constants/Palettes';
-import { useAfterPaint } from '../../hooks/usePaints';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import { useSavedStore } from '../../store/savedStore';
 import type { FrequencyAxis } from '../Chart/frequencyAxis';
@@ -25,12 +24,7 @@ export const Waterfall = memo(function Waterfall({ axis, window, height }: Props
   return (
     <View style={{ height }}>
       <Key {...look} height={height} />
-      <TapArea
-        label="Waterfall"
-        axis={axis}
-        height={height}
-        labelsFromY={height - Layout.markerLabelHeight}
-      >
+      <TapArea label="Waterfall" axis={axis} height={height}>
         <View style={styles.ground}>
           <Strips axis={axis} height={height} {...look} />
         </View>

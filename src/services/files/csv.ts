@@ -33,7 +33,7 @@ export function toWorkbenchCsv({ freqsHz, levelsDbm }: Lines): string {
 
 /** What a file's own lines say of it. */
 export function describeCsv(csv: string): Span & { points: number } {
-  const lines = csv.match(/^\d+\.\d+(?=,)/gm) ?? [];
+  const lines = csv.match(/^\d{1,6}\.\d+(?=,)/gm) ?? [];
   const hz = (mhz = '0'): number => Math.round(Number(mhz) * MHZ);
   return { startHz: hz(lines[0]), stopHz: hz(lines.at(-1)), points: lines.length };
 }

@@ -1,11 +1,9 @@
-import { Allow, parse } from 'partial-json';
 import { unusedName } from './fileNames';
 import type { Folder } from './folder.types';
 
+/** Its `json` is undefined if the file is not whole. */
 export interface Stored {
   json: unknown;
-  /** False when only its beginning could be made out. */
-  isWhole: boolean;
 }
 
 const READ_TRIES = 3;
@@ -21,7 +19,7 @@ export class KeyValueFile {
   read(key: string): Stored | undefined {
     const [current, next] = namesOf(key);
     const newer = this.load(next);
-    return newer?.isWhole ? newer : this.load(current);
+    return newer?.json ? newer : this.load(current);
   }
 
   write(key: string, value: unknown): void {
@@ -32,7 +30,7 @@ export class KeyValueFile {
       folder.move(next, current);
     };
     // If the last write failed at its end, `next` holds the newest whole value.
-    if (this.load(next)?.isWhole) promote();
+    if (this.load(next)?.json) promote();
     folder.write(next, JSON.stringify(value));
     promote();
   }
@@ -51,7 +49,7 @@ export class KeyValueFile {
 
   private load(name: string, tries = READ_TRIES): Stored | undefined {
     try {
-      return this.folder.exists(name) ? salvage(this.folder.read(name)) : undefined;
+      return this.folder.exists(name) ? parsed(this.folder.read(name)) : undefined;
     } catch (error) {
       if (tries === 1) throw error;
       return this.load(name, tries - 1);
@@ -63,12 +61,10 @@ function namesOf(key: string): [current: string, next: string] {
   return [`${key}.json`, `${key}.next.json`];
 }
 
-function salvage(text: string): Stored {
+function parsed(text: string): Stored {
   try {
-    return { json: JSON.parse(text), isWhole: true };
+    return { json: JSON.parse(text) };
   } catch {
-    // A number or a word that was cut is left out, since it would be a wrong value.
-    const json: unknown = text.startsWith('{') ? parse(text, Allow.OBJ | Allow.ARR) : undefined;
-    return { json, isWhole: false };
+    return { json: undefined };
   }
 }

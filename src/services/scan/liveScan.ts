@@ -6,7 +6,8 @@ import type { Clock } from '../clock';
 import type { SerialPort } from '../serial/serialPort';
 import { isSameSpan, type Span } from '../units';
 import { markersWithin, type Markers } from './markers';
-import { Measurement, type Results, type ScanSettings, type Undo } from './measurement';
+import type { Layer } from './heldLayers';
+import { areSameSettings, Measurement, type Results, type ScanSettings } from './measurement';
 
 export interface ScanSnapshot extends Results, LinkStatus {}
 
@@ -16,10 +17,20 @@ export interface ScanListener {
   onDevice(device: DeviceInfo, span: Span): void;
   /** More than 50 malformed lines in 10 s. */
   onFlood(): void;
+  /** An analyzer began a scan in place of a long one. */
+  onSetAside(undo: ScanUndo): void;
 }
 
-/** Is told that a long scan gave way to a new one, and how to bring it back. */
-export type OnSetAside = (settings: ScanSettings, undo: Undo) => void;
+export interface Undo {
+  run(): void;
+  /** False for good once it would do nothing. */
+  canRun(): boolean;
+}
+
+/** Brings a long scan back, with the settings that it ran under. */
+export interface ScanUndo extends Undo {
+  settings: ScanSettings;
+}
 
 export const NO_SCAN: ScanSnapshot = {
   connection: 'disconnected',
@@ -31,19 +42,18 @@ export const NO_SCAN: ScanSnapshot = {
 };
 
 const WORTH_AN_UNDO_MS = 30_000;
+const MAX_SCANS = 5;
 
-const analyzerOf = ({ model, module, firmware }: DeviceInfo): string =>
-  [model, module, firmware].join();
+const analyzerOf = (device?: DeviceInfo): string =>
+  [device?.model, device?.module, device?.firmware].join();
 
 /** The one owner of the live scan: the link, and what has been measured through it. */
 export class LiveScan {
   readonly link: AnalyzerLink;
   private status: LinkStatus = { connection: 'disconnected', isUnstable: false };
-  private current?: Measurement;
-  /** Each analyzer's scan since the last restart, which resumes when that analyzer is back. */
-  private readonly byAnalyzer = new Map<string, Measurement>();
-  /** Present while a restart waits for an analyzer, and the frozen scan stays up. */
-  private dueRestart?: OnSetAside;
+  /** The scan on screen, and then those set aside, for an Undo or for an analyzer that returns. */
+  private scans: Measurement[] = [];
+  private lastId = 0;
 
   constructor(
     port: SerialPort,
@@ -68,27 +78,40 @@ export class LiveScan {
     return { ...NO_SCAN, ...this.current?.results, ...this.status };
   }
 
-  /** Starts a new scan: now, or as soon as there is an analyzer to run it on. */
-  restart(settings: ScanSettings, onSetAside: OnSetAside): void {
-    const { span = this.current?.span } = settings;
-    const { connection } = this.status;
-    const hasAnalyzer = isRunning(connection) || connection === 'paused';
-    this.settings = settings;
-    this.byAnalyzer.clear();
-    if (span && (hasAnalyzer || !this.current?.results.frame)) {
-      this.replace(this.newMeasurement(span), onSetAside);
-    } else {
-      this.dueRestart = onSetAside;
-    }
-    this.link.restartScan(settings);
+  /** False while new settings wait for an analyzer, and a frozen scan stays up. */
+  get showsItsSettings(): boolean {
+    return !this.current || areSameSettings(this.current.settings, this.settings);
   }
 
-  reset(layer: 'maxHold' | 'density'): Undo {
-    const undo = layer === 'maxHold' ? this.current?.resetMaxHold() : this.current?.resetDensity();
+  /** Starts a new scan: now, or as soon as there is an analyzer to run it on. */
+  restart(settings: ScanSettings): ScanUndo | undefined {
+    const { current } = this;
+    const { connection } = this.status;
+    const hasAnalyzer = isRunning(connection) || connection === 'paused';
+    // The span that was asked for may be out of the analyzer's reach, and then stays so.
+    const span =
+      current && isSameSpan(current.settings.span, settings.span) ? current.span : settings.span;
+    this.settings = settings;
+    let undo: ScanUndo | undefined;
+    if (span && (hasAnalyzer || !current?.results.frame)) {
+      this.show(this.newScan(span));
+      undo = this.undoTo(current);
+    }
+    this.link.restartScan(settings);
     this.publish();
-    return () => {
-      undo?.();
-      this.publish();
+    return undo;
+  }
+
+  reset(layer: Layer): Undo {
+    const { current } = this;
+    const undo = current?.layers?.reset(layer);
+    this.publish();
+    return {
+      run: () => {
+        undo?.();
+        this.publish();
+      },
+      canRun: () => undo !== undefined && this.current === current,
     };
   }
 
@@ -97,43 +120,78 @@ export class LiveScan {
     this.publish();
   }
 
-  private newMeasurement(span: Span): Measurement {
+  private get current(): Measurement | undefined {
+    return this.scans[0];
+  }
+
+  private newScan(span: Span): Measurement {
     const markers = markersWithin(this.current?.markers ?? [], span);
-    return new Measurement(this.settings, span, markers, this.clock.now());
+    return new Measurement(++this.lastId, this.settings, span, markers, this.clock.now());
   }
 
-  private replace(next: Measurement, onSetAside: OnSetAside): void {
-    const before = this.current;
-    before?.interrupt(true);
-    this.current = next;
-    this.dueRestart = undefined;
-    this.publish();
-    if (!before?.results.frame || this.clock.now() - before.startedAt < WORTH_AN_UNDO_MS) return;
-    onSetAside(before.settings, () => {
-      this.settings = before.settings;
-      this.replace(before, onSetAside);
-      this.link.restartScan({ ...before.settings, module: before.device?.module });
-    });
+  /** Of the others, it keeps each analyzer's latest, and the long ones. */
+  private show(scan: Measurement): void {
+    const { current } = this;
+    if (current && current !== scan) {
+      current.isLong =
+        current.results.frame !== undefined &&
+        this.clock.now() - current.startedAt >= WORTH_AN_UNDO_MS;
+      current.wasPaused = this.status.connection === 'paused';
+    }
+    current?.interrupt(true);
+    const others = this.scans.filter((it) => it !== scan);
+    const kept = others.filter((it) => it.isLong || (it.device && it === this.latestOn(it.device)));
+    this.scans = [scan, ...kept].slice(0, MAX_SCANS);
   }
 
-  /** The same analyzer on the same span resumes its scan. Anything else starts a new one. */
+  private latestOn(device: DeviceInfo): Measurement | undefined {
+    return this.scans.find((it) => analyzerOf(it.device) === analyzerOf(device));
+  }
+
+  /** There is a way back if a long scan, on any analyzer, ran under the settings of the one just left. */
+  private undoTo(left?: Measurement): ScanUndo | undefined {
+    const isWorthIt = (it: Measurement): boolean =>
+      it.isLong && areSameSettings(it.settings, left?.settings);
+    const scan = this.scans.slice(1).find(isWorthIt);
+    if (!scan) return undefined;
+    return {
+      settings: scan.settings,
+      canRun: () => this.scans.indexOf(scan) > 0,
+      run: () => {
+        const { current } = this;
+        this.settings = scan.settings;
+        this.show(scan);
+        this.link.restartScan({ ...scan.settings, module: scan.device?.module });
+        if (scan.wasPaused) this.link.pause();
+        this.publish();
+        this.offer(this.undoTo(current));
+      },
+    };
+  }
+
+  private offer(undo?: ScanUndo): void {
+    if (undo) this.listener.onSetAside(undo);
+  }
+
+  /** An analyzer resumes its latest scan if the settings are still the same, or else starts anew. */
   private begin(device: DeviceInfo, span: Span, freqsHz: Float64Array): void {
     if (!this.settings.span) {
       this.settings = { ...this.settings, span, module: device.otherModule && device.module };
     }
-    if (this.dueRestart) this.replace(this.newMeasurement(span), this.dueRestart);
-
-    const analyzer = analyzerOf(device);
-    const isOwn = (it?: Measurement): boolean =>
-      it !== undefined && analyzerOf(it.device ?? device) === analyzer && isSameSpan(it.span, span);
-    const known = [this.current, this.byAnalyzer.get(analyzer)];
-    this.current?.interrupt(true);
-    const measurement = (this.current = known.find(isOwn) ?? this.newMeasurement(span));
-    this.byAnalyzer.set(analyzer, measurement);
-    measurement.device = device;
-    measurement.useGrid(freqsHz);
+    const { current } = this;
+    const own = current && !current.device ? current : this.latestOn(device);
+    const fits = own && isSameSpan(own.span, span) && areSameSettings(own.settings, this.settings);
+    const scan = fits ? own : this.newScan(span);
+    scan.device = device;
+    this.show(scan);
+    scan.useGrid(freqsHz);
     this.listener.onDevice(device, span);
     this.publish();
+    // Another analyzer under the same settings takes nothing away: the first resumes when it is back.
+    const left = [own, current].find(
+      (it) => it?.isLong && !areSameSettings(it.settings, this.settings),
+    );
+    if (!fits) this.offer(this.undoTo(left));
   }
 
   private take(update: ScanUpdate): void {

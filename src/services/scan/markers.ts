@@ -1,10 +1,14 @@
 import { nearestBin } from '../spectrum/maths/bins';
 import type { Span } from '../units';
 
-/** It keeps the frequency that the user chose. Its level is read from each frame's nearest bin. */
-export interface Marker {
-  id: string;
+/** A frequency that the user chose. One on a peak reads that peak, and any other its nearest bin. */
+export interface Place {
   freqHz: number;
+  isOnPeak: boolean;
+}
+
+export interface Marker extends Place {
+  id: string;
   createdAt: number;
 }
 
@@ -21,24 +25,24 @@ function markerOnBin(markers: Markers, freqHz: number, freqsHz: Float64Array): M
 /** A fifth replaces the oldest. */
 export function withMarker(
   markers: Markers,
-  freqHz: number,
+  place: Place,
   freqsHz: Float64Array,
   now: number,
 ): Markers {
-  if (markerOnBin(markers, freqHz, freqsHz)) return markers;
+  if (markerOnBin(markers, place.freqHz, freqsHz)) return markers;
   const kept = markers.slice(1 - MARKER_IDS.length);
   const [id] = MARKER_IDS.filter((free) => kept.every((marker) => marker.id !== free));
-  return [...kept, { id, freqHz, createdAt: now }];
+  return [...kept, { ...place, id, createdAt: now }];
 }
 
 export function withMarkerMoved(
   markers: Markers,
   id: string,
-  freqHz: number,
+  place: Place,
   freqsHz: Float64Array,
 ): Markers {
-  if (markerOnBin(markers, freqHz, freqsHz)) return markers;
-  return markers.map((marker) => (marker.id === id ? { ...marker, freqHz } : marker));
+  if (markerOnBin(markers, place.freqHz, freqsHz)) return markers;
+  return markers.map((marker) => (marker.id === id ? { ...marker, ...place } : marker));
 }
 
 export function markersWithin(markers: Markers, { startHz, stopHz }: Span): Markers {

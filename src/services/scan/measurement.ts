@@ -2,24 +2,37 @@ import type { DeviceInfo } from '../analyzer/device';
 import type { Conditions, ScanUpdate } from '../analyzer/scan';
 import type { ScanRequest } from '../analyzer/session';
 import { nearestBin, regrid } from '../spectrum/maths/bins';
-import { Density } from '../spectrum/history/density';
-import { holdMaximum } from '../spectrum/history/maxHold';
+import type { Density } from '../spectrum/history/density';
 import { framesToSurvey } from '../spectrum/survey/noiseSurvey';
 import { ScanProcessor, type Frame } from '../spectrum/scanProcessor';
 import type { Detection } from '../spectrum/detect/detector';
 import type { Smoothing } from '../spectrum/trace/smoothing';
 import { WaterfallHistory } from '../spectrum/history/waterfall';
-import type { Span } from '../units';
+import { isSameSpan, type Span } from '../units';
 import { FrameTimer } from './frameTimer';
+import { HeldLayers } from './heldLayers';
 import type { Markers } from './markers';
 
 /** All that decides what is measured. How it is shown is no part of it. */
 export interface ScanSettings extends ScanRequest, Smoothing {}
 
-export type Undo = () => void;
+const MEASURED_WITH = [
+  'fineResolution',
+  'smoothWindow',
+  'biasConstant',
+  'keepNarrowSignals',
+  'steadyFloor',
+] as const;
+
+/** The module is left out: it tells analyzers apart. */
+export function areSameSettings(a: ScanSettings, b?: ScanSettings): boolean {
+  return isSameSpan(a.span, b?.span) && MEASURED_WITH.every((name) => a[name] === b?.[name]);
+}
 
 /** What a measurement holds at one moment. */
 export interface Results {
+  /** Tells one scan from another. */
+  scanId?: number;
   span?: Span;
   /** The scan's grid of bins, known once it has begun on an analyzer. */
   freqsHz?: Float64Array;
@@ -32,6 +45,7 @@ export interface Results {
   conditions?: Conditions;
   /** How long a frame has lately taken. */
   frameMs?: number;
+  /** Until a sweep has passed over all of it, it has gaps. */
   maxHoldDbm?: Float32Array;
   /** These two grow in place, with `wholeFrames`. */
   density?: Density;
@@ -45,20 +59,21 @@ export interface Results {
 export class Measurement {
   /** What it runs on, once it has begun. */
   device?: DeviceInfo;
+  layers?: HeldLayers;
+  /** As they were when it last gave way to another scan. */
+  isLong = false;
+  wasPaused = false;
   private processor?: ScanProcessor;
   private frame?: Frame;
   private sweptBins?: number;
   private liveBins = 0;
   private conditions?: Conditions;
   private readonly frameTimer = new FrameTimer();
-  /** Over whole frames, and over those and the frame under way. */
-  private heldDbm?: Float32Array;
-  private maxHoldDbm?: Float32Array;
-  private density?: Density;
   private detections: readonly Detection[] = [];
   private readonly waterfall = new WaterfallHistory();
 
   constructor(
+    readonly id: number,
     readonly settings: ScanSettings,
     readonly span: Span,
     public markers: Markers,
@@ -66,9 +81,11 @@ export class Measurement {
   ) {}
 
   get results(): Results {
-    const { span, frame, sweptBins, conditions, maxHoldDbm, density, waterfall } = this;
+    const { span, frame, sweptBins, conditions, waterfall } = this;
     return {
-      ...{ span, frame, sweptBins, conditions, maxHoldDbm, density, waterfall },
+      ...{ scanId: this.id, span, frame, sweptBins, conditions, waterfall },
+      maxHoldDbm: this.layers?.maxHoldDbm,
+      density: this.layers?.density,
       freqsHz: this.processor?.freqsHz,
       liveBins: this.liveBins,
       wholeFrames: waterfall.total,
@@ -82,7 +99,8 @@ export class Measurement {
   useGrid(freqsHz: Float64Array): ScanProcessor {
     const { processor } = this;
     if (processor && (processor.freqsHz === freqsHz || this.waterfall.total > 0)) return processor;
-    this.frame = this.heldDbm = this.maxHoldDbm = undefined;
+    this.frame = undefined;
+    this.layers = new HeldLayers(freqsHz.length);
     return (this.processor = new ScanProcessor(freqsHz, this.settings));
   }
 
@@ -94,46 +112,28 @@ export class Measurement {
     this.conditions = update.conditions;
     this.liveBins = Math.max(this.liveBins, rawDbm.length);
     this.frameTimer.time(update.completedAt, update.progress);
-    if (update.progress < 1) {
-      if (rawDbm.length === 0) return;
-      const fromBin = nearestBin(freqsHz, update.freqsHz[update.fromBin]);
-      this.frame = processor.process(rawDbm, Math.min(fromBin, rawDbm.length - 1)).frame;
-      this.sweptBins = rawDbm.length;
-      this.maxHoldDbm = holdMaximum(this.heldDbm, this.frame.smoothDbm);
-      return;
-    }
-    const { frame, detection } = processor.process(rawDbm);
-    const { smoothDbm } = (this.frame = frame);
+    if (rawDbm.length === 0) return;
+
+    const isWhole = update.progress === 1;
+    const fromBin = Math.min(
+      nearestBin(freqsHz, update.freqsHz[update.fromBin]),
+      rawDbm.length - 1,
+    );
+    const { frame, detection } = processor.process(rawDbm, isWhole ? undefined : fromBin);
+    this.frame = frame;
+    this.sweptBins = !isWhole ? rawDbm.length : fromBin > 0 ? 0 : undefined;
+    this.layers?.take(frame.smoothDbm, update.fromBin, rawDbm.length, isWhole);
+    if (!isWhole) return;
     this.detections = [...this.detections.slice(1 - framesToSurvey(freqsHz.length)), detection];
-    this.sweptBins = update.fromBin > 0 ? 0 : undefined;
-    this.maxHoldDbm = this.heldDbm = holdMaximum(this.heldDbm, smoothDbm);
-    (this.density ??= new Density(freqsHz.length)).add(smoothDbm);
-    this.waterfall.add(smoothDbm, update.completedAt, this.frameTimer.usualMs);
+    this.waterfall.add(frame.smoothDbm, update.completedAt, this.frameTimer.usualMs);
   }
 
-  /** The frame under way will not be finished. What it showed stays in max hold. */
+  /** The frame under way will not be finished. */
   interrupt(isStale: boolean): void {
     if (isStale) this.liveBins = 0;
-    this.heldDbm = this.maxHoldDbm;
     this.sweptBins = undefined;
+    this.layers?.interrupt();
     this.frameTimer.interrupt();
     this.waterfall.interrupt();
-  }
-
-  /** Its Undo keeps what was measured meanwhile too. */
-  resetMaxHold(): Undo {
-    const { maxHoldDbm } = this;
-    this.heldDbm = this.maxHoldDbm = undefined;
-    return () => {
-      this.heldDbm = holdMaximum(maxHoldDbm, this.heldDbm);
-      this.maxHoldDbm = holdMaximum(maxHoldDbm, this.maxHoldDbm);
-    };
-  }
-
-  resetDensity(): Undo {
-    const { density } = this;
-    this.density = undefined;
-    return () =>
-      (this.density = (density && this.density?.plus(density)) ?? density ?? this.density);
   }
 }

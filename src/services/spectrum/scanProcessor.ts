@@ -18,6 +18,8 @@ export interface Frame extends Floor {
   /** The 20 or fewer that are listed, and all of them. Both in order of frequency. */
   peaks: readonly Peak[];
   allPeaks: readonly Peak[];
+  /** Of the peaks of the last few whole frames. */
+  recentIds: readonly number[];
 }
 
 interface State extends Smoothed {
@@ -89,8 +91,8 @@ export class ScanProcessor {
 
     this.shown = { detection, smoothDbm, calmDbm, medians: smoothed.medians, floor };
     if (isWhole) this.past = this.shown;
-    const peaks = listedPeaks(allPeaks);
-    return { frame: { freqsHz, rawDbm, smoothDbm, ...floor, allPeaks, peaks }, detection };
+    const peaks = { allPeaks, peaks: listedPeaks(allPeaks), recentIds: this.tracker.recentIds };
+    return { frame: { freqsHz, rawDbm, smoothDbm, ...floor, ...peaks }, detection };
   }
 
   private signalsOf(trace: Trace): Signal[] {

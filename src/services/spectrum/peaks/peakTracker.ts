@@ -1,5 +1,5 @@
 import { binWidthOf } from '../maths/bins';
-import { isWide, widthOf, type Signal } from './signal';
+import { isWide, reachOf, widthOf, type Signal } from './signal';
 
 export type Confidence = 'high' | 'medium' | 'low';
 
@@ -9,6 +9,8 @@ export interface Peak {
   freqHz: number;
   /** How well its frequency is known. */
   accuracyHz: number;
+  /** Present where it is wider than a carrier, and so may be several. */
+  widthHz?: number;
   levelDbm: number;
   snrDb: number;
   confidence: Confidence;
@@ -22,13 +24,15 @@ interface Track {
   seen: number;
 }
 
-const MAX_PEAKS = 20;
+export const MAX_PEAKS = 20;
 const MEDIUM_SNR_DB = 10;
 const HIGH_SNR_DB = 20;
 const REMEMBERED_FRAMES = 10;
 const HIGH_APPEARANCES = 8;
-/** A carrier between two bins peaks now in one and now in the other. */
-const MIN_REACH_BINS = 1.5;
+/** A carrier at the 6 dB limit misses every second frame, and seldom this many in a row. */
+const RECENT_FRAMES = 4;
+/** The resolution filter spreads a carrier over this many bins at most. */
+const CARRIER_BINS = 3;
 
 function bitsSet(bits: number): number {
   let count = 0;
@@ -56,6 +60,11 @@ export class PeakTracker {
     private readonly isInterpolated: boolean,
   ) {}
 
+  /** The signals that were peaks in one of the last few whole frames. */
+  get recentIds(): number[] {
+    return this.tracks.filter(({ seen }) => seen % 2 ** RECENT_FRAMES > 0).map(({ id }) => id);
+  }
+
   /** Only a whole frame counts towards confidence. */
   track(signals: Signal[], floorDbm: number, isWholeFrame: boolean): Peak[] {
     const { lastId } = this;
@@ -79,7 +88,7 @@ export class PeakTracker {
     let next = 0;
     return signals.map((signal) => {
       const { centre } = signal;
-      const reach = Math.max(MIN_REACH_BINS, widthOf(signal) / 3);
+      const reach = reachOf(signal);
       while (next > 0 && known[next - 1].signal.centre >= centre - reach) next--;
       while (next < known.length && known[next].signal.centre < centre - reach) next++;
       let best: Track | undefined;
@@ -100,10 +109,21 @@ export class PeakTracker {
     const below = Math.floor(centre);
     const freqHz =
       freqsHz[below] + (freqsHz[Math.ceil(centre)] - freqsHz[below]) * (centre - below);
-    const accuracyHz = this.isInterpolated ? binWidthOf(freqsHz) / (isWide(signal) ? 1 : 4) : 0;
+    const binHz = binWidthOf(freqsHz);
+    const widthHz = widthOf(signal) > CARRIER_BINS ? widthOf(signal) * binHz : undefined;
+    const accuracyHz = this.isInterpolated ? binHz / (isWide(signal) ? 1 : 4) : 0;
     const snrDb = levelDbm - floorDbm;
     const isHigh = snrDb >= HIGH_SNR_DB && bitsSet(seen) >= HIGH_APPEARANCES;
     const confidence = isHigh ? 'high' : snrDb >= MEDIUM_SNR_DB ? 'medium' : 'low';
-    return { id, freqHz: Math.round(freqHz), accuracyHz, levelDbm, snrDb, confidence, signal };
+    return {
+      id,
+      freqHz: Math.round(freqHz),
+      accuracyHz,
+      widthHz,
+      levelDbm,
+      snrDb,
+      confidence,
+      signal,
+    };
   }
 }

@@ -26,6 +26,8 @@ export const MIN_DISTANCE_BINS = 2.5;
 export const PARTING_SHARE = 0.6;
 
 export const widthOf = ({ first, last }: Signal): number => last - first + 1;
+/** How far its centre may move while it stays the same signal. A carrier hops between two bins. */
+export const reachOf = (signal: Signal): number => Math.max(1.5, widthOf(signal) / 3);
 export const isWide = (signal: Signal): boolean => widthOf(signal) > NARROW_BINS;
 
 /** The signals that are peaks: high enough over the floor, and clear of any higher peak. In order. */

@@ -1,0 +1,31 @@
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+export type SheetName = 'settings' | 'export' | 'about';
+
+/** What lies over the main screen. */
+interface Views {
+  sheet?: SheetName;
+  /** The open sheet's name for what it is asking. */
+  question?: string;
+  isMenuOpen?: boolean;
+  isTableOpen?: boolean;
+}
+
+export const useViewStore = create<Views>(() => ({}));
+
+export function openSheet(sheet?: SheetName): void {
+  useViewStore.setState({ sheet, question: undefined });
+}
+
+export const closeSheet = (): void => openSheet();
+
+export function ask(question: string): void {
+  // In landscape the keyboard would cover the question.
+  Keyboard.dismiss();
+  useViewStore.setState({ question });
+}
+
+export function closeQuestion(): void {
+  useViewStore.setState({ question: undefined });
+}

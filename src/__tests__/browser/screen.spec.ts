@@ -6,7 +6,6 @@ for (const [depth, deviceScaleFactor] of [
   [100, 2],
   [300, 2],
   [600, 1],
-  [300, 1.5],
 ]) {
   test.describe(`at a depth of ${depth} rows and ${deviceScaleFactor} pixels a dp`, () => {
     test.use({ deviceScaleFactor });
@@ -47,6 +46,20 @@ for (const [depth, deviceScaleFactor] of [
     });
   });
 }
+
+test.describe('at 1.5 pixels a dp', () => {
+  test.use({ deviceScaleFactor: 1.5 });
+
+  test('no seam opens between the strips of the waterfall', async ({ app, page }) => {
+    await app.plug({ flatDbm: -110 }, 200);
+    await app.apply({ 'Waterfall depth (rows)': '100' }, 'Grey');
+    await expect.poll(() => page.getByTestId('strip').count()).toBeGreaterThan(13);
+    await app.control('Pause').click();
+    // The first and last rows are shared with the card.
+    const shades = (await pixelsOf(app, 'Waterfall')).slice(1, -1).map((row) => row[600]);
+    expect(shades.filter((shade) => Math.abs(shade - 25) > 3)).toEqual([]);
+  });
+});
 
 test('a long press drags a marker, and a tap on its label removes it', async ({ app, page }) => {
   await app.plug({ personality: 'combo' });

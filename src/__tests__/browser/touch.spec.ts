@@ -132,12 +132,9 @@ for (const [width, height] of [
       x: it.x - 1,
       width: 2,
     }));
-    expect([flags.length > 10, names.length > 2, status.length, lines.length]).toEqual([
-      true,
-      true,
-      3,
-      4,
-    ]);
+    const counts = await page.getByTestId('traces').locator('text').allTextContents();
+    const flagged = counts.reduce((sum, it) => sum + Number(it) - 1, flags.length);
+    expect([flagged, names.length > 2, status.length, lines.length]).toEqual([20, true, 3, 4]);
     const all = [...flags, ...words];
     expect(all.filter((a) => all.some((b) => a !== b && overlap(a, b)))).toEqual([]);
     expect(words.filter((a) => lines.some((b) => overlap(a, b)))).toEqual([]);

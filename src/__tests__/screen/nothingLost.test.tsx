@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 import { flatScene } from '../../services/standIn/scenes';
 import {
   apply,
+  frequenciesOf,
   highest,
   launch,
   launchScanning,
@@ -116,8 +117,8 @@ function user(unit) {
     // Opening a sheet also gives the waiting toast its full time again.
     await press('Export');
     await wait(200);
-    const listed = screen.UNSAFE_getByProps({ testID: 'past-exports' }).props.data;
-    expect(listed.map(({ fileName }) => fileName).sort()).toEqual(onDisk.sort());
+    fireEvent.scroll(screen.getByTestId('form'), { nativeEvent: { contentOffset: { y: 500 } } });
+    expect(frequenciesOf('past-export').sort()).toEqual(onDisk.sort());
     await press('Close');
   }
   return { steps, check };

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, type ScrollViewProps } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Layout } from '../../constants/Layout';
 import { areFinerThanWorkbench } from '../../services/files/csv';
 import { exportCsv, shareExport, type ExportRequest } from '../../store/exportActions';
-import type { ExportRecord } from '../../store/savedState';
 import { useSavedStore } from '../../store/savedStore';
 import { selectHasWholeFrame, useScanStore } from '../../store/scanStore';
 import { closeSheet } from '../../store/viewStore';
@@ -15,16 +14,16 @@ import { Section } from '../Sheet/Section';
 import { NewExport } from './NewExport';
 import { PastExport } from './PastExport';
 
-const renderItem = ({ item }: { item: ExportRecord }): ReactElement => <PastExport record={item} />;
-const renderScroll = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
-  <FormScroll {...props} />
-);
+/** Rows are mounted ahead of the scroll, since hundreds at once would hold the sheet up. */
+const rowsFor = (height: number): number => Math.ceil(height / Layout.rowHeight);
 
 export function ExportSheet(): ReactElement {
   const [request, setRequest] = useState<ExportRequest>(() => ({
     source: useSavedStore.getState().toggles.maxHold ? 'maxhold' : 'trace',
     inWorkbenchSteps: false,
   }));
+  const { height } = useWindowDimensions();
+  const [rows, setRows] = useState(rowsFor(height));
   const [isSharing, setIsSharing] = useState(false);
   const records = useSavedStore((state) => state.exports);
   const hasFrame = useScanStore(selectHasWholeFrame);
@@ -49,27 +48,17 @@ export function ExportSheet(): ReactElement {
       <Action label="Export CSV" mode="contained" disabled={!hasFrame || isSharing} onPress={run} />
     </>
   );
-  const form = (
-    <>
-      <NewExport request={request} hasFineBins={hasFineBins} onChange={change} />
-      <Section title="Past exports">
-        {records.length === 0 && <Note>None yet. Exported files are listed here.</Note>}
-      </Section>
-    </>
-  );
   return (
     <Sheet title="Export for Wireless Workbench" actions={actions} onDismiss={closeSheet}>
-      <FlatList
-        data={records}
-        testID="past-exports"
-        renderItem={renderItem}
-        renderScrollComponent={renderScroll}
-        ListHeaderComponent={form}
-        initialNumToRender={3}
-        maxToRenderPerBatch={4}
-        windowSize={3}
-        contentContainerStyle={{ paddingBottom: Layout.gap }}
-      />
+      <FormScroll onScroll={(y) => setRows((it) => Math.max(it, rowsFor(height + 2 * y)))}>
+        <NewExport request={request} hasFineBins={hasFineBins} onChange={change} />
+        <Section title="Past exports">
+          {records.length === 0 && <Note>None yet. Exported files are listed here.</Note>}
+        </Section>
+        {records.slice(0, rows).map((record) => (
+          <PastExport key={record.id} record={record} />
+        ))}
+      </FormScroll>
     </Sheet>
   );
 }

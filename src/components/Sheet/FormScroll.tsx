@@ -1,15 +1,9 @@
-import {
-  createContext,
-  useCallback,
-  useImperativeHandle,
-  useRef,
-  type ReactElement,
-  type Ref,
-} from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, type View } from 'react-native';
 
-interface Props extends ScrollViewProps {
-  ref?: Ref<ScrollView | null>;
+interface Props {
+  onScroll?: (offset: number) => void;
+  children: ReactNode;
 }
 
 /** React Native and its web twin both have this method, and the types of neither list it. */
@@ -28,10 +22,9 @@ const LABEL_OVERHANG = 2;
  * Keeps the focused field in view together with its message, however little room the keyboard
  * leaves. Android by itself scrolls only as far as the text.
  */
-export function FormScroll({ ref, onScroll, onLayout, ...props }: Props): ReactElement {
+export function FormScroll({ onScroll, children }: Props): ReactElement {
   const scroll = useRef<Scroller>(null);
   const seen = useRef({ field: null as View | null, offset: 0, height: 0 });
-  useImperativeHandle(ref, () => scroll.current as ScrollView);
 
   const reveal = useCallback((field: View | null): void => {
     seen.current.field = field;
@@ -48,18 +41,18 @@ export function FormScroll({ ref, onScroll, onLayout, ...props }: Props): ReactE
         testID="form"
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        {...props}
         ref={scroll}
         onScroll={(event) => {
           seen.current.offset = event.nativeEvent.contentOffset.y;
-          onScroll?.(event);
+          onScroll?.(seen.current.offset);
         }}
         onLayout={(event) => {
           seen.current.height = event.nativeEvent.layout.height;
           reveal(seen.current.field);
-          onLayout?.(event);
         }}
-      />
+      >
+        {children}
+      </ScrollView>
     </FocusContext>
   );
 }

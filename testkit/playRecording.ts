@@ -4,7 +4,7 @@ import {
   type Recording,
 } from '../src/services/standIn/recording';
 import { constantFor } from '../src/services/spectrum/trace/bias';
-import { BiasMeter, type BiasMeasurement } from '../src/services/spectrum/survey/biasMeter';
+import { measureBias, type BiasMeasurement } from '../src/services/spectrum/survey/noiseSurvey';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
 import type { Detection } from '../src/services/spectrum/detect/detector';
 import type { Smoothing } from '../src/services/spectrum/trace/smoothing';
@@ -33,21 +33,20 @@ export async function streamRecording(
   const rig = new Rig({ fineResolution: false, ...smoothing });
   rig.standIn.plugIn(recordingPersonality(recording), recordingScene(recording));
 
-  const meter = measures ? new BiasMeter() : undefined;
   let measurement: BiasMeasurement | undefined;
   let played = 0;
   rig.onFrame = (frame): void => {
     played++;
     onFrame(frame);
-    const detection = rig.snapshot.detections.at(-1);
-    if (!meter || !detection || measurement) return;
-    measurement = meter.add(detection);
+    if (!measures || measurement) return;
+    const result = measureBias(rig.snapshot.detections);
+    measurement = 'progress' in result ? undefined : result;
     if (measurement && 'constants' in measurement) {
       rig.restart({ biasConstant: constantFor(measurement.constants, rig.settings.smoothWindow) });
     }
   };
   while (played < recording.sweepsDbm.length) await rig.nextFrame();
-  if (meter) measurement ??= { refusal: TOO_SHORT };
+  if (measures) measurement ??= { refusal: TOO_SHORT };
   return {
     detections: rig.snapshot.detections,
     smoothing: rig.settings,

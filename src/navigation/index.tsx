@@ -7,9 +7,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { PeakTable } from '../components/PeakTable';
-import { MainScreen } from '../screens/MainScreen';
+import { MainScreen, type DrawerRoutes } from '../screens/MainScreen';
 import { useViewStore } from '../store/viewStore';
-import type { DrawerRoutes } from './routes';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 

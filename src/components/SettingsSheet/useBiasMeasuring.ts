@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { BiasMeter } from '../../services/spectrum/survey/biasMeter';
+import { measureBias } from '../../services/spectrum/survey/noiseSurvey';
 import { selectIsRunning, useScanStore } from '../../store/scanStore';
 
 export interface BiasMeasuring {
@@ -17,12 +17,12 @@ export function useBiasMeasuring(onMeasured: (constants: number[]) => void): Bia
   const isMeasuring = status.progress !== undefined;
   useEffect(() => {
     if (!isMeasuring) return;
-    const meter = new BiasMeter();
+    let frames = 0;
     const unsubscribe = useScanStore.subscribe((state, before) => {
-      const detection =
-        state.detections === before.detections ? undefined : state.detections.at(-1);
-      const result = selectIsRunning(state) ? detection && meter.add(detection) : NOT_SCANNING;
-      if (!result) return detection && setStatus({ progress: meter.progress });
+      const isRunning = selectIsRunning(state);
+      if (isRunning && state.wholeFrames <= before.wholeFrames) return;
+      const result = isRunning ? measureBias(state.detections.slice(-++frames)) : NOT_SCANNING;
+      if ('progress' in result) return setStatus(result);
       unsubscribe();
       setStatus('refusal' in result ? result : {});
       if ('constants' in result) onMeasured(result.constants);

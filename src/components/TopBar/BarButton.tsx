@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, TouchableRipple } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
@@ -7,7 +7,7 @@ import type { Control } from './controls';
 
 type Props = Omit<Control, 'priority'>;
 
-export const BarButton = memo(function BarButton({
+export function BarButton({
   label,
   caption,
   icon,
@@ -35,7 +35,7 @@ export const BarButton = memo(function BarButton({
       </>
     </TouchableRipple>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

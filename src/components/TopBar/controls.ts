@@ -17,26 +17,12 @@ export interface Control {
   priority: number;
 }
 
-// Made once, so that a button renders only when its own state changes.
-const toggle = (
-  name: Toggle,
-  label: string,
-  icon: string,
-): Omit<Control, 'priority'> & { name: Toggle } => ({
-  name,
-  label,
-  icon,
-  onPress: () => flipToggle(name),
-});
-const TOGGLES = [
-  toggle('maxHold', 'Max hold', 'arrow-collapse-up'),
-  toggle('density', 'Density', 'blur'),
-  toggle('peaks', 'Peaks', 'flag-variant'),
-  toggle('noiseLine', 'Noise line', 'format-line-style'),
+const TOGGLES: { name: Toggle; label: string; icon: string }[] = [
+  { name: 'maxHold', label: 'Max hold', icon: 'arrow-collapse-up' },
+  { name: 'density', label: 'Density', icon: 'blur' },
+  { name: 'peaks', label: 'Peaks', icon: 'flag-variant' },
+  { name: 'noiseLine', label: 'Noise line', icon: 'format-line-style' },
 ];
-const openSettings = (): void => openSheet('settings');
-const openExport = (): void => openSheet('export');
-const openAbout = (): void => openSheet('about');
 
 /** The bar's controls, from left to right. */
 export function useControls(onOpenPeakTable: () => void): Control[] {
@@ -64,20 +50,21 @@ export function useControls(onOpenPeakTable: () => void): Control[] {
     },
     ...TOGGLES.map(({ name, ...control }, index) => ({
       ...control,
+      onPress: () => flipToggle(name),
       isOn: toggles[name],
       priority: TOGGLES.length - index,
     })),
-    { label: 'Settings', icon: 'tune', onPress: openSettings, priority: 9 },
+    { label: 'Settings', icon: 'tune', onPress: () => openSheet('settings'), priority: 9 },
     { label: 'Peak table', icon: 'table', onPress: onOpenPeakTable, priority: 7 },
     {
       label: 'Export',
       icon: 'export-variant',
-      onPress: openExport,
+      onPress: () => openSheet('export'),
       // Past exports must stay within reach with no analyzer.
       isDisabled: !hasFrame && !hasExports,
       priority: 6,
     },
-    { label: 'About', icon: 'information-outline', onPress: openAbout, priority: 5 },
+    { label: 'About', icon: 'information-outline', onPress: () => openSheet('about'), priority: 5 },
   ];
 }
 

@@ -22,24 +22,6 @@ interface Props {
 const HEIGHT = 13;
 const MARKER_LINE_WIDTH = 4;
 
-const PeakName = memo(function PeakName({
-  text,
-  left,
-  top,
-  width,
-}: Omit<Box, 'height'> & { text: string }): ReactElement {
-  return (
-    <Text
-      allowFontScaling={false}
-      numberOfLines={1}
-      style={[styles.name, { left, top, width }]}
-      testID="peak-name"
-    >
-      {text}
-    </Text>
-  );
-});
-
 /** The frequencies of as many peaks as have room. Plain text, which is laid out far faster than SVG text. */
 export const PeakNames = memo(function PeakNames({ axis, levels }: Props): ReactElement | null {
   const frame = useCalmScan((state) => state.frame);
@@ -85,7 +67,15 @@ export const PeakNames = memo(function PeakNames({ axis, levels }: Props): React
   return (
     <View style={styles.layer}>
       {names.map(({ id, text, left, top, width }) => (
-        <PeakName key={id} {...{ text, left, top, width }} />
+        <Text
+          key={id}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.name, { left, top, width }]}
+          testID="peak-name"
+        >
+          {text}
+        </Text>
       ))}
     </View>
   );

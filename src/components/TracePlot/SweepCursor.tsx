@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
+import { Layout, OWN_LAYER } from '../../constants/Layout';
 import { useScanStore } from '../../store/scanStore';
 import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
-import { MovingLine } from '../Chart/MovingLine';
 import type { LevelAxis } from './levelAxis';
 
 interface Props {
@@ -11,10 +11,8 @@ interface Props {
   levels: LevelAxis;
 }
 
-const draw = (d: string, colour: string): ReactElement => <Path d={d} stroke={colour} />;
-
 /** Where the sweep is, on a scan of several sub-bands. */
-export function SweepCursor({ axis, levels }: Props): ReactElement | null {
+export function SweepCursor({ axis, levels: { topY, bottomY } }: Props): ReactElement | null {
   const freqHz = useScanStore(({ connection, freqsHz, sweptBins }) =>
     connection === 'scanning' && sweptBins !== undefined
       ? freqsHz?.[Math.max(0, sweptBins - 1)]
@@ -23,16 +21,22 @@ export function SweepCursor({ axis, levels }: Props): ReactElement | null {
   if (freqHz === undefined) return null;
   const x = xOf(axis, freqHz);
   return (
-    <MovingLine
+    <View
       role="progressbar"
       accessible
       accessibilityLabel="Frame progress"
       aria-valuenow={Math.round((100 * x) / axis.width)}
-      x={x}
-      top={levels.topY}
-      height={levels.bottomY - levels.topY}
-      colour={Colors.cursor}
-      draw={draw}
+      style={[styles.cursor, { top: topY, height: bottomY - topY, transform: [{ translateX: x }] }]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  cursor: {
+    position: 'absolute',
+    left: Layout.chartGutter,
+    width: 1,
+    backgroundColor: Colors.cursor,
+    ...OWN_LAYER,
+  },
+});

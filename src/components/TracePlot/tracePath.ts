@@ -1,15 +1,7 @@
 import { UNSWEPT } from '../../services/spectrum/history/maxHold';
 import type { Columns } from '../Chart/columns';
 
-/** Turning a fraction into text is slow, and a plot has few enough of them to keep. */
-const TEXT_OF_TENTHS = new Map<number, string>();
-
-function toTenths(value: number): string {
-  const tenths = Math.round(10 * value);
-  let text = TEXT_OF_TENTHS.get(tenths);
-  if (text === undefined) TEXT_OF_TENTHS.set(tenths, (text = String(tenths / 10)));
-  return text;
-}
+const toTenths = (value: number): number => Math.round(10 * value) / 10;
 
 /** A line through each column's highest and lowest bin, so that no carrier and no gap is lost. */
 export function tracePath(
@@ -17,7 +9,7 @@ export function tracePath(
   { firstBins, centres }: Columns,
   toY: (level: number) => number,
 ): string {
-  const y = (bin: number): string => toTenths(toY(levels[bin]));
+  const y = (bin: number): number => toTenths(toY(levels[bin]));
   let [path, pen] = ['', 'M'];
   for (let column = 0; firstBins[column] < levels.length; column++) {
     let highest = firstBins[column];

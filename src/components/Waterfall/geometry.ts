@@ -46,17 +46,12 @@ export function breakLines(
   { rowsPerLine }: Geometry,
   strip: number,
 ): number[] {
-  const rows = Array.from(
-    { length: LINES_PER_STRIP * rowsPerLine },
-    (_, row) => strip * LINES_PER_STRIP * rowsPerLine + row,
-  );
-  return [
-    ...new Set(
-      rows
-        .filter((row) => history.row(row)?.followsBreak)
-        .map((row) => Math.floor(row / rowsPerLine)),
-    ),
-  ];
+  const lines = new Set<number>();
+  const rows = LINES_PER_STRIP * rowsPerLine;
+  for (let row = strip * rows; row < (strip + 1) * rows; row++) {
+    if (history.row(row)?.followsBreak) lines.add(Math.floor(row / rowsPerLine));
+  }
+  return [...lines];
 }
 
 export function geometryOf(

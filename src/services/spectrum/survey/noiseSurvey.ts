@@ -28,6 +28,14 @@ export function framesToSurvey(bins: number): number {
   return Math.max(MIN_FRAMES, Math.min(MAX_FRAMES, Math.ceil(WANTED_SAMPLES / bins)));
 }
 
+export type BiasMeasurement = { constants: number[] } | { refusal: string };
+
+/** From the frames since a tap on Measure: its result, or how far it has come. */
+export function measureBias(frames: readonly Detection[]): BiasMeasurement | { progress: number } {
+  const progress = frames.length / framesToSurvey(frames[0].rawDbm.length);
+  return progress < 1 ? { progress } : new NoiseSurvey(frames).constants();
+}
+
 /** The raw noise of some frames, on the newest one's noise bins. No setting has a say in it. */
 export class NoiseSurvey {
   readonly refusal?: string;
@@ -77,7 +85,7 @@ export class NoiseSurvey {
   }
 
   /** For each window in turn, the bias constant that puts the trace on the mean noise power. */
-  constants(): { constants: number[] } | { refusal: string } {
+  constants(): BiasMeasurement {
     if (this.refusal) return { refusal: this.refusal };
     const shortfallsDb = WINDOWS.map((window) => Math.max(0, this.shortfallDb(window)));
     if (Math.max(...shortfallsDb) > MAX_BIAS_DB) return { refusal: BIAS_REFUSALS.notNoise };

@@ -5,7 +5,9 @@ import {
   hasFormulasFloor as isFormulas,
   occupiedBand,
   oneRowShare,
+  signalAt,
   stage,
+  sweepsOfAir,
 } from '../../../testkit/signalQuality';
 import { PLUS } from '../../services/standIn/personalities';
 import { NOISE_DBM, noisyScene } from '../../services/standIn/scenes';
@@ -113,3 +115,16 @@ test('the deep fades of one frame of noise raise no warning', async () => {
   const { frames } = await stage({}, { bins: 5000, frames: 2 });
   expect(frames.map(({ floorOnSignals }) => floorOnSignals)).toEqual([false, false]);
 });
+
+test.each([8, -8])(
+  'between adjacent TV channels it follows a step of %d dB at once',
+  async (db) => {
+    const carriers = Array.from({ length: 20 }, (_, at) => signalAt(3 + 60 * at, 55, 20 + at));
+    const noises = [-100 - db / 2, -100 + db / 2];
+    const frames = await play(
+      noises.flatMap((noiseDbm, seed) => sweepsOfAir({ seed, carriers, noiseDbm }, { bins: 1200 })),
+    );
+    expectAllNear(floorsOf(frames.slice(10, 30)), noises[0], 3);
+    expectAllNear(floorsOf(frames.slice(30)), noises[1], 3);
+  },
+);

@@ -365,3 +365,10 @@ test('a carrier too weak to show in one frame has its row within five', async ()
   const frames = (await play([...off, ...on])).slice(34);
   expect(new Set(frames.map((it) => binsOf(it).join()))).toEqual(new Set(['40']));
 });
+
+test('the tightest and deepest ripple gives 8 TV channels under 0.3 false rows a frame', async () => {
+  const carriers = Array.from({ length: 8 }, (_, at) => signalAt(50 + 118.6 * at, 55, 20 + 2 * at));
+  const pathDb = (hz) => 5 * Math.sin((2 * Math.PI * binOf(hz)) / 13);
+  const { frames } = await stage({ carriers, pathDb }, { bins: 1000, frames: 200 });
+  expect(mean(settled(frames).map(({ peaks }) => peaks.length - 8))).toBeLessThan(0.3);
+});

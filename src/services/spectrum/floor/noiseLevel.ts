@@ -14,29 +14,31 @@ export interface NoiseLevel {
 const MIN_GAP_BINS = 5;
 /** Just over the 5 dB step where a unit changes band, and well under a channel that is 6 dB up. */
 const QUIET_DB = 5.25;
+/** The median of this many is good to 0.6 dB by itself. */
+const ENOUGH_BINS = 36;
 /** Three bins this far under a level are more than a dip in the noise. */
 const DEEP_DB = 9;
 const MIN_DEEP_BINS = 3;
 
-/**
- * History says where the noise is, and this frame how high. A few bins say that only roughly, so
- * each average in turn refines it, moved as the whole span has moved, unless the two disagree.
- */
+/** History says where the noise is, and this frame how high. */
 export function noiseLevel(detection: Detection): NoiseLevel {
-  const { frame, rawDbm, shortDbm, longDbm, sigmaDb } = detection;
   const bins = quietBins(detection);
+  const nowDbm = median(levelsAt(detection.rawDbm, bins));
+  const noiseDbm = bins.length < ENOUGH_BINS ? refined(nowDbm, bins, detection) : nowDbm;
+  return { noiseDbm, shiftDb: noiseDbm - median(levelsAt(detection.longDbm, bins)) };
+}
+
+/** Each average in turn, moved as the whole span has moved, calms a level for as long as it agrees. */
+function refined(nowDbm: number, bins: number[], detection: Detection): number {
+  const { frame, rawDbm, shortDbm, longDbm, sigmaDb } = detection;
   const leewayDb = THRESHOLD * medianError(bins.length) * mean(levelsAt(sigmaDb, bins));
-  const [nowDbm, lateDbm, usualDbm] = [rawDbm, shortDbm, longDbm].map((it) =>
-    median(levelsAt(it, bins)),
+  const [byShortDbm, byLongDbm] = [shortDbm, longDbm].map(
+    (average) =>
+      median(levelsAt(average, bins)) + median(rawDbm.map((level, bin) => level - average[bin])),
   );
-  const byShortDbm = lateDbm + medianRise(shortDbm, rawDbm);
-  const byLongDbm = usualDbm + medianRise(longDbm, rawDbm);
-  let noiseDbm = nowDbm;
-  if (Math.abs(byShortDbm - nowDbm) <= leewayDb) {
-    const agrees = Math.abs(byLongDbm - byShortDbm) <= leewayDb * averageError(frame, SHORT_FRAMES);
-    noiseDbm = agrees ? byLongDbm : byShortDbm;
-  }
-  return { noiseDbm, shiftDb: noiseDbm - usualDbm };
+  if (Math.abs(byShortDbm - nowDbm) > leewayDb) return nowDbm;
+  const agrees = Math.abs(byLongDbm - byShortDbm) <= leewayDb * averageError(frame, SHORT_FRAMES);
+  return agrees ? byLongDbm : byShortDbm;
 }
 
 /** True when a few bins, now or over time, show that the real noise lies far below a level. */
@@ -69,12 +71,6 @@ function levelsAt(levels: Float32Array, bins: readonly number[]): Float32Array {
   const picked = new Float32Array(bins.length);
   for (let at = 0; at < bins.length; at++) picked[at] = levels[bins[at]];
   return picked;
-}
-
-function medianRise(fromDbm: Float32Array, toDbm: Float32Array): number {
-  const riseDb = toDbm.slice();
-  for (let bin = 0; bin < riseDb.length; bin++) riseDb[bin] -= fromDbm[bin];
-  return median(riseDb);
 }
 
 /** The lowest level under which enough bins lie in runs of three or more. */

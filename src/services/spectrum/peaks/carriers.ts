@@ -37,6 +37,7 @@ function endOfTop(trace: Trace, summit: number, side: number): number | undefine
     MIN_SNR_DB,
     THRESHOLD * averageError(frame, SHORT_FRAMES) * sigmaDb[summit],
   );
+  const steepOver = (bins: number): number => Math.max(leastDb, STEEP_DB_PER_BIN * bins);
   let end: number | undefined;
   let wideBins = 0;
   for (let distance = 1; distance <= NARROW_BINS; distance++) {
@@ -51,11 +52,12 @@ function endOfTop(trace: Trace, summit: number, side: number): number | undefine
       // One frame's fade makes a dip among signal bins, and a past burst a top over other bins.
       const isAmongSignals = isSignal[bin] === 1 || isSignal[bin + side] === 1;
       const sureDb = isAmongSignals ? shortFallDb : smoothDbm[summit] - calmDbm[bin];
-      if (Math.min(fallDb, sureDb) >= Math.max(leastDb, STEEP_DB_PER_BIN * distance))
-        end = bin - side;
+      if (Math.min(fallDb, sureDb) >= steepOver(distance)) end = bin - side;
     } else {
       if (shortFallDb >= partingDb) return end;
-      wideBins = isSignal[bin] === 0 && fallDb < leastDb ? wideBins + 1 : 0;
+      // The broader a top, the further it must stand over what lies beyond its fall.
+      const isBack = isSignal[bin] === 0 && fallDb < steepOver(Math.abs(end - summit) + 2);
+      wideBins = isBack ? wideBins + 1 : 0;
       if (wideBins > MIN_DISTANCE_BINS) return undefined;
     }
   }

@@ -1,8 +1,8 @@
-import { Framer } from '../src/services/analyzer/framer';
-import { toLevels, type Receiver } from '../src/services/analyzer/levels';
-import { parseMessage } from '../src/services/analyzer/messages';
-import { Stitcher } from '../src/services/analyzer/stitcher';
-import type { Bins } from '../src/services/analyzer/subBand';
+import { Framer } from '../src/services/analyzer/wire/framer';
+import { toLevels, type Receiver } from '../src/services/analyzer/wire/levels';
+import { parseMessage } from '../src/services/analyzer/wire/messages';
+import { Stitcher } from '../src/services/analyzer/plan/stitcher';
+import type { Bins } from '../src/services/analyzer/wire/subBand';
 import type { Recording } from '../src/services/standIn/recording';
 
 export interface Capture {

@@ -1,6 +1,6 @@
-import type { DeviceInfo } from '../src/services/analyzer/device';
-import type { AnalyzerLink } from '../src/services/analyzer/link';
-import type { ConnectionState } from '../src/services/analyzer/linkStates';
+import type { DeviceInfo } from '../src/services/analyzer/plan/device';
+import type { AnalyzerLink } from '../src/services/analyzer/link/link';
+import type { ConnectionState } from '../src/services/analyzer/link/linkStates';
 import type { LinkError } from '../src/services/analyzer/linkErrors';
 import { LiveScan, NO_SCAN, type ScanSnapshot } from '../src/services/scan/liveScan';
 import type { ScanSettings } from '../src/services/scan/measurement';

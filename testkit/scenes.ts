@@ -1,4 +1,4 @@
-import type { Bins } from '../src/services/analyzer/subBand';
+import type { Bins } from '../src/services/analyzer/wire/subBand';
 import { seededRandom } from '../src/services/standIn/random';
 import type { Air, Scene } from '../src/services/standIn/scenes';
 import type { Frame } from '../src/services/spectrum/scanProcessor';

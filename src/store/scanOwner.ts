@@ -1,4 +1,4 @@
-import type { DeviceInfo } from '../services/analyzer/device';
+import type { DeviceInfo } from '../services/analyzer/plan/device';
 import { LINK_ERRORS } from '../services/analyzer/linkErrors';
 import { systemClock } from '../services/clock';
 import { LiveScan, type ScanSnapshot, type ScanUndo } from '../services/scan/liveScan';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { isRunning } from '../services/analyzer/linkStates';
+import { isRunning } from '../services/analyzer/link/linkStates';
 import { NO_SCAN, type LiveScan, type ScanSnapshot } from '../services/scan/liveScan';
 
 export interface ScanState extends ScanSnapshot {

@@ -1,7 +1,7 @@
-import { FAMILY_LIMITS, reaches, tunerFor, tunersOf } from '../services/analyzer/device';
-import type { DeviceInfo, Tuner } from '../services/analyzer/device';
+import { FAMILY_LIMITS, reaches, tunerFor, tunersOf } from '../services/analyzer/plan/device';
+import type { DeviceInfo, Tuner } from '../services/analyzer/plan/device';
 import { TOO_MANY_BINS_ADVICE } from '../services/analyzer/linkErrors';
-import { planRefusal, planScan, type ScanPlan } from '../services/analyzer/scanPlan';
+import { planRefusal, planScan, type ScanPlan } from '../services/analyzer/plan/scanPlan';
 import { parseQuantity, type Quantity } from '../services/input/quantity';
 import { constantFor } from '../services/spectrum/trace/bias';
 import type { Smoothing } from '../services/spectrum/trace/smoothing';

@@ -1,5 +1,5 @@
 // Runs in the page before the app: a Web Serial API with the stand-in behind its one port.
-import type { Bins } from '../../src/services/analyzer/subBand';
+import type { Bins } from '../../src/services/analyzer/wire/subBand';
 import { systemClock } from '../../src/services/clock';
 import { COMBO, OLD_STANDARD, PLUS } from '../../src/services/standIn/personalities';
 import {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { planScan } from '../../services/analyzer/scanPlan';
-import { Stitcher } from '../../services/analyzer/stitcher';
+import { planScan } from '../../services/analyzer/plan/scanPlan';
+import { Stitcher } from '../../services/analyzer/plan/stitcher';
 import { COMBO, OLD_STANDARD, PLUS } from '../../services/standIn/personalities';
 import { flatScene } from '../../services/standIn/scenes';
 import { mhz } from '../../../testkit/scenes';

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { loadRecording, recordingPath } from '../../../testkit/recordings';
-import { setCalculator, setDsp, setPoints, setRange } from '../../services/analyzer/commands';
-import { Framer } from '../../services/analyzer/framer';
-import { parseMessage } from '../../services/analyzer/messages';
+import { setCalculator, setDsp, setPoints, setRange } from '../../services/analyzer/wire/commands';
+import { Framer } from '../../services/analyzer/wire/framer';
+import { parseMessage } from '../../services/analyzer/wire/messages';
 import { lineBytes } from '../../services/standIn/simulatedAnalyzer';
 import { withRecordings } from '../support/sweeps';
 

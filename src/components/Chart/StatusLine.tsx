@@ -3,7 +3,7 @@ import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { COMPACT_FONT_SCALE, FontSizes, Layout, OWN_LAYER } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
-import { INPUT_STAGES } from '../../services/analyzer/levels';
+import { INPUT_STAGES } from '../../services/analyzer/wire/levels';
 import { binWidthOf } from '../../services/spectrum/maths/bins';
 import { formatLevel, formatWidth } from '../../services/units';
 import { useSavedStore } from '../../store/savedStore';

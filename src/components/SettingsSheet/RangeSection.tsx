@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { tunersOf, type DeviceInfo } from '../../services/analyzer/device';
-import type { ScanPlan } from '../../services/analyzer/scanPlan';
+import { tunersOf, type DeviceInfo } from '../../services/analyzer/plan/device';
+import type { ScanPlan } from '../../services/analyzer/plan/scanPlan';
 import { formatRange, KHZ } from '../../services/units';
 import { chosenTuner, presetsFor } from '../../store/settingsForm';
 import { Action } from '../Sheet/Action';

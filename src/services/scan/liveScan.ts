@@ -1,9 +1,9 @@
-import type { DeviceInfo } from '../analyzer/device';
-import { AnalyzerLink, type LinkStatus } from '../analyzer/link';
-import { isRunning } from '../analyzer/linkStates';
-import type { ScanUpdate } from '../analyzer/scan';
+import type { DeviceInfo } from '../analyzer/plan/device';
+import { AnalyzerLink, type LinkStatus } from '../analyzer/link/link';
+import { isRunning } from '../analyzer/link/linkStates';
+import type { ScanUpdate } from '../analyzer/plan/scan';
 import type { Clock } from '../clock';
-import type { SerialPort } from '../serial/serialPort';
+import type { SerialPort } from '../analyzer/link/serialPort';
 import { isSameSpan, type Span } from '../units';
 import { markersWithin, type Markers } from './markers';
 import type { Layer } from './heldLayers';

@@ -1,6 +1,6 @@
-import type { DeviceInfo } from '../analyzer/device';
-import type { Conditions, ScanUpdate } from '../analyzer/scan';
-import type { ScanRequest } from '../analyzer/session';
+import type { DeviceInfo } from '../analyzer/plan/device';
+import type { Conditions, ScanUpdate } from '../analyzer/plan/scan';
+import type { ScanRequest } from '../analyzer/link/session';
 import { nearestBin, regrid } from '../spectrum/maths/bins';
 import type { Density } from '../spectrum/history/density';
 import { framesToSurvey } from '../spectrum/survey/noiseSurvey';

@@ -1,5 +1,5 @@
 import { usbSerial } from '../../../modules/usb-serial';
-import type { Transport } from './transport.types';
+import type { Transport } from '../transport.types';
 
 /** Android's transport. Browsers get `transport.web.ts`, and the demo `transport.demo.ts`. */
 export function createTransport(): Transport {

@@ -1,5 +1,5 @@
-import { Emitter } from './emitter';
-import type { Transport, TransportEvents } from './transport.types';
+import { Emitter } from '../emitter';
+import type { Transport, TransportEvents } from '../transport.types';
 
 /** The Silicon Labs CP210x bridge inside every RF Explorer. */
 const FILTERS = [{ usbVendorId: 0x10c4, usbProductId: 0xea60 }];

@@ -1,4 +1,4 @@
-import { KHZ } from '../units';
+import { KHZ } from '../../units';
 import { MODE, TEXT_MARK, type Configuration, type Message, type ModuleSlot } from './messages';
 import { binsOf, isTunedTo, type SubBand } from './subBand';
 

@@ -1,4 +1,4 @@
-import type { Message } from './messages';
+import type { Message } from '../wire/messages';
 
 const FLOOD = { lines: 50, withinMs: 10_000 };
 /** The line is unstable from this many damaged sweeps, until it has cost none for a while. */

@@ -1,8 +1,8 @@
-import type { Cancel, Clock } from '../clock';
-import type { SerialPort } from '../serial/serialPort';
+import type { Cancel, Clock } from '../../clock';
+import type { SerialPort } from './serialPort';
 import { ConnectionLog, type ConnectionReport } from './connectionLog';
 import { LineQuality } from './lineQuality';
-import type { LinkError } from './linkErrors';
+import type { LinkError } from '../linkErrors';
 import {
   connectionOf,
   errorOf,
@@ -13,7 +13,7 @@ import {
   type LinkEvent,
   type Phase,
 } from './linkStates';
-import { parseMessage } from './messages';
+import { parseMessage } from '../wire/messages';
 import { Session, type Continuity, type ScanRequest, type SessionListener } from './session';
 
 export interface LinkStatus {

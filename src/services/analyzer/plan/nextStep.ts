@@ -9,15 +9,21 @@ import {
   setRange,
   type Command,
   type Setting,
-} from './commands';
+} from '../wire/commands';
 import { sweptSpan } from './device';
 import type { FoundSettings } from './foundSettings';
-import { LINK_ERRORS, TOO_MANY_BINS_ADVICE, type LinkError } from './linkErrors';
-import { CALCULATOR_NORMAL, DSP_FILTER, MODE, STANDARD_POINTS, type ModuleSlot } from './messages';
+import { LINK_ERRORS, TOO_MANY_BINS_ADVICE, type LinkError } from '../linkErrors';
+import {
+  CALCULATOR_NORMAL,
+  DSP_FILTER,
+  MODE,
+  STANDARD_POINTS,
+  type ModuleSlot,
+} from '../wire/messages';
 import type { Scan } from './scan';
 import { planRefusal } from './scanPlan';
-import { areSameBins, stepsPerSweep } from './subBand';
-import type { KnownUnit } from './unitState';
+import { areSameBins, stepsPerSweep } from '../wire/subBand';
+import type { KnownUnit } from '../conversation/unitState';
 
 export type Step =
   { kind: 'send'; command: Command } | { kind: 'ready' } | { kind: 'fail'; error: LinkError };

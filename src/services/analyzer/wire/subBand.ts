@@ -1,4 +1,4 @@
-import { KHZ, type Span } from '../units';
+import { KHZ, type Span } from '../../units';
 
 /** Point `i` of a sweep lies at `startHz + i * stepHz`. */
 export interface Bins {

@@ -1,6 +1,6 @@
-import type { Clock } from '../clock';
-import type { LinkError } from './linkErrors';
-import type { Message } from './messages';
+import type { Clock } from '../../clock';
+import type { LinkError } from '../linkErrors';
+import type { Message } from '../wire/messages';
 
 /** What happened on the link lately. It holds no serial number. */
 export interface ConnectionReport {

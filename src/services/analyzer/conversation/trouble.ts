@@ -1,5 +1,5 @@
-import type { Setting } from './commands';
-import { LINK_ERRORS, type LinkError } from './linkErrors';
+import type { Setting } from '../wire/commands';
+import { LINK_ERRORS, type LinkError } from '../linkErrors';
 
 /** Three requests, 3 s apart. */
 const SILENCE_LIMIT_MS = 9000;

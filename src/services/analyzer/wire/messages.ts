@@ -1,4 +1,4 @@
-import { KHZ } from '../units';
+import { KHZ } from '../../units';
 
 export type ModuleSlot = 'main' | 'expansion';
 

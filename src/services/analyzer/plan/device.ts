@@ -1,7 +1,12 @@
-import { clamp, KHZ, MHZ, type Span } from '../units';
-import { STANDARD_POINTS, type Configuration, type Identity, type ModuleSlot } from './messages';
-import { modelOf, NO_MODULE } from './models';
-import { stepsPerSweep } from './subBand';
+import { clamp, KHZ, MHZ, type Span } from '../../units';
+import {
+  STANDARD_POINTS,
+  type Configuration,
+  type Identity,
+  type ModuleSlot,
+} from '../wire/messages';
+import { modelOf, NO_MODULE } from '../wire/models';
+import { stepsPerSweep } from '../wire/subBand';
 
 export interface FrequencyLimits {
   minFreqHz: number;

@@ -1,4 +1,4 @@
-import { LINK_ERRORS, type LinkError } from './linkErrors';
+import { LINK_ERRORS, type LinkError } from '../linkErrors';
 
 export type Phase =
   /** Nothing is plugged in. */

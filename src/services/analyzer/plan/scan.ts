@@ -1,11 +1,18 @@
-import { KHZ, MHZ, type Span } from '../units';
-import type { Setting } from './commands';
+import { KHZ, MHZ, type Span } from '../../units';
+import type { Setting } from '../wire/commands';
 import type { DeviceInfo } from './device';
-import { STANDARD_POINTS, type Configuration } from './messages';
+import { STANDARD_POINTS, type Configuration } from '../wire/messages';
 import { planScan, type ScanPlan } from './scanPlan';
 import { Stitcher } from './stitcher';
-import { areSameBins, binsOf, isTunedTo, stepsPerSweep, type Bins, type SubBand } from './subBand';
-import type { KnownUnit } from './unitState';
+import {
+  areSameBins,
+  binsOf,
+  isTunedTo,
+  stepsPerSweep,
+  type Bins,
+  type SubBand,
+} from '../wire/subBand';
+import type { KnownUnit } from '../conversation/unitState';
 
 /** What the levels were measured with. */
 export interface Conditions {

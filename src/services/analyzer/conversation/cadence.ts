@@ -1,5 +1,5 @@
-import { KHZ } from '../units';
-import { STANDARD_POINTS, type Configuration } from './messages';
+import { KHZ } from '../../units';
+import { STANDARD_POINTS, type Configuration } from '../wire/messages';
 
 /** Measured on a WSUB1G+ above 112 points: the time follows the RBW, and not the span. */
 const MS_PER_POINT: [leastRbwHz: number, ms: number][] = [

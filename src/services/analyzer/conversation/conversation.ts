@@ -1,10 +1,10 @@
-import type { Clock } from '../clock';
+import type { Clock } from '../../clock';
 import { Cadence } from './cadence';
-import { isSameLine, REQUEST_REPORT, STOP_SCREEN_DUMPS, type Setting } from './commands';
-import { toLevels, type Receiver } from './levels';
-import { LINK_ERRORS, type LinkError } from './linkErrors';
-import { isSweepHeader, STANDARD_POINTS, type Message } from './messages';
-import type { Step } from './nextStep';
+import { isSameLine, REQUEST_REPORT, STOP_SCREEN_DUMPS, type Setting } from '../wire/commands';
+import { toLevels, type Receiver } from '../wire/levels';
+import { LINK_ERRORS, type LinkError } from '../linkErrors';
+import { isSweepHeader, STANDARD_POINTS, type Message } from '../wire/messages';
+import type { Step } from '../plan/nextStep';
 import type { Outbox, Request } from './outbox';
 import { Trouble } from './trouble';
 import { UnitState, type KnownUnit } from './unitState';

@@ -1,4 +1,4 @@
-import { isSameLine } from './commands';
+import { isSameLine } from '../wire/commands';
 
 /** A line that three reports in a row leave out is one that the unit does not send. */
 const REPORTS_TO_WAIT = 3;

@@ -1,7 +1,7 @@
 import { Fact } from './fact';
-import type { Receiver } from './levels';
-import type { Configuration, Identity, Message, ModuleSlot } from './messages';
-import { modelOf } from './models';
+import type { Receiver } from '../wire/levels';
+import type { Configuration, Identity, Message, ModuleSlot } from '../wire/messages';
+import { modelOf } from '../wire/models';
 
 /** An analyzer whose identity and configuration are both confirmed and current. */
 export interface KnownUnit extends Receiver {

@@ -1,5 +1,5 @@
-import { WORK_MS, type Command } from './commands';
-import { STANDARD_POINTS, type Message } from './messages';
+import { WORK_MS, type Command } from '../wire/commands';
+import { STANDARD_POINTS, type Message } from '../wire/messages';
 
 /** A request for the unit's report, or a command that changes a setting. */
 export type Request = 'report' | Command;

@@ -1,7 +1,7 @@
-import type { Clock } from '../clock';
-import type { Span } from '../units';
-import { HOLD, isSameLine, type Setting } from './commands';
-import { Conversation, type Agenda, type Wire } from './conversation';
+import type { Clock } from '../../clock';
+import type { Span } from '../../units';
+import { HOLD, isSameLine, type Setting } from '../wire/commands';
+import { Conversation, type Agenda, type Wire } from '../conversation/conversation';
 import {
   catalogueTuner,
   describeDevice,
@@ -9,14 +9,14 @@ import {
   sweptSpan,
   tunerFor,
   type DeviceInfo,
-} from './device';
-import { FoundSettings } from './foundSettings';
-import type { LinkError } from './linkErrors';
-import { MODE, type Identity, type Message, type ModuleSlot } from './messages';
-import { stepToRestore, stepToScan, type Step } from './nextStep';
-import { Outbox } from './outbox';
-import { Scan, type ScanUpdate } from './scan';
-import type { KnownUnit } from './unitState';
+} from '../plan/device';
+import { FoundSettings } from '../plan/foundSettings';
+import type { LinkError } from '../linkErrors';
+import { MODE, type Identity, type Message, type ModuleSlot } from '../wire/messages';
+import { stepToRestore, stepToScan, type Step } from '../plan/nextStep';
+import { Outbox } from '../conversation/outbox';
+import { Scan, type ScanUpdate } from '../plan/scan';
+import type { KnownUnit } from '../conversation/unitState';
 
 export interface ScanRequest {
   /** Without one, or with one out of reach, the analyzer's own span is scanned. */

@@ -1,6 +1,6 @@
-import { toDb, toPower } from '../spectrum/maths/statistics';
-import type { Span } from '../units';
-import type { Bins } from './subBand';
+import { toDb, toPower } from '../../spectrum/maths/statistics';
+import type { Span } from '../../units';
+import type { Bins } from '../wire/subBand';
 
 /** Where a sweep's points go in the frame. */
 interface Piece {

@@ -12,10 +12,18 @@ const FRAMEWORKS = {
     'The analyzer, spectrum and scan folders are plain TypeScript, given their clock and port.',
 };
 const SERVICES = {
-  regex: '/services/(serial/|scan/liveScan|analyzer/(link|session)$|files/(folder|share|keyValue))',
+  regex:
+    '/services/(serial/|scan/liveScan|analyzer/(link/(link|session)$|conversation/)|files/(folder|share|keyValue))',
   allowTypeImports: true,
   message: 'Views know only the store and pure helpers.',
 };
+
+/** Each imports only those before it. */
+const ANALYZER_LAYERS = ['wire', 'conversation', 'plan', 'link'];
+const folders = (...names) => ({
+  regex: `/(${names.join('|')})/`,
+  message: 'No two folders import each other.',
+});
 
 const border = (files, patterns, ignores = []) => ({
   files,
@@ -46,6 +54,13 @@ module.exports = defineConfig([
   },
   border(['src/**/*.{ts,tsx}'], [STAND_IN], ['src/__tests__/**', '**/*.demo.ts']),
   border(['src/services/{analyzer,spectrum,scan}/**'], [FRAMEWORKS]),
+  ...ANALYZER_LAYERS.map((layer, index) =>
+    border(
+      [`src/services/analyzer/${layer}/**`],
+      [FRAMEWORKS, STAND_IN, folders(...ANALYZER_LAYERS.slice(index + 1), 'serial')],
+    ),
+  ),
+  border(['src/services/standIn/**'], [folders('serial')]),
   border(['App.tsx', 'src/{components,screens,navigation,hooks,constants}/**'], [SERVICES]),
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

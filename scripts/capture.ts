@@ -1,6 +1,6 @@
 import { Framer } from '../src/services/analyzer/wire/framer';
-import { toLevels, type Receiver } from '../src/services/analyzer/wire/levels';
-import { parseMessage } from '../src/services/analyzer/wire/messages';
+import { toLevels } from '../src/services/analyzer/wire/levels';
+import { parseMessage, type Facts } from '../src/services/analyzer/wire/messages';
 import { Stitcher } from '../src/services/analyzer/plan/stitcher';
 import type { Bins } from '../src/services/analyzer/wire/subBand';
 import type { Recording } from '../src/services/standIn/recording';
@@ -25,7 +25,7 @@ const lastHz = ({ startHz, stepHz, points }: Bins): number => startHz + stepHz *
  * line before them, or else from `assumed`. The sub-bands of a wide scan are stitched.
  */
 export function readCapture(bytes: Uint8Array, assumed?: Bins): Capture {
-  const receiver: Receiver = {};
+  const facts: Facts = {};
   const lines: Capture['lines'] = {};
   const ranges = new Map<string, Range>();
   const sweeps: { range: Range; levelsDbm: Float32Array }[] = [];
@@ -33,18 +33,15 @@ export function readCapture(bytes: Uint8Array, assumed?: Bins): Capture {
   const take = (line: Uint8Array): void => {
     const message = parseMessage(line);
     lines[message.kind] = (lines[message.kind] ?? 0) + 1;
-    if (message.kind === 'identity') receiver.identity = message.identity;
-    if (message.kind === 'configuration') receiver.configuration = message.configuration;
-    if (message.kind === 'calibration') receiver.isCalibrated = message.isCalibrated;
-    if (message.kind === 'inputStage') receiver.inputStage = message.value;
-    const bins = receiver.configuration ?? assumed;
+    if ('facts' in message) Object.assign(facts, message.facts);
+    const bins = facts.configuration ?? assumed;
     if (message.kind !== 'sweep' || message.samples.length !== bins?.points) return;
     const { startHz, stepHz, points } = bins;
     const key = [startHz, stepHz, points].join();
     const range = ranges.get(key) ?? { startHz, stepHz, points, sweeps: 0 };
     ranges.set(key, range);
     range.sweeps++;
-    sweeps.push({ range, levelsDbm: toLevels(message.samples, receiver) });
+    sweeps.push({ range, levelsDbm: toLevels(message.samples, facts) });
   };
   const framer = new Framer(take);
   framer.push(bytes);

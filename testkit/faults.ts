@@ -33,9 +33,24 @@ export function loseBytes({ standIn }: Rig, share: number, random: Random): () =
   return () => (standIn.tamper = (bytes): number[] => bytes);
 }
 
+/** Likewise, with one bit flipped in this share of its bytes. */
+export function flipBits({ standIn }: Rig, share: number, random: Random): () => void {
+  standIn.tamper = (bytes) =>
+    bytes.map((it) => (random() < share ? it ^ (1 << below(8, random)) : it));
+  return () => (standIn.tamper = (bytes): number[] => bytes);
+}
+
+/** Switches the attenuator on or off in the unit's menu, and loses the line that says so. */
+export function switchAttenuatorUnheard(rig: Rig): void {
+  damageOnce(rig, (bytes) => bytes.slice('#a0\r\n'.length), startsWith('#a'));
+  rig.standIn.analyzer?.useMenu((settings) => {
+    if (settings.inputStage !== undefined) settings.inputStage = settings.inputStage ? 0 : 1;
+  }, 200);
+}
+
 export async function sendJunkEachSecond({ standIn, clock }: Rig, seconds: number): Promise<void> {
   for (let second = 0; second < seconds; second++) {
-    standIn.injectLines('#junk');
+    standIn.injectLines('#junk\x81');
     await clock.run(1000);
   }
 }
@@ -119,5 +134,34 @@ export const FAULTS: Record<string, Fault> = {
   },
   'a stall of the app': (rig, random) => rig.stall(500 + below(4500, random)),
   'a reader that dies': ({ standIn }) => standIn.failReading(),
+  'an attenuator line that is lost': switchAttenuatorUnheard,
+  'a first read that fails': ({ standIn }) => {
+    standIn.failingOpens = 1;
+    standIn.replug();
+  },
   'screen dumps': ({ standIn: { analyzer } }) => void (analyzer && (analyzer.sendsDumps = true)),
+};
+
+/** What stops a scan for long enough to be reported, and must then pass too. */
+export const OUTAGES: Record<string, Fault> = {
+  'a long visit to the menu': async ({ standIn, clock }, random) => {
+    const ms = 5000 + below(60_000, random);
+    standIn.analyzer?.useMenu(() => undefined, ms);
+    await clock.run(ms);
+  },
+  'writes that fail': async ({ standIn, clock }, random) => {
+    standIn.failingWrites = Infinity;
+    await clock.run(below(20_000, random));
+    standIn.failingWrites = 0;
+  },
+  'heavy loss': async (rig, random) => {
+    const mend = loseBytes(rig, 0.02 + 0.03 * random(), random);
+    await rig.clock.run(below(20_000, random));
+    mend();
+  },
+  'a mute bridge': async ({ standIn, clock }) => {
+    standIn.muteOpens = 1;
+    standIn.replug();
+    await clock.run(10_000);
+  },
 };

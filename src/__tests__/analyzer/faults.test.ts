@@ -164,7 +164,7 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
   test('a noisy line slows the scan but does not stop it', async () => {
     const { rig, standIn, misplaced } = plugged(personality, { span: SPANS[0] });
     standIn.tamper = (bytes) =>
-      text(bytes).endsWith('\r\n') ? [...bytes, ...lineBytes('?')] : bytes;
+      text(bytes).endsWith('\r\n') ? [...bytes, ...lineBytes('\x81')] : bytes;
     for (let frame = 0; frame < 5; frame++) await rig.nextFrame();
     expect([misplaced, rig.link.quality.malformedLines > 4]).toEqual([[], true]);
   });

@@ -191,12 +191,11 @@ test.each([
 });
 
 test('settings that undo each other end in an error, and not in an endless exchange', async () => {
-  const { rig, standIn, unit } = plugged(COMBO, NARROW);
-  standIn.tamper = (bytes) => {
-    if (!text(bytes).startsWith('#C+')) return bytes;
-    unit.settings.calculator = 4;
-    return [...bytes, ...lineBytes(unit.settings.configurationLine())];
-  };
+  const { rig, unit } = plugged(PLUS, UHF);
+  const { settings } = unit;
+  const tune = settings.tune.bind(settings);
+  // A new range takes the point count back, and a new point count the range.
+  settings.tune = (startHz, stopHz, points = 112) => tune(startHz, stopHz, points);
   await expect(rig.nextFrame()).rejects.toThrow(LINK_ERRORS.refused.text);
 });
 
@@ -232,6 +231,32 @@ describe('the connection report', () => {
     const { log, bytes } = rig.link.report();
     expect([log.length < 600, atob(bytes).length < 67_000]).toEqual([true, true]);
     expect(errorsOf(rig)).toEqual([LINK_ERRORS.noResponse.text]);
+  });
+
+  test('holds no serial number, however many bytes were lost just before it', async () => {
+    const shares = (text) =>
+      [...SERIAL_NUMBER].some((_, at) => at < 13 && text.includes(SERIAL_NUMBER.slice(at, at + 4)));
+    const sweep = [0x24, 0x53, 112, ...Array(112).fill(200), 13, 10];
+    const lines = ['#CAL:10', '(C) Ariel Rocholl 2010', 'HWSTATUS:015', '#C3-M:060,255,01.31'];
+    const configuration =
+      '#C2-F:0470000,0090090,-010,-120,0112,1,000,0015000,2700000,0600000,00109,0000,000,1';
+    const leaks = [];
+    for (const before of [
+      sweep,
+      ...[...lines, configuration, '#C2-M:003,005,01.34'].map(lineBytes),
+    ]) {
+      const { rig, standIn, unit } = plugged(COMBO, NARROW);
+      await rig.nextFrame();
+      unit.switchOff();
+      const whole = [...before, ...lineBytes('#Sn').slice(0, 3)];
+      for (let left = 0; left <= whole.length; left++) {
+        standIn.inject([...whole.slice(0, left), ...lineBytes(SERIAL_NUMBER), ...sweep]);
+        await rig.clock.run(2);
+      }
+      const { log, bytes } = rig.link.report();
+      if (shares(log.join() + atob(bytes))) leaks.push(text(before));
+    }
+    expect(leaks).toEqual([]);
   });
 
   test('holds no serial number, whatever byte of its line was lost', async () => {

@@ -132,9 +132,8 @@ test('a unit with a narrow RBW is given the time that such sweeps take', async (
     sweepMs: ({ points }) => points * 7.2,
   };
   const { rig, unit } = plugged(personality, { fineResolution: false });
+  await rig.nextFrame();
+  const sent = unit.commands.length;
   for (let frame = 0; frame < 3; frame++) await rig.nextFrame();
-  expect([unit.commands.filter((it) => it === 'C0').length, rig.states.slice(3)]).toEqual([
-    2,
-    ['scanning'],
-  ]);
+  expect([unit.commands.slice(sent), rig.states.slice(3)]).toEqual([[], ['scanning']]);
 });

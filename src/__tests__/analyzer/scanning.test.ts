@@ -167,7 +167,14 @@ test.each([
 
 test.each([
   ['the point count', { ...PLUS, isPlus: false }],
-  ['the DSP mode', { ...PLUS, dsp: undefined }],
+  [
+    'the DSP mode, and says so,',
+    {
+      ...PLUS,
+      ignores: ['Cp'],
+      reword: (lines) => (lines.length > 1 ? [...lines, 'DSP:2'] : lines),
+    },
+  ],
 ])('a unit that ignores %s is scanned at 112 points', async (_, personality) => {
   const { rig, unit, misplaced } = plugged(personality);
   expect((await rig.nextFrame()).freqsHz).toHaveLength(301);

@@ -29,7 +29,7 @@ const TABLE = {
   denied: { asking: 'denied' },
   opened: all(['opening', 'blocked'], 'configuring'),
   notOpened: { opening: 'blocked' },
-  readFailed: { ...all(SESSION, 'blocked'), handingBack: 'away' },
+  readFailed: { ...all([...SESSION, 'opening'], 'blocked'), handingBack: 'away' },
   live: all(['configuring', 'failed'], 'scanning'),
   stalled: { scanning: 'configuring' },
   failed: all(SESSION, 'failed'),
@@ -45,22 +45,22 @@ const TABLE = {
 };
 
 const stateOf = (kind, more) => ({
-  phase: { kind, id: 'usb-1', error: kind === 'failed' ? error : undefined },
+  stay: { phase: kind, error: kind === 'failed' ? error : undefined },
   isOnScreen: true,
   isPaused: false,
   ...more,
 });
-const after = (state, kind) => transition(state, { kind, id: 'usb-1', error });
+const after = (state, event) => transition(state, event, event === 'failed' ? error : undefined);
 
 test.each(Object.entries(TABLE))('%s, in every phase', (event, moves) => {
-  const reached = PHASES.map((phase) => after(stateOf(phase), event).phase.kind);
+  const reached = PHASES.map((phase) => after(stateOf(phase), event).stay.phase);
   expect(reached).toEqual(PHASES.map((phase) => moves[phase] ?? phase));
 });
 
 test('off screen, only coming back starts anything', () => {
   for (const phase of ['away', 'asking', 'denied', 'handingBack']) {
     for (const event of Object.keys(TABLE).filter((it) => it !== 'returned')) {
-      const { kind } = after(stateOf(phase, { isOnScreen: false }), event).phase;
+      const kind = after(stateOf(phase, { isOnScreen: false }), event).stay.phase;
       expect([phase, 'away', ...(phase === 'asking' ? ['denied'] : [])]).toContain(kind);
     }
   }

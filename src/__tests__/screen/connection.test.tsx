@@ -174,6 +174,37 @@ test('the conditions are one line, with the attenuator when it is on', async () 
   ).toBeOnTheScreen();
 });
 
+test.each([
+  [4, "Analyzer's max hold on"],
+  [2, "Analyzer's average on"],
+])(
+  'a unit that stays on calculator %d is scanned, and the conditions say so',
+  async (calculator, words) => {
+    await launchScanning(flatScene(-60), { ...COMBO, calculator, ignores: ['C+'] });
+    await wait(3000);
+    expect(
+      screen.getByText(`${words} · RBW 109 kHz · 90.1 kHz bins · 0.11 s a frame`),
+    ).toBeOnTheScreen();
+    expect([colourOf('trace', 'stroke'), Math.round(highest('trace'))]).toEqual([
+      Colors.trace,
+      -60,
+    ]);
+  },
+);
+
+test('while writes fail and sweeps still arrive, the trace is grey, with no frame time, and says why', async () => {
+  await launchOnUhf();
+  usb().failingWrites = Infinity;
+  await wait(3500);
+  expect([colourOf('trace', 'stroke'), chipText()]).toEqual([Colors.stale, 'Connecting']);
+  expect(screen.getByText('RBW 120 kHz · 100 kHz bins')).toBeOnTheScreen();
+  await wait(10_000);
+  expect(screen.getByText('Commands could not be sent to the analyzer')).toBeOnTheScreen();
+  usb().failingWrites = 0;
+  await wait(3000);
+  expect([colourOf('trace', 'stroke'), chipText()]).toEqual([Colors.trace, 'Connected WSUB3G']);
+});
+
 test('a module switch shows Connecting, and then the new module', async () => {
   await launchScanning();
   await apply(range('500', '510'), 'WSUB1G 240–960 MHz');

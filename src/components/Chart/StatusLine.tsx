@@ -9,11 +9,15 @@ import { formatLevel, formatWidth } from '../../services/units';
 import { useSavedStore } from '../../store/savedStore';
 import { useScanStore, type ScanState } from '../../store/scanStore';
 
-/** The input stage comes first, since a narrow screen cuts the line's end off. */
+/** By the calculator field of the configuration line. */
+const CALCULATORS = [undefined, 'max hold', 'average', undefined, 'max hold', 'max hold'];
+
+/** What changes the levels comes first, since a narrow screen cuts the line's end off. */
 function selectConditions({ conditions, freqsHz, frameMs }: ScanState): string {
   if (!conditions || !freqsHz) return '';
-  const { rbwHz, inputStage = 0 } = conditions;
+  const { rbwHz, inputStage = 0, calculator = 0 } = conditions;
   return [
+    CALCULATORS[calculator] && `Analyzer's ${CALCULATORS[calculator]} on`,
     INPUT_STAGES[inputStage].name,
     rbwHz && `RBW ${formatWidth(rbwHz)}`,
     `${formatWidth(binWidthOf(freqsHz))} bins`,

@@ -14,7 +14,7 @@ export const LINK_ERRORS = {
   },
   noResponse: {
     text: 'No response — check that the cable carries data',
-    advice: 'The analyzer must be switched on and set to 500 kbps.',
+    advice: 'The analyzer must be switched on and set to 500 kbps. If it is, plug it in again.',
   },
   cannotWrite: {
     text: 'Commands could not be sent to the analyzer',

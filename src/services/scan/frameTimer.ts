@@ -1,6 +1,8 @@
 import { percentile } from '../spectrum/maths/statistics';
 
 const REMEMBERED_SWEEPS = 15;
+/** No unit sweeps this quickly: sweeps so close together piled up while the app stood still. */
+const PILED_UP_MS = 20;
 
 /** Works out how long a frame takes, from the pace of its sweeps. */
 export class FrameTimer {
@@ -14,7 +16,7 @@ export class FrameTimer {
     const { last } = this;
     this.last = { at, share };
     const gained = last && share - (last.share % 1);
-    if (!gained || gained < 0) return;
+    if (!gained || gained < 0 || at - last.at < PILED_UP_MS) return;
     this.timesMs = [...this.timesMs.slice(1 - REMEMBERED_SWEEPS), (at - last.at) / gained];
     this.usualMs = percentile(this.timesMs, 0.5);
   }

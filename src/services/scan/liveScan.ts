@@ -75,7 +75,10 @@ export class LiveScan {
   }
 
   get snapshot(): ScanSnapshot {
-    return { ...NO_SCAN, ...this.current?.results, ...this.status };
+    const results = this.current?.results;
+    // A frame time says that frames are coming.
+    const frameMs = results?.liveBins ? results.frameMs : undefined;
+    return { ...NO_SCAN, ...results, frameMs, ...this.status };
   }
 
   /** False while new settings wait for an analyzer, and a frozen scan stays up. */
@@ -201,9 +204,9 @@ export class LiveScan {
 
   private takeStatus(status: LinkStatus): void {
     const { connection } = status;
-    const isResumed = this.status.connection === 'paused' && connection !== 'paused';
+    const before = this.status.connection;
     // A paused trace stays in colour, and is old from the moment that the scan goes on.
-    if (!isRunning(connection) || isResumed) this.current?.interrupt(connection !== 'paused');
+    if (connection !== before) this.current?.interrupt(connection !== 'paused');
     this.status = status;
     this.publish();
   }

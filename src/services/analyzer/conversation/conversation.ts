@@ -1,44 +1,30 @@
-import type { Clock } from '../../clock';
-import { Cadence } from './cadence';
-import { isSameLine, REQUEST_REPORT, STOP_SCREEN_DUMPS, type Setting } from '../wire/commands';
-import { toLevels, type Receiver } from '../wire/levels';
+import type { Cancel, Clock } from '../../clock';
 import { LINK_ERRORS, type LinkError } from '../linkErrors';
-import { isSweepHeader, STANDARD_POINTS, type Message } from '../wire/messages';
-import type { Step } from '../plan/nextStep';
-import type { Outbox, Request } from './outbox';
-import { Trouble } from './trouble';
-import { UnitState, type KnownUnit } from './unitState';
-import { Watchdog } from './watchdog';
+import { REQUEST_REPORT, STOP_SCREEN_DUMPS, type Command, type Setting } from '../wire/commands';
+import { toLevels } from '../wire/levels';
+import type { Facts, Message } from '../wire/messages';
+import type { Agenda, KnownUnit } from './agenda';
+import { Liveness } from './liveness';
+import type { Outbox } from './outbox';
+import { LEAST_PATIENCE_MS, Pace } from './pace';
+import { Replies, type Reply } from './replies';
+import { agree, UnitState } from './unitState';
 
 export interface Wire {
   write(bytes: Uint8Array): Promise<void>;
+  reopen(): Promise<void>;
   /** What has come of a line that has not ended yet. */
   unfinishedLine(): Uint8Array;
+  /** Damage was seen of late. */
+  isSuspect(): boolean;
 }
 
-/** Says what the analyzer should be doing, and takes what it sends. */
-export interface Agenda {
-  /** `isRetuned` says that the unit has done what it will about the last retune. */
-  onKnown(unit: KnownUnit, isRetuned: boolean): void;
-  /** Changes nothing. */
-  nextStep(unit: KnownUnit): Step;
-  onReady(): void;
-  /** A sweep that was made while the unit was as wanted. */
-  onSweep(levelsDbm: Float32Array, unit: KnownUnit): void;
-  /** The unit is silent, or switching its module. */
-  onStall(): void;
-  /** The unit keeps ignoring a setting. True when the agenda can do without it. */
-  onIgnored(setting: Setting, unit: KnownUnit): boolean;
-  /** The conversation goes on after it, at a slow pace. */
-  onFailure(error: LinkError): void;
-}
-
-/** A standard unit reads no command until its sweep ends, and may be found on a very slow one. */
-const UNKNOWN_PACE_MS = 8000;
-const TRICKLE_MS = 400;
-const REST_MS = 5000;
-const DUMP_STOP_EVERY_MS = 3000;
-const MAX_HELD_SWEEPS = 64;
+/** A pause this long ends a run of lines. It is shorter than a sweep, so it costs the unit none. */
+const END_OF_RUN_MS = 80;
+/** A unit that is in its menu reads nothing, so a silent one is asked ever more seldom. */
+const REST_PER_SILENCE = 0.4;
+const BEFORE_A_SWEEP: Message['kind'][] = ['configuration', 'earlyEnd', 'malformed'];
+const ROLE_ERRORS = { generator: LINK_ERRORS.generator, sniffer: LINK_ERRORS.wrongMode };
 
 /**
  * Brings the analyzer to what the agenda wants, one command at a time. Sweeps carry no frequency,
@@ -46,15 +32,21 @@ const MAX_HELD_SWEEPS = 64;
  */
 export class Conversation {
   private readonly unit = new UnitState();
-  private readonly trouble = new Trouble();
-  private readonly cadence: Cadence;
-  private readonly watchdog: Watchdog;
-  private held: { samples: Uint8Array; receiver: Receiver }[] = [];
-  /** After a failure it rests before it tries again. */
-  private pace: 'talking' | 'resting' | 'paused' = 'paused';
+  private readonly replies: Replies;
+  private readonly pace: Pace;
+  private readonly liveness: Liveness;
+  /** Off screen the app's timers stand still. */
+  private mode: 'onScreen' | 'offScreen' | 'paused' = 'paused';
+  private held: { samples: Uint8Array; facts: Facts; at: number }[] = [];
+  /** How often each setting was sent in vain, with no break in the stream to excuse it. */
+  private readonly tries = new Map<Setting, number>();
   private isRetuneEchoed = false;
-  private wasHeard = false;
+  private cancelEndOfRun?: Cancel;
+  /** In `liveness` time: the last request or reply, and the last sign that none is needed. */
+  private exchangedAt = -Infinity;
+  private progressedAt = 0;
   private dumpStoppedAt = -Infinity;
+  private unfinishedBytes = 0;
 
   constructor(
     private readonly wire: Wire,
@@ -62,210 +54,223 @@ export class Conversation {
     private readonly agenda: Agenda,
     private readonly outbox: Outbox,
   ) {
-    this.cadence = new Cadence(clock.now());
-    this.watchdog = new Watchdog(clock);
+    this.replies = new Replies(outbox, (reply) => this.takeReply(reply));
+    this.pace = new Pace(clock.now());
+    this.liveness = new Liveness(clock, this.pace);
   }
 
   get mayAnswer(): boolean {
-    return !this.trouble.isGivenUpOn;
+    return !this.liveness.isSilent;
   }
 
   /** Starts, resumes, or takes up a changed agenda once the command in flight is answered. */
-  proceed(): void {
-    if (this.pace !== 'talking') this.unit.suspectRestart();
-    this.pace = 'talking';
+  proceed(mode: 'onScreen' | 'offScreen'): void {
+    if (this.mode === 'paused') this.unit.suspectRestart();
+    if (mode === 'offScreen') this.unit.doubt();
+    this.mode = mode;
     this.held = [];
     this.isRetuneEchoed = false;
-    this.trouble.startAfresh();
-    this.watch();
-    if (this.wasHeard) this.advance();
-    else this.ask();
+    this.tries.clear();
+    this.liveness.expectSweep();
+    this.liveness.watch(() => this.check());
+    if (this.exchangedAt === -Infinity) {
+      // The user has plugged in or tapped Retry, so the unit is asked whatever went unanswered.
+      if (this.outbox.isFull) this.outbox.clear();
+      this.ask();
+    } else if (this.replies.isInRun) this.awaitEndOfRun();
+    else this.advance();
   }
 
   pause(): void {
-    this.pace = 'paused';
-    this.watchdog.clear();
+    this.mode = 'paused';
+    this.liveness.stop();
+    this.cancelEndOfRun?.();
   }
 
   hear(message: Message): void {
-    switch (message.kind) {
-      case 'harmless':
-        return;
-      case 'screenDump':
-        return this.stopDumps();
-      case 'earlyEnd':
-        // A command of ours cuts a sweep short, and so does the keypad.
-        return this.outbox.isEmpty ? this.unit.doubt() : undefined;
-      case 'malformed':
-        this.trouble.countJunk();
-        this.unit.doubt();
-        return message.isSweep ? this.countSweep() : undefined;
-      case 'sweep':
-        this.unit.hear(message, false);
-        return this.takeSweep(message.samples);
-      default:
-        return this.takeLine(message);
+    const { kind } = message;
+    this.liveness.hear(kind);
+    this.cancelEndOfRun?.();
+    if (kind === 'screenDump') return this.stopDumps();
+    if (BEFORE_A_SWEEP.includes(kind)) this.pace.sweepBeganAt = this.clock.now();
+    if (kind === 'sweep' || kind === 'earlyEnd' || (kind === 'malformed' && message.isSweep)) {
+      return this.takeSweep(message);
     }
-  }
-
-  private takeLine(message: Message): void {
-    const request = this.outbox.answer(message, this.clock.now());
-    const command = request === 'report' ? undefined : request;
-    const isForeseen = command?.isForeseen(message) ?? false;
-    this.unit.hear(message, isForeseen);
-    if (command && isForeseen) this.trouble.countObeyed(command.setting);
-    if (command?.setting === 'range') this.isRetuneEchoed = true;
-    const wasSilent = this.noteHeard();
-    if (this.pace === 'resting' && (wasSilent || message.kind === 'restart')) return this.proceed();
-    if (request) this.watch();
-    // The rest of a report is on its way behind these two.
-    if (message.kind !== 'identity' && message.kind !== 'restart') this.advance();
-  }
-
-  private takeSweep(samples: Uint8Array): void {
-    const receiver = this.unit.latest;
-    const { configuration } = receiver;
-    if (configuration && samples.length !== configuration.points) return this.countSweep();
-    if (configuration && this.cadence.time(this.clock.now(), configuration)) this.unit.doubt();
-    const wasSilent = this.noteHeard();
-    if (this.pace === 'resting' && wasSilent) this.proceed();
-    if (this.pace !== 'talking') return;
-
-    if (!this.outbox.command)
-      this.held = [...this.held.slice(1 - MAX_HELD_SWEEPS), { samples, receiver }];
-    this.watch();
-    this.countSweep();
-    if (this.held.length > 0 && !this.outbox.awaitsReport) this.ask();
-  }
-
-  /** True when the unit had been silent. */
-  private noteHeard(): boolean {
-    const wasSilent = this.trouble.silentMs > 0;
-    this.wasHeard = true;
-    this.trouble.countHeard();
-    this.cadence.mark(this.clock.now());
-    return wasSilent;
-  }
-
-  private countSweep(): void {
-    const points = this.unit.latest.configuration?.points ?? STANDARD_POINTS;
-    if (this.outbox.isPassedBy(points, this.clock.now())) {
+    if (kind === 'malformed') this.noteBreak();
+    if (kind === 'unknown') this.unit.doubt();
+    if (kind === 'restart') {
       this.outbox.clear();
       this.unit.suspectRestart();
-      this.ask();
     }
-    if (this.held.length > 0) this.advance();
+    if (this.replies.add('facts' in message ? message.facts : undefined)) this.advance();
+    else this.awaitEndOfRun();
   }
 
-  /** Hands over the sweeps that are vouched for, and sends the next request if one is due. */
+  private awaitEndOfRun(): void {
+    const end = (): void => {
+      this.replies.end();
+      this.advance();
+    };
+    if (this.mode === 'paused' || !this.replies.mayEnd) return;
+    if (this.mode === 'onScreen') this.cancelEndOfRun = this.clock.after(END_OF_RUN_MS, end);
+    else if (this.outbox.awaitsReport) end();
+  }
+
+  private takeReply(reply: Reply): void {
+    this.unit.take(reply);
+    const { configuration } = this.unit.believed;
+    if (configuration) this.pace.expect(configuration);
+    if (reply.label !== 'unasked') this.exchangedAt = this.liveness.now;
+    if (reply.label !== 'echo') return;
+    const { command, facts } = reply;
+    if (command.isForeseen(facts)) this.tries.delete(command.setting);
+    if (command.setting === 'range') this.isRetuneEchoed = true;
+  }
+
+  /** Takes the end of a sweep, whole or not. */
+  private takeSweep(message: Message): void {
+    const { outbox, unit, pace } = this;
+    const at = this.clock.now();
+    this.replies.end();
+    // A request cuts a sweep short, and so does the keypad. Either way, lines are to follow.
+    const isCut = message.kind === 'earlyEnd';
+    // One that took too long may be two halves from either side of an outage.
+    const isWhole = message.kind === 'sweep' && at - pace.sweepBeganAt < pace.patienceMs;
+    if (message.kind === 'sweep' ? pace.time(at) : !isCut || outbox.isEmpty) this.noteBreak();
+    if (isWhole && !outbox.command && this.mode === 'onScreen') {
+      const recent = this.held.filter((it) => at - it.at < pace.patienceMs);
+      this.held = [...recent, { samples: message.samples, facts: unit.heard, at }];
+    }
+    if (outbox.countSweepEnd()) unit.doubt();
+    if (isCut) return;
+    this.advance();
+    // Altered samples look like any others, so a suspect line is tested with text.
+    const isUntested = this.liveness.now - this.exchangedAt >= LEAST_PATIENCE_MS;
+    if (isUntested && outbox.isEmpty && this.wire.isSuspect()) this.ask();
+  }
+
+  /** Bytes were lost or may have been, so the unit may have changed, and is not to blame. */
+  private noteBreak(): void {
+    this.unit.doubt();
+    this.tries.clear();
+    // Later on, a restart would show in the point count.
+    if (this.outbox.command?.setting === 'points') this.unit.suspectRestart();
+  }
+
   private advance(): void {
-    const { agenda, trouble } = this;
-    while (this.pace === 'talking' && !this.outbox.command) {
-      const role = this.unit.otherRole;
-      if (role)
-        return this.fail(role === 'generator' ? LINK_ERRORS.generator : LINK_ERRORS.wrongMode);
-      const unit = this.unit.known;
-      if (!unit) return this.outbox.awaitsReport ? undefined : this.ask();
-
-      // A retune that changes nothing has no echo, but neither has one that was lost.
-      agenda.onKnown(unit, this.isRetuneEchoed || trouble.triesOf('range') > 1);
-      this.isRetuneEchoed = false;
-      const step = agenda.nextStep(unit);
-      if (step.kind === 'fail') return this.fail(step.error);
-      if (step.kind === 'ready') {
-        agenda.onReady();
-        if (this.release(unit)) continue;
-        return;
-      }
-      // Only the report's arrival shows that the unit's buffer is empty.
-      if (this.outbox.awaitsReport) return;
-      const { setting } = step.command;
-      if (!trouble.isIgnored(setting)) return this.ask(step.command);
-      const error = trouble.blame(LINK_ERRORS.refused);
-      if (error !== LINK_ERRORS.refused || !agenda.onIgnored(setting, unit))
-        return this.fail(error);
-      trouble.countObeyed(setting);
-    }
+    while (this.mode !== 'paused' && this.takeStep());
+    this.agenda.onIdle();
   }
 
-  /** Takes up the oldest held sweep. False when there is none to take up yet. */
+  /** Sends the next request, or hands over a sweep. True when there may be more to do at once. */
+  private takeStep(): boolean {
+    const { agenda, outbox, tries } = this;
+    const { known: unit, otherRole } = this.unit;
+    if (otherRole) this.fail(ROLE_ERRORS[otherRole]);
+    else if (!unit && !outbox.awaitsReport) this.ask();
+    if (!unit || outbox.command) return false;
+
+    // A retune that changes nothing has no echo, but neither has one that was lost.
+    const step = agenda.nextStep(unit, this.isRetuneEchoed || (tries.get('range') ?? 0) > 1);
+    this.isRetuneEchoed = false;
+    if (!step) return this.release(unit);
+    if ('advice' in step) this.fail(step);
+    // Only the last report shows that the unit's buffer is empty.
+    return 'bytes' in step && !outbox.awaitsReport && this.insist(step, unit);
+  }
+
+  /** Sends a command, unless it was ignored too often. True when there is a way round it. */
+  private insist(command: Command, unit: KnownUnit): boolean {
+    const { setting, assumedDsp } = command;
+    const tries = this.tries.get(setting) ?? 0;
+    if (tries < command.tries) {
+      this.tries.set(setting, tries + 1);
+      this.liveness.allowFor(`${setting} ${tries}`);
+      this.held = [];
+      this.ask(command);
+      return false;
+    }
+    this.unit.dsp ??= assumedDsp;
+    const isSettled = assumedDsp !== undefined || this.agenda.onIgnored(setting, unit);
+    if (isSettled) this.tries.delete(setting);
+    else this.fail(LINK_ERRORS.refused);
+    return isSettled;
+  }
+
+  /** Takes up the oldest held sweep. False when there is none. */
   private release(unit: KnownUnit): boolean {
-    const sweep =
-      this.pace === 'talking' && this.unit.areLevelsKnown ? this.held.shift() : undefined;
+    const sweep = this.held.shift();
     if (!sweep) return false;
-    if (isSameLine(sweep.receiver, this.unit.latest)) {
-      this.trouble.startAfresh();
-      this.agenda.onSweep(toLevels(sweep.samples, unit), unit);
+    const ageMs = this.clock.now() - sweep.at;
+    const isVouchedFor = agree(sweep.facts, this.unit.believed) && ageMs < this.pace.patienceMs;
+    if (isVouchedFor && sweep.samples.length === unit.configuration.points) {
+      this.tries.clear();
+      this.progressedAt = this.liveness.now;
+      this.liveness.expectSweep(ageMs);
+      this.agenda.onSweep(toLevels(sweep.samples, unit), unit, sweep.at);
     }
     return true;
   }
 
-  private ask(request: Request = 'report'): void {
-    if (this.pace !== 'talking') return;
-    const command = request === 'report' ? undefined : request;
-    const error = this.trouble.countRequest(command?.setting);
-    if (error) return this.fail(error);
-    if (command) this.held = [];
-    if (command?.setting === 'module') this.agenda.onStall();
-    this.outbox.add(request, this.clock.now());
-    this.watch();
+  /** Without a command, it asks for a report. */
+  private ask(command?: Command): void {
+    if (this.mode === 'paused') return;
+    this.exchangedAt = this.liveness.now;
+    if (this.outbox.isFull) return;
+    this.outbox.add(command);
     this.write(command?.bytes ?? REQUEST_REPORT);
   }
 
-  /** A failed write is a request that gets no reply, and is tried again as one. */
   private write(bytes: Uint8Array): void {
     this.wire.write(bytes).then(
-      () => (this.trouble.lastWriteFailed = false),
-      () => (this.trouble.lastWriteFailed = true),
+      () => (this.liveness.lastWriteFailed = false),
+      () => {
+        this.liveness.lastWriteFailed = true;
+        this.tries.clear();
+      },
     );
   }
 
   /** Dumps take two thirds of a unit's time. The command has no reply. */
   private stopDumps(): void {
-    const now = this.clock.now();
-    if (this.pace !== 'talking' || now - this.dumpStoppedAt < DUMP_STOP_EVERY_MS) return;
+    const { now } = this.liveness;
+    if (this.mode === 'paused' || now - this.dumpStoppedAt < LEAST_PATIENCE_MS) return;
     this.dumpStoppedAt = now;
     this.write(STOP_SCREEN_DUMPS);
   }
 
-  private watch(): void {
-    if (this.pace !== 'talking') return;
-    const { unit, trouble } = this;
-    const { configuration } = unit.latest;
-    const waitMs =
-      !this.wasHeard || trouble.silentMs > 0
-        ? trouble.nextWaitMs
-        : Math.max(
-            configuration && unit.wasEverKnown
-              ? this.cadence.patienceMs(configuration)
-              : UNKNOWN_PACE_MS,
-            this.outbox.command?.workMs ?? 0,
-          );
-    this.watchdog.set(waitMs, () => this.onSilence(waitMs));
+  private check(): void {
+    const { liveness } = this;
+    const { now } = liveness;
+    const { length } = this.wire.unfinishedLine();
+    if (length > this.unfinishedBytes) {
+      liveness.heardAt = now;
+      // A request would cut short a sweep that is still trickling in.
+      if (this.unit.known) this.progressedAt = now;
+    }
+    this.unfinishedBytes = length;
+    if (liveness.isStale) this.agenda.onStall();
+    if (liveness.error) this.fail(liveness.error);
+
+    const restMs = liveness.lastWriteFailed ? 0 : REST_PER_SILENCE * (now - liveness.heardAt);
+    const waitMs = Math.max(restMs, this.pace.patienceMs, this.outbox.command?.workMs ?? 0);
+    if (now - Math.max(this.exchangedAt, this.progressedAt) >= waitMs) this.askAgain();
   }
 
-  private onSilence(waitedMs: number, trickled = 0): void {
-    const { trouble, outbox } = this;
-    const unfinished = this.wire.unfinishedLine();
-    // A request would cut short a sweep that is still trickling in.
-    if (trouble.silentMs === 0 && isSweepHeader(unfinished) && unfinished.length > trickled) {
-      return this.watchdog.set(TRICKLE_MS, () =>
-        this.onSilence(waitedMs + TRICKLE_MS, unfinished.length),
-      );
-    }
-    const error = outbox.awaitsReport
-      ? trouble.countWaitForReport(waitedMs, this.wasHeard)
-      : trouble.countFirstWait(waitedMs, outbox.isEmpty);
+  private askAgain(): void {
+    this.replies.end();
+    this.noteBreak();
     this.unit.suspectRestart();
     this.agenda.onStall();
-    if (error) this.fail(error);
-    else this.ask();
+    if (this.liveness.lastWriteFailed) this.outbox.clear();
+    if (!this.liveness.isSilent) return this.ask();
+    // A bridge can stay mute until its port is opened again.
+    this.exchangedAt = this.liveness.now;
+    this.wire.reopen().then(() => this.ask());
   }
 
   private fail(error: LinkError): void {
-    this.pace = 'resting';
-    this.outbox.clear();
-    this.watchdog.set(REST_MS, () => this.proceed());
+    this.liveness.waitAgain();
     this.agenda.onFailure(error);
   }
 }

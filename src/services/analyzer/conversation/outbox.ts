@@ -1,82 +1,67 @@
-import { WORK_MS, type Command } from '../wire/commands';
-import { STANDARD_POINTS, type Message } from '../wire/messages';
+import type { Clock } from '../../clock';
+import { REQUEST_REPORT, WORK_MS, type Command } from '../wire/commands';
 
-/** A request for the unit's report, or a command that changes a setting. */
-export type Request = 'report' | Command;
+/** Without a command, it asks for a report. */
+interface Request {
+  command?: Command;
+  sentAt: number;
+  /** Since it was sent, or since the last reply. */
+  sweepEnds: number;
+}
+
+/** The unit's buffer of 64, less room for the two commands that have no reply. */
+const BUFFER_BYTES = 56;
 
 /**
- * The requests that the unit has yet to answer. It reads about one for each sweep, in order, from
- * a buffer that holds two commands, so a reply shows that all before it have left the buffer.
+ * The requests that may still lie in the unit's buffer: one command at most, and behind it requests
+ * for a report. The unit reads them in order, and at the latest when a sweep ends.
  */
 export class Outbox {
   private requests: Request[] = [];
-  /** Since the last request or reply. */
-  private sweeps = 0;
-  private since = 0;
-  /** A unit that starts up has an empty buffer, and sends a report of its own accord. */
-  private inReport?: 'asked' | 'unasked';
+
+  constructor(private readonly clock: Clock) {}
+
+  get command(): Command | undefined {
+    return this.requests[0]?.command;
+  }
+
+  get awaitsReport(): boolean {
+    return this.requests.some(({ command }) => !command);
+  }
 
   get isEmpty(): boolean {
     return this.requests.length === 0;
   }
 
-  get awaitsReport(): boolean {
-    return this.requests.includes('report');
+  get isFull(): boolean {
+    const bytes = this.requests.flatMap(({ command }) => [...(command?.bytes ?? REQUEST_REPORT)]);
+    return bytes.length + REQUEST_REPORT.length > BUFFER_BYTES;
   }
 
-  get command(): Command | undefined {
-    return this.requests.find((request) => request !== 'report');
+  add(command?: Command): void {
+    this.requests.push({ command, sentAt: this.clock.now(), sweepEnds: 0 });
   }
 
-  isRecent(now: number): boolean {
-    return now - this.since < WORK_MS;
+  countReply(label: 'echo' | 'report'): void {
+    if (label === 'echo') this.requests.shift();
+    // Requests for a report are alike, and the older ones are the likelier to have been lost.
+    else if (this.awaitsReport) this.requests.pop();
+    for (const request of this.requests) request.sweepEnds = 0;
   }
 
-  add(request: Request, now: number): void {
-    this.requests.push(request);
-    this.restartCount(now);
+  /**
+   * Forgets what the unit has swept on past, which was lost or ignored, and says if there was any.
+   * No timer has a part in this, since Android stops them.
+   */
+  countSweepEnd(): boolean {
+    const { length } = this.requests;
+    this.requests = this.requests.filter(
+      (it) => ++it.sweepEnds < 2 || this.clock.now() - it.sentAt < (it.command?.workMs ?? WORK_MS),
+    );
+    return this.requests.length < length;
   }
 
   clear(): void {
     this.requests = [];
-  }
-
-  /** Gives the request that a message answers, if any. */
-  answer(message: Message, now: number): Request | undefined {
-    const { kind } = message;
-    const { inReport } = this;
-    if (kind === 'restart') [this.requests, this.inReport] = [[], 'unasked'];
-    if (kind === 'identity') this.inReport ??= 'asked';
-    if (kind === 'configuration') this.inReport = undefined;
-    if (inReport === 'unasked') return undefined;
-
-    const { requests } = this;
-    // A configuration line ends a report only behind an identity line. Alone, it is an echo.
-    const endsReport =
-      kind === 'configuration' ? inReport === 'asked' : kind === 'generator' || kind === 'sniffer';
-    const index = requests.findIndex((it) =>
-      it === 'report' ? endsReport : !endsReport && it.isReply(message),
-    );
-    if (index < 0) return undefined;
-    this.requests = requests.slice(index + 1);
-    this.restartCount(now);
-    return requests[index];
-  }
-
-  /**
-   * Counts a sweep, whole or damaged. True when the unit has swept on past the requests, which
-   * were then lost or ignored. No timer has a part in this, since Android stops them.
-   */
-  isPassedBy(points: number, now: number): boolean {
-    this.inReport = undefined;
-    // A unit that takes many points cuts its sweep short for a command. Others finish it first.
-    const tolerated = points > STANDARD_POINTS ? 0 : 1;
-    const isOverdue = now - this.since >= (this.command?.workMs ?? WORK_MS);
-    return ++this.sweeps > tolerated && isOverdue && !this.isEmpty;
-  }
-
-  private restartCount(now: number): void {
-    this.sweeps = 0;
-    this.since = now;
   }
 }

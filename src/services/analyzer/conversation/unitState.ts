@@ -1,126 +1,89 @@
-import { Fact } from './fact';
-import type { Receiver } from '../wire/levels';
-import type { Configuration, Identity, Message, ModuleSlot } from '../wire/messages';
+import { isEqual, type Facts } from '../wire/messages';
 import { modelOf } from '../wire/models';
+import type { KnownUnit } from './agenda';
+import type { Reply } from './replies';
 
-/** An analyzer whose identity and configuration are both confirmed and current. */
-export interface KnownUnit extends Receiver {
-  identity: Identity;
-  configuration: Configuration;
-  /** The DSP mode that it is in, and the one that it reported unasked. Most report none. */
-  dsp?: number;
-  reportedDsp?: number;
-}
+/** A line that is left out this often again is one that the unit does not send. */
+const REPEATS_WITHOUT_A_LINE = 3;
 
-/** What the unit has said about itself so far, and how much of that is believed. */
+/** Whether `facts` says nothing that `others` does not. */
+const addsNothing = (facts: Facts, others: Facts): boolean =>
+  Object.entries(facts).every(([kind, value]) => isEqual(value, others[kind as keyof Facts]));
+
+export const agree = (a: Facts, b: Facts): boolean => addsNothing(a, b) && addsNothing(b, a);
+
+/**
+ * What the unit has said of itself. Lines have no checksum, so apart from an echo that was
+ * foreseen, nothing is believed until a whole report repeats all that was last heard.
+ */
 export class UnitState {
-  private readonly identity = new Fact<Identity>();
-  private readonly configuration = new Fact<Configuration>();
-  private readonly inputStage = new Fact<number>();
-  private readonly isCalibrated = new Fact<Record<ModuleSlot, boolean>>();
-  private readonly reportedDsp = new Fact<number>();
-  private readonly role = new Fact<'generator' | 'sniffer'>();
-  private dsp?: number;
-  /** From a report's identity line to the next sweep. */
-  private isInReport = false;
+  heard: Facts = {};
+  believed: Facts = {};
+  private isInDoubt = true;
+  private repeats = 0;
+  /** Few reports show the DSP mode, so any line of it counts. A wrong one costs only a command. */
+  dsp?: number;
 
   get known(): KnownUnit | undefined {
-    const { identity, configuration, dsp } = this;
-    if (!identity.believed || !configuration.believed) return undefined;
-    if (!identity.isSettled || !configuration.isSettled) return undefined;
-    const receiver = {
-      ...this.latest,
-      identity: identity.believed,
-      configuration: configuration.believed,
-    };
-    return { ...receiver, dsp, reportedDsp: this.reportedDsp.believed };
+    const { identity, configuration, role, dsp: reportedDsp } = this.believed;
+    if (this.isInDoubt || role || !identity || !configuration) return undefined;
+    return { ...this.believed, identity, configuration, dsp: this.dsp, reportedDsp };
   }
 
-  /** As last heard, believed or not. */
-  get latest(): Receiver {
-    return {
-      identity: this.identity.latest,
-      configuration: this.configuration.latest,
-      inputStage: this.inputStage.latest,
-      isCalibrated: this.isCalibrated.latest,
-    };
+  get otherRole(): Facts['role'] {
+    return this.isInDoubt ? undefined : this.believed.role;
   }
 
-  get wasEverKnown(): boolean {
-    return this.configuration.believed !== undefined;
-  }
-
-  /** These lines follow the configuration in a report. Commands can do without them; levels cannot. */
-  get areLevelsKnown(): boolean {
-    return this.inputStage.isSettled && this.isCalibrated.isSettled;
-  }
-
-  /** What it has proved to be, if not a spectrum analyzer. */
-  get otherRole(): 'generator' | 'sniffer' | undefined {
-    return this.role.isSettled ? this.role.believed : undefined;
-  }
-
-  hear(message: Message, isForeseen: boolean): void {
-    switch (message.kind) {
-      case 'sweep':
-        this.isInReport = false;
-        return;
-      case 'identity':
-        this.isInReport = true;
-        this.identity.hear(message.identity);
-        for (const fact of [this.inputStage, this.isCalibrated]) fact.countReport();
-        // It may have just restarted, on its own settings.
-        return this.configuration.doubt();
-      case 'restart':
-        return this.suspectRestart();
-      case 'configuration':
-        return this.configure(message.configuration, isForeseen);
-      case 'calculator': {
-        const { believed } = this.configuration;
-        if (!isForeseen || !believed) return this.configuration.doubt();
-        this.configuration.believed = { ...believed, calculator: message.value };
-        return;
-      }
-      case 'calibration':
-        return this.isCalibrated.hear(message.isCalibrated, this.isInReport);
-      case 'inputStage':
-        return this.inputStage.hear(message.value, this.isInReport);
-      case 'dsp':
-        if (!isForeseen) return this.reportedDsp.hear(message.value, this.isInReport);
-        this.dsp = message.value;
-        return;
-      case 'generator':
-      case 'sniffer':
-        this.role.hear(message.kind);
-        return this.configuration.doubt();
+  take(reply: Reply): void {
+    const { calculator, ...facts } = reply.facts;
+    const { configuration } = this.heard;
+    this.dsp = facts.dsp ?? this.dsp;
+    if (reply.label === 'report') return this.takeReport(facts);
+    if (reply.label === 'echo' && reply.command.isForeseen(reply.facts)) {
+      this.heard = { ...this.heard, configuration: facts.configuration ?? configuration };
+      this.believed = { ...this.believed, configuration: this.heard.configuration };
+      return;
     }
+    // The calculator is a field of the configuration, which a report has to confirm.
+    if (calculator !== undefined && calculator !== (configuration?.calculator ?? calculator)) {
+      facts.configuration ??= configuration && { ...configuration, calculator };
+    }
+    // A unit sends its configuration when anything was changed, so even the same line is news.
+    if (!facts.configuration && addsNothing(facts, this.heard)) return;
+    this.heard = { ...this.heard, ...facts };
+    this.doubt();
   }
 
   /** The stream was broken, and a line may have been lost in it. */
   doubt(): void {
-    this.role.doubt();
-    this.configuration.doubt();
-    if (this.inputStage.believed !== undefined) this.inputStage.doubt();
+    this.isInDoubt = true;
   }
 
-  /** A restart also resets the DSP mode, which no report shows. */
+  /** A restart also resets the DSP mode, which few reports show. */
   suspectRestart(): void {
     this.dsp = undefined;
     this.doubt();
   }
 
-  private configure(configuration: Configuration, isForeseen: boolean): void {
-    const before = this.configuration.believed;
-    if (isForeseen) this.configuration.settle(configuration);
-    else this.configuration.hear(configuration);
-    this.role.settle(undefined);
-    const now = this.configuration.believed;
-    if (!now || isForeseen) return;
+  private takeReport(report: Facts): void {
+    this.repeats = agree(report, this.heard) ? this.repeats + 1 : 0;
+    this.heard = report;
+    this.isInDoubt = this.repeats < (this.lacksLevelLine(report) ? REPEATS_WITHOUT_A_LINE : 1);
+    if (this.isInDoubt) return;
     // Only a restart takes back the point count unasked.
-    if (before && now.points !== before.points) this.dsp = undefined;
-    if (now.module === before?.module) return;
-    if (before) this.inputStage.settle(undefined);
-    const { latest } = this.identity;
-    if (latest && modelOf(latest, now.module).reportsInputStage) this.inputStage.doubt();
+    if (report.configuration?.points !== this.believed.configuration?.points) this.dsp = report.dsp;
+    this.believed = report;
+  }
+
+  /** The last believed report says which lines to expect, and before it the model does. */
+  private lacksLevelLine(report: Facts): boolean {
+    const { identity, configuration } = report;
+    if (!identity || !configuration) return false;
+    const { reportsInputStage } = modelOf(identity, configuration.module);
+    const isExpected = (kind: keyof Facts): boolean | undefined =>
+      this.believed.configuration?.module === configuration.module
+        ? kind in this.believed
+        : reportsInputStage;
+    return (['inputStage', 'calibration'] as const).some((it) => isExpected(it) && !(it in report));
   }
 }

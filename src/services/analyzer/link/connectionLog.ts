@@ -1,5 +1,4 @@
 import type { Clock } from '../../clock';
-import type { LinkError } from '../linkErrors';
 import type { Message } from '../wire/messages';
 
 /** What happened on the link lately. It holds no serial number. */
@@ -10,61 +9,54 @@ export interface ConnectionReport {
   bytes: string;
 }
 
-interface Entry {
-  order: number;
-  at: number;
-  /** Bytes are turned into text only for a report. */
-  what: string | Uint8Array;
-  mark?: string;
-}
-
-/** A wide scan makes many exchanges, so these are kept apart and push no event out. */
-const MAX_EVENTS = 200;
-const MAX_EXCHANGES = 400;
+/** A wide scan makes many exchanges, so these are counted apart and push no event out. */
+const MAX_ENTRIES = { event: 200, exchange: 400 };
 const MAX_BYTES = 64 * 1024;
 const MAX_SHOWN_BYTES = 100;
 /** Sweeps mean nothing without the last of each of these before them. */
 const CONTEXT_KINDS: Message['kind'][] = ['identity', 'configuration', 'calibration', 'inputStage'];
-/** A serial number's line, and what damage may leave of one: a short line of letters and digits. */
-const SERIAL = /#S[ne][^\r]{0,32}|^[^$ ,:]{0,12}?[0-9A-Z]{5,}[^ ,:]{0,20}?(?=\r\n$|$)/g;
+/** The start of a line that is known to hold no serial number: a tag, or fields of fixed width. */
+const SAFE_START =
+  /^(#C2-M:[\d,]{8}\d\d\.\d\d|#C2-[Ff]:([-+]?\d{1,8}\b,?){1,13}|#CAL:\d\d|#a\d|#C\+|DSP:\d|#S[ne]|#[A-Z][-\w]{1,4}:|\$[SszD]|RF Explorer|\(C\) Ariel Rocholl)/;
+/** Where bytes were lost, a sweep may have taken a serial number's line for its samples. */
+const LIKE_A_SERIAL = /[0-9A-Z]{6}\r\n/;
 
 const latin1 = (bytes: Uint8Array): string =>
   Array.from(bytes, (it) => String.fromCharCode(it)).join('');
 
-function withoutSerial(line: Uint8Array): string {
+/** Damage can put the serial number in any line, so letters and digits are masked unless safe. */
+function withoutSerial(line: Uint8Array, kind?: Message['kind']): string {
   const text = latin1(line);
-  const isTag = text.startsWith('HWSTATUS');
-  return isTag ? text : text.replace(SERIAL, (it) => it.replace(/(?<!^#S?)[0-9A-Za-z]/g, '*'));
+  if (kind === 'sweep' && !LIKE_A_SERIAL.test(text)) return text;
+  const safe = SAFE_START.exec(text)?.[0] ?? '';
+  const masked = safe + text.slice(safe.length).replace(/[0-9A-Za-z]/g, 'x');
+  // Such a sweep must not be replayed with its masks for levels.
+  return kind === 'sweep' ? masked.replace(/^\$./, '$x') : masked;
 }
 
-function printable(bytes: Uint8Array): string {
-  const text = withoutSerial(bytes).replace(/\r\n$/, '');
+function printable(line: string): string {
+  const text = line.replace(/\r\n$/, '');
   const escaped = text
     .slice(0, MAX_SHOWN_BYTES)
     .replace(/[^ -~]/g, (it) => `\\x${it.charCodeAt(0).toString(16).padStart(2, '0')}`);
-  return text.length > MAX_SHOWN_BYTES ? `${escaped}… (${bytes.length} bytes)` : escaped;
+  return text.length > MAX_SHOWN_BYTES ? `${escaped}… (${line.length} bytes)` : escaped;
 }
 
 /** A bounded record of the link, in memory only. */
 export class ConnectionLog {
   private readonly startedAt: number;
-  private readonly events: Entry[] = [];
-  private readonly exchanges: Entry[] = [];
+  private readonly entries: { sort: keyof typeof MAX_ENTRIES; text: string }[] = [];
+  private readonly counts = { event: 0, exchange: 0 };
   private readonly lines: { line: Uint8Array; kind: Message['kind'] }[] = [];
   private readonly context = new Map<Message['kind'], Uint8Array>();
   private bytes = 0;
-  private entries = 0;
 
   constructor(private readonly clock: Clock) {
     this.startedAt = clock.now();
   }
 
   note(text: string): void {
-    this.add(this.events, MAX_EVENTS, text);
-  }
-
-  state(event: string, phase: string, error?: LinkError): void {
-    this.note(`${event}: now ${phase}${error ? ` (${error.text})` : ''}`);
+    this.add('event', text);
   }
 
   fault(doing: string, cause: unknown): void {
@@ -72,11 +64,11 @@ export class ConnectionLog {
   }
 
   sent(bytes: Uint8Array): void {
-    this.add(this.exchanges, MAX_EXCHANGES, bytes, 'sent');
+    this.add('exchange', `sent ${printable(latin1(bytes))}`);
   }
 
   received(line: Uint8Array, { kind }: Message): void {
-    if (kind !== 'sweep') this.add(this.exchanges, MAX_EXCHANGES, line, kind);
+    if (kind !== 'sweep') this.add('exchange', `${kind} ${printable(withoutSerial(line))}`);
     this.lines.push({ line, kind });
     this.bytes += line.length;
     while (this.bytes - this.lines[0].line.length >= MAX_BYTES) {
@@ -87,22 +79,21 @@ export class ConnectionLog {
   }
 
   report(unfinishedLine: Uint8Array): ConnectionReport {
-    const log = [...this.events, ...this.exchanges]
-      .sort((a, b) => a.order - b.order)
-      .map(({ at, what, mark }) => {
-        const text = typeof what === 'string' ? what : `${mark} ${printable(what)}`;
-        return `${((at - this.startedAt) / 1000).toFixed(3)} ${text}`;
-      });
     const texts = [
-      ...Array.from(this.context.values(), latin1),
-      ...this.lines.map(({ line, kind }) => (kind === 'sweep' ? latin1 : withoutSerial)(line)),
+      ...Array.from(this.context.values(), (line) => withoutSerial(line)),
+      ...this.lines.map(({ line, kind }) => withoutSerial(line, kind)),
       withoutSerial(unfinishedLine),
     ];
-    return { log, bytes: btoa(texts.join('')) };
+    return { log: this.entries.map(({ text }) => text), bytes: btoa(texts.join('')) };
   }
 
-  private add(entries: Entry[], limit: number, what: Entry['what'], mark?: string): void {
-    if (entries.push({ order: this.entries++, at: this.clock.now(), what, mark }) > limit)
-      entries.shift();
+  private add(sort: keyof typeof MAX_ENTRIES, text: string): void {
+    const { entries } = this;
+    entries.push({
+      sort,
+      text: `${((this.clock.now() - this.startedAt) / 1000).toFixed(3)} ${text}`,
+    });
+    const oldest = entries.findIndex((it) => it.sort === sort);
+    if (++this.counts[sort] > MAX_ENTRIES[sort]) entries.splice(oldest, 1);
   }
 }

@@ -1,38 +1,51 @@
 import type { Message } from '../wire/messages';
 
 const FLOOD = { lines: 50, withinMs: 10_000 };
-/** The line is unstable from this many damaged sweeps, until it has cost none for a while. */
-const UNSTABLE = { sweeps: 3, withinMs: 20_000, forMs: 10_000 };
+/** Little of a sweep can show damage, so the rarer it shows, the longer the line must stay clean. */
+const UNSTABLE = { fromLines: 3, forGaps: 8, leastMs: 10_000, mostMs: 120_000 };
 
 /** Counts what is damaged on the wire. */
 export class LineQuality {
   malformedLines = 0;
   isUnstable = false;
-  private malformedAt: number[] = [];
-  private lostSweepsAt: number[] = [];
+  private damagedAt: number[] = [];
+  private droppedAt: number[] = [];
   private floodedAt = -Infinity;
+  private hasBegun = false;
 
-  /** True when more than 50 lines were malformed within 10 s, at most once in 10 s. */
-  count(message: Message, now: number): boolean {
-    if (message.kind === 'sweep' && this.isUnstable) {
-      if (now - (this.lostSweepsAt.at(-1) ?? 0) >= UNSTABLE.forMs) this.forgetLosses();
-    }
-    if (message.kind !== 'malformed') return false;
-    if (message.isSweep) {
-      const lost = (this.lostSweepsAt = [...this.lostSweepsAt.slice(1 - UNSTABLE.sweeps), now]);
-      this.isUnstable ||= lost.length === UNSTABLE.sweeps && now - lost[0] <= UNSTABLE.withinMs;
-    }
+  get isSuspect(): boolean {
+    return this.damagedAt.length > 0;
+  }
 
-    this.malformedLines++;
-    const recent = (this.malformedAt = [...this.malformedAt.slice(-FLOOD.lines), now]);
+  /** True when more than 50 lines were dropped within 10 s, at most once in 10 s. */
+  count({ kind }: Message, now: number): boolean {
+    if (now - (this.damagedAt.at(-1) ?? now) >= UNSTABLE.mostMs) this.damagedAt = [];
+    if (kind === 'malformed') {
+      this.malformedLines++;
+      this.damagedAt = [...this.damagedAt.slice(-FLOOD.lines), now];
+    }
+    const { length } = this.damagedAt;
+    const [first, last] = [this.damagedAt[0], this.damagedAt[length - 1]];
+    const lastsMs = Math.max(UNSTABLE.leastMs, (UNSTABLE.forGaps * (last - first)) / (length - 1));
+    this.isUnstable = length >= UNSTABLE.fromLines && now - last < lastsMs;
+
+    if (kind !== 'malformed' && kind !== 'unknown') return false;
+    const recent = (this.droppedAt = [...this.droppedAt.slice(-FLOOD.lines), now]);
     const isFlood = recent.length > FLOOD.lines && now - recent[0] <= FLOOD.withinMs;
     if (!isFlood || now - this.floodedAt < FLOOD.withinMs) return false;
     this.floodedAt = now;
     return true;
   }
 
-  forgetLosses(): void {
-    this.isUnstable = false;
-    this.lostSweepsAt = [];
+  /** A port opens in mid-line, so what came before the unit was understood says nothing of the cable. */
+  begin(): void {
+    if (!this.hasBegun) this.forget();
+    this.hasBegun = true;
+  }
+
+  forget(): void {
+    this.isUnstable = this.hasBegun = false;
+    this.damagedAt = [];
+    this.droppedAt = [];
   }
 }

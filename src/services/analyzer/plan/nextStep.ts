@@ -12,7 +12,7 @@ import {
 } from '../wire/commands';
 import { sweptSpan } from './device';
 import type { FoundSettings } from './foundSettings';
-import { LINK_ERRORS, TOO_MANY_BINS_ADVICE, type LinkError } from '../linkErrors';
+import { LINK_ERRORS, TOO_MANY_BINS_ADVICE } from '../linkErrors';
 import {
   CALCULATOR_NORMAL,
   DSP_FILTER,
@@ -23,36 +23,36 @@ import {
 import type { Scan } from './scan';
 import { planRefusal } from './scanPlan';
 import { areSameBins, stepsPerSweep } from '../wire/subBand';
-import type { KnownUnit } from '../conversation/unitState';
-
-export type Step =
-  { kind: 'send'; command: Command } | { kind: 'ready' } | { kind: 'fail'; error: LinkError };
-
-function firstOf(commands: (Command | undefined)[]): Step {
-  const command = commands.find((it) => it !== undefined);
-  return command ? { kind: 'send', command } : { kind: 'ready' };
-}
+import type { KnownUnit, Step } from '../conversation/agenda';
 
 /** Towards the sweep of the scan's next sub-band. There is a scan once the unit is on `module`. */
-export function stepToScan(unit: KnownUnit, module?: ModuleSlot, scan?: Scan): Step {
+export function stepToScan(
+  unit: KnownUnit,
+  givenUp: ReadonlySet<Setting>,
+  module?: ModuleSlot,
+  scan?: Scan,
+): Step {
   const { configuration: now, dsp } = unit;
-  if (now.mode === MODE.wifi) return firstOf([setMode(now, { ...now, mode: MODE.analyzer })]);
-  if (now.mode !== MODE.analyzer) return { kind: 'fail', error: LINK_ERRORS.wrongMode };
-  if (!scan || now.module !== module) return firstOf([module && setModule(now, module)]);
+  if (now.mode === MODE.wifi) return setMode(now, { ...now, mode: MODE.analyzer });
+  if (now.mode !== MODE.analyzer) return LINK_ERRORS.wrongMode;
+  if (!scan || now.module !== module) return module && setModule(now, module);
   const refusal = planRefusal(scan.plan);
-  if (refusal) return { kind: 'fail', error: { text: refusal, advice: TOO_MANY_BINS_ADVICE } };
+  if (refusal) return { text: refusal, advice: TOO_MANY_BINS_ADVICE };
 
   const { band, device } = scan;
   // In its fast mode a unit streams a flat line above 112 points.
   const needsFilter = device.takesMorePoints && band.points > STANDARD_POINTS;
   const isAdopted = band.echoed && areSameBins(band.echoed, now);
-  // The range comes before the calculator, since it ends any slow sweep that the unit was found on.
-  return firstOf([
+  const calculator = givenUp.has('calculator') ? undefined : setCalculator(now, CALCULATOR_NORMAL);
+  // Each command may have to wait for a sweep, so the calculator is set while sweeps are short:
+  // before the points grow, or else after the range has ended whatever the unit was found on.
+  return [
+    band.points > now.points ? calculator : undefined,
     setDsp(dsp, needsFilter ? DSP_FILTER : undefined),
     setPoints(now, band.points),
     isAdopted ? undefined : setRange(now, band, device.lastBinAtStop),
-    setCalculator(now, CALCULATOR_NORMAL),
-  ]);
+    calculator,
+  ].find(Boolean);
 }
 
 /** Towards the settings that the unit was found on, but for those that it will not take. */
@@ -62,27 +62,22 @@ export function stepToRestore(
   lastBinAtStop: boolean,
   givenUp: ReadonlySet<Setting>,
 ): Step {
-  if (now.mode !== MODE.analyzer) return { kind: 'ready' };
-  const wanted = (commands: (Command | undefined)[]): Command[] =>
-    commands.flatMap((it) => (it && !givenUp.has(it.setting) ? it : []));
-  const binsBack = (module: ModuleSlot): Command[] => {
+  if (now.mode !== MODE.analyzer) return undefined;
+  const first = (...commands: (Command | undefined)[]): Command | undefined =>
+    commands.find((it) => it && !givenUp.has(it.setting));
+  const binsBack = (module: ModuleSlot): Command | undefined => {
     const { found: own, last } = found.modules[module] ?? {};
-    if (!own || !last || areSameBins(last, own)) return [];
+    if (!own || !last || areSameBins(last, own)) return undefined;
     const { points } = own;
-    const span = sweptSpan(own, stepsPerSweep(points, lastBinAtStop));
-    return wanted([
-      setPoints(last, points),
-      setRange(last, { ...span, points, index: 0 }, lastBinAtStop),
-    ]);
+    const band = { ...sweptSpan(own, stepsPerSweep(points, lastBinAtStop)), points, index: 0 };
+    return first(setPoints(last, points), setRange(last, band, lastBinAtStop));
   };
   const other = now.module === 'main' ? 'expansion' : 'main';
-  return firstOf([
-    ...binsBack(now.module),
-    ...wanted([
-      setDsp(dsp, found.dsp),
-      setModule(now, binsBack(other).length > 0 ? other : found.first.module),
-      setCalculator(now, found.first.calculator),
-      setMode(now, found.first),
-    ]),
-  ]);
+  return first(
+    binsBack(now.module),
+    setDsp(dsp, found.dsp),
+    setModule(now, binsBack(other) ? other : found.first.module),
+    setCalculator(now, found.first.calculator),
+    setMode(now, found.first),
+  );
 }

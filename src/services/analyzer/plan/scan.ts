@@ -12,12 +12,14 @@ import {
   type Bins,
   type SubBand,
 } from '../wire/subBand';
-import type { KnownUnit } from '../conversation/unitState';
+import type { KnownUnit } from '../conversation/agenda';
 
 /** What the levels were measured with. */
 export interface Conditions {
   rbwHz?: number;
   inputStage?: number;
+  /** The unit's own max hold or average, where it would not switch that off. */
+  calculator?: number;
 }
 
 /** The frame under way, after one more sub-band. */
@@ -89,26 +91,26 @@ export class Scan {
 
   /** Plans around a setting that the unit ignores. False when the scan needs it. */
   doWithout(setting: Setting, now: Configuration): boolean {
-    if (setting !== 'dsp' && setting !== 'points') return false;
+    if (setting !== 'dsp' && setting !== 'points') return setting === 'calculator';
     const sweepPoints = setting === 'dsp' ? STANDARD_POINTS : now.points;
     this.replan({ takesMorePoints: false, sweepPoints });
     return true;
   }
 
   /** Takes the current sub-band's sweep, on the bins that the unit echoed. */
-  add(levelsDbm: Float32Array, { configuration, inputStage }: KnownUnit, now: number): ScanUpdate {
+  add(
+    levelsDbm: Float32Array,
+    { configuration, inputStage }: KnownUnit,
+    completedAt: number,
+  ): ScanUpdate {
     const { sweeps } = this;
     this.adopt(configuration);
     const progress = sweeps.push(levelsDbm) / this.plan.subBands.length;
     if (progress === 1) this.restartFrame();
-    const conditions = { rbwHz: configuration.rbwHz, inputStage };
-    return {
-      freqsHz: this.freqsHz,
-      ...this.stitcher.stitch(sweeps),
-      progress,
-      completedAt: now,
-      conditions,
-    };
+    const { rbwHz, calculator } = configuration;
+    const conditions = { rbwHz, inputStage, calculator };
+    const { freqsHz } = this;
+    return { freqsHz, ...this.stitcher.stitch(sweeps), progress, completedAt, conditions };
   }
 
   restartFrame(): void {

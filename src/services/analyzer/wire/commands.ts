@@ -1,6 +1,7 @@
 import { KHZ } from '../../units';
-import { MODE, TEXT_MARK, type Configuration, type Message, type ModuleSlot } from './messages';
-import { binsOf, isTunedTo, type SubBand } from './subBand';
+import { isEqual, MODE, TEXT_MARK } from './messages';
+import type { Configuration, Facts, ModuleSlot } from './messages';
+import { areSameBins, binsOf, isTunedTo, type SubBand } from './subBand';
 
 // Each `set` function gives the command that makes a setting so, or nothing when it already is:
 // a request that changes nothing gets no reply.
@@ -12,9 +13,13 @@ export interface Command {
   bytes: Uint8Array;
   /** How long the unit may take over it, once it has read it. */
   workMs: number;
-  isReply(message: Message): boolean;
+  /** How often it has to be ignored before it is given up. */
+  tries: number;
+  isReply(line: Facts): boolean;
   /** True for a reply that says just what was foreseen. Any other has to be confirmed. */
-  isForeseen(reply: Message): boolean;
+  isForeseen(reply: Facts): boolean;
+  /** The DSP mode that it is taken to have set, where the unit never tells. */
+  assumedDsp?: number;
 }
 
 export const WORK_MS = 1500;
@@ -30,13 +35,9 @@ export const REQUEST_REPORT = encode('C0');
 export const HOLD = encode('CH');
 export const STOP_SCREEN_DUMPS = encode('D0');
 
-export function isSameLine(a: unknown, b: unknown): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
-}
-
 /** One that a changed configuration line answers. `foresee` gives what that should change. */
 function echoed(
-  setting: Setting,
+  setting: 'mode' | 'module' | 'points' | 'range',
   bytes: Uint8Array,
   now: Configuration,
   foresee?: (echo: Configuration) => Partial<Configuration>,
@@ -45,17 +46,18 @@ function echoed(
     setting,
     bytes,
     workMs: setting === 'module' ? MODULE_WORK_MS : WORK_MS,
-    isReply: (it) => it.kind === 'configuration' && !isSameLine(it.configuration, now),
-    isForeseen: (it) =>
-      it.kind === 'configuration' &&
-      foresee !== undefined &&
-      isSameLine(it.configuration, { ...now, ...foresee(it.configuration) }),
+    tries: 3,
+    isReply: ({ configuration: echo = now }) =>
+      setting === 'range' ? !areSameBins(echo, now) : echo[setting] !== now[setting],
+    isForeseen: ({ configuration: echo }) =>
+      echo !== undefined && foresee !== undefined && isEqual(echo, { ...now, ...foresee(echo) }),
   };
 }
 
+/** One whose reply some units do not send. */
 function acknowledged(setting: 'calculator' | 'dsp', bytes: Uint8Array, value: number): Command {
-  const isReply = (it: Message): boolean => it.kind === setting && it.value === value;
-  return { setting, bytes, workMs: WORK_MS, isReply, isForeseen: isReply };
+  const isReply = (line: Facts): boolean => line[setting] === value;
+  return { setting, bytes, workMs: WORK_MS, tries: 2, isReply, isForeseen: isReply };
 }
 
 /** Moves between the analyzer and its Wi-Fi mode, on the band where `wanted` was. */
@@ -77,12 +79,14 @@ export function setModule(now: Configuration, module: ModuleSlot): Command | und
 
 export function setCalculator(now: Configuration, wanted?: number): Command | undefined {
   if (wanted === undefined || (now.calculator ?? wanted) === wanted) return undefined;
-  return acknowledged('calculator', encode('C+', wanted), wanted);
+  // Only the configuration line shows that it was done.
+  return { ...acknowledged('calculator', encode('C+', wanted), wanted), isForeseen: () => false };
 }
 
 export function setDsp(dsp?: number, wanted?: number): Command | undefined {
   if (wanted === undefined || dsp === wanted) return undefined;
-  return acknowledged('dsp', encode(`Cp${wanted}`), wanted);
+  const assumedDsp = dsp === undefined ? wanted : undefined;
+  return { ...acknowledged('dsp', encode(`Cp${wanted}`), wanted), assumedDsp };
 }
 
 /** The unit resets its range on this, so it goes before `setRange`, whose echo vouches for the rest. */

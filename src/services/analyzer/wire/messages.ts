@@ -25,14 +25,28 @@ export interface Identity {
   firmware: string;
 }
 
+/** What a unit says of itself. Each is one line. */
+export interface Facts {
+  identity?: Identity;
+  configuration?: Configuration;
+  /** Whether each module is calibrated. */
+  calibration?: Record<ModuleSlot, boolean>;
+  inputStage?: number;
+  calculator?: number;
+  dsp?: number;
+  /** What it is, if not a spectrum analyzer. */
+  role?: 'generator' | 'sniffer';
+}
+
 export type Message =
   | { kind: 'sweep'; samples: Uint8Array }
-  | { kind: 'configuration'; configuration: Configuration }
-  | { kind: 'identity'; identity: Identity }
-  | { kind: 'calibration'; isCalibrated: Record<ModuleSlot, boolean> }
-  | { kind: 'inputStage' | 'calculator' | 'dsp'; value: number }
+  | { kind: keyof Facts; facts: Facts }
   | { kind: 'malformed'; isSweep?: boolean }
-  | { kind: 'restart' | 'generator' | 'sniffer' | 'earlyEnd' | 'screenDump' | 'harmless' };
+  /** Well-formed text that the app has no use for. It may be what damage left of another line. */
+  | { kind: 'unknown'; text: string }
+  /** An unknown line that has proved to be the unit's own. */
+  | { kind: 'own' }
+  | { kind: 'restart' | 'earlyEnd' | 'screenDump' };
 
 export const STANDARD_POINTS = 112;
 export const MODE = { analyzer: 0, wifi: 2 };
@@ -42,8 +56,8 @@ export const DSP_FILTER = 1;
 export const SWEEP_MARK = 0x24;
 export const TEXT_MARK = 0x23;
 export const LINE_END = [0x0d, 0x0a];
-/** Sent in place of the rest of a sweep that a command cut short. */
-export const EARLY_END = [0xff, 0xfe, 0xff, 0xfe, 0x00];
+/** Ends a sweep that a command cut short. Most units send FF FE FF before it. */
+export const EARLY_END = [0xfe, 0x00];
 export const MAX_TEXT_BYTES = 128;
 /** `$D`, then the unit's display of 128 by 64 pixels. */
 export const DUMP = { type: 0x44, headerBytes: 2, bytes: 1024 };
@@ -55,13 +69,13 @@ const CONFIGURATION = new RegExp(
     `(,\\d{5}(,${LEVEL}(,\\d{3}(,[-+.\\w]+)*)?)?)?,?$`,
 );
 const IDENTITY = /^#C2-M:(\d{3}),(\d{3}),(\d\d\.\d\d\w*)$/;
-const HARMLESS = /^(RF Explorer|HWSTATUS:|#(Sn|Se|BAT:|LFLO|QA:|ACK|K[01]|G:|C1-F:|\t)|$)/;
+const WELL_FORMED = /^(?!\$)[\t -~]*$/;
+/** Levels and frequencies depend on these, so one that cannot be read is never passed over. */
+const VITAL_TAG = /^#(C2-|CAL|a\d*$)/;
 
-const GREETING = /(\(C\) Ariel Rocholl|RF Explorer \d\d|#C2-M:\d{3},)[ -~]*\r\n$/;
-
-/** Where the line begins with which a unit introduces itself, if the bytes end in one. Else -1. */
-export function greetingStart(bytes: Uint8Array): number {
-  return String.fromCharCode(...bytes).search(GREETING);
+/** For what was read from lines, whose fields always come in the same order. */
+export function isEqual(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
 }
 
 /** Whether the bytes just before `end` are `ending`. */
@@ -73,10 +87,6 @@ export function endsWith(bytes: Uint8Array, end: number, ending: number[]): bool
 export function sweepHeaderLength(type: number): number {
   if (type === 0x7a) return 4;
   return type === 0x53 || type === 0x73 ? 3 : 0;
-}
-
-export function isSweepHeader(line: Uint8Array): boolean {
-  return line[0] === SWEEP_MARK && sweepHeaderLength(line[1]) > 0;
 }
 
 /** Whether the sweep header at `at` announces this many points. */
@@ -91,7 +101,7 @@ export function announces(bytes: Uint8Array, at: number, points: number): boolea
 /** Reads one whole message, its ending included. */
 export function parseMessage(line: Uint8Array): Message {
   if (endsWith(line, line.length, EARLY_END)) return { kind: 'earlyEnd' };
-  const isSweep = isSweepHeader(line);
+  const isSweep = line[0] === SWEEP_MARK && sweepHeaderLength(line[1]) > 0;
   if (!endsWith(line, line.length, LINE_END)) return { kind: 'malformed', isSweep };
   const body = line.subarray(0, -LINE_END.length);
   if (isSweep) {
@@ -107,34 +117,36 @@ export function parseMessage(line: Uint8Array): Message {
     : parseText(String.fromCharCode(...body));
 }
 
+function stating<Kind extends keyof Facts>(kind: Kind, value: Facts[Kind]): Message {
+  return { kind, facts: { [kind]: value } };
+}
+
 function parseText(text: string): Message {
   if (CONFIGURATION.test(text)) return parseConfiguration(text);
   const identity = IDENTITY.exec(text);
   if (identity) {
     const models = { main: Number(identity[1]), expansion: Number(identity[2]) };
-    return { kind: 'identity', identity: { models, firmware: identity[3] } };
+    return stating('identity', { models, firmware: identity[3] });
   }
   if (/^#CAL:\d\d/.test(text)) {
-    const isCalibrated = { main: text[5] === '1', expansion: text[6] === '1' };
-    return { kind: 'calibration', isCalibrated };
+    return stating('calibration', { main: text[5] === '1', expansion: text[6] === '1' });
   }
-  if (/^#a[0-3]$/.test(text)) return { kind: 'inputStage', value: Number(text[2]) };
-  if (/^#C\+.$/.test(text)) return { kind: 'calculator', value: text.charCodeAt(3) };
-  if (/^DSP:\d$/.test(text)) return { kind: 'dsp', value: Number(text[4]) };
-  if (/^#C[35]-/.test(text)) return { kind: 'generator' };
-  if (text.startsWith('#C4-F:')) return { kind: 'sniffer' };
+  if (/^#a[0-4]$/.test(text)) return stating('inputStage', Number(text[2]));
+  if (/^#C\+.$/.test(text)) return stating('calculator', text.charCodeAt(3));
+  if (/^DSP:\d$/.test(text)) return stating('dsp', Number(text[4]));
+  if (/^#C[35]-/.test(text)) return stating('role', 'generator');
+  if (text.startsWith('#C4-F:')) return stating('role', 'sniffer');
   if (text.startsWith('(C) Ariel Rocholl')) return { kind: 'restart' };
-  return { kind: HARMLESS.test(text) ? 'harmless' : 'malformed' };
+  const isUnknown = WELL_FORMED.test(text) && !VITAL_TAG.test(text);
+  return isUnknown ? { kind: 'unknown', text } : { kind: 'malformed' };
 }
 
 function parseConfiguration(text: string): Message {
   const fields = text.slice('#C2-F:'.length).split(',').filter(Boolean).map(Number);
   const [startKhz, stepHz, topDbm, bottomDbm, points, expansion, mode, ...rest] = fields;
   const [minKhz, maxKhz, maxSpanKhz, rbwKhz, offsetDb = 0, calculator] = rest;
-  if (points < 2 || minKhz >= maxKhz || maxSpanKhz === 0) {
-    return { kind: 'malformed' };
-  }
-  const configuration: Configuration = {
+  if (points < 2 || minKhz >= maxKhz || maxSpanKhz === 0) return { kind: 'malformed' };
+  return stating('configuration', {
     startHz: startKhz * KHZ,
     stepHz,
     topDbm,
@@ -148,6 +160,5 @@ function parseConfiguration(text: string): Message {
     offsetDb,
     rbwHz: rbwKhz ? rbwKhz * KHZ : undefined,
     calculator,
-  };
-  return { kind: 'configuration', configuration };
+  });
 }

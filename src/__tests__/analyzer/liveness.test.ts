@@ -188,7 +188,7 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
   test.each([false, true])(
     'in sniffer mode no hold is sent, if it was scanned before: %j',
     async (wasScanned) => {
-      for (const leftAfterMs of [1010, 1200, 5000]) {
+      for (const leftAfterMs of [500, 1010, 1200, 5000]) {
         const { rig, standIn, unit } = plugged(personality, {});
         if (wasScanned) await rig.nextFrame();
         unit.useMenu((settings) => (settings.mode = SNIFFER_MODE));

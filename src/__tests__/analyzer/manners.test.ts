@@ -42,6 +42,22 @@ describe.each(PERSONALITIES)('%s', (_, personality) => {
     },
   );
 
+  test.each(Object.keys(MANNERS))('that %s is handed back with few requests', async (manner) => {
+    const { rig, unit, standIn } = plugged(MANNERS[manner](personality), UHF);
+    const found = unit.settings.configurationLine();
+    await rig.nextFrame();
+    await rig.clock.run(60);
+    const sent = unit.commands.length;
+    rig.setOnScreen(false);
+    await rig.clock.run(8000);
+    expect([unit.settings.configurationLine(), unit.isOnHold, standIn.isOpen]).toEqual([
+      found,
+      true,
+      false,
+    ]);
+    expect(unit.commands.slice(sent).filter((it) => it === 'C0').length).toBeLessThanOrEqual(5);
+  });
+
   test('whose report holds a line that never comes twice alike is scanned', async () => {
     let count = 0;
     const reword = (lines) => (lines.length > 1 ? [...lines, `#BAT:${count++}`] : lines);

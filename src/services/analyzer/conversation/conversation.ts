@@ -23,7 +23,6 @@ export interface Wire {
 const END_OF_RUN_MS = 80;
 /** A unit that is in its menu reads nothing, so a silent one is asked ever more seldom. */
 const REST_PER_SILENCE = 0.4;
-const BEFORE_A_SWEEP: Message['kind'][] = ['configuration', 'earlyEnd', 'malformed'];
 const ROLE_ERRORS = { generator: LINK_ERRORS.generator, sniffer: LINK_ERRORS.wrongMode };
 
 /**
@@ -65,7 +64,7 @@ export class Conversation {
 
   /** Starts, resumes, or takes up a changed agenda once the command in flight is answered. */
   proceed(mode: 'onScreen' | 'offScreen'): void {
-    if (this.mode === 'paused') this.unit.suspectRestart();
+    if (this.mode === 'paused') this.unit.doubtAll();
     if (mode === 'offScreen') this.unit.doubt();
     this.mode = mode;
     this.held = [];
@@ -77,8 +76,7 @@ export class Conversation {
       // The user has plugged in or tapped Retry, so the unit is asked whatever went unanswered.
       if (this.outbox.isFull) this.outbox.clear();
       this.ask();
-    } else if (this.replies.isInRun) this.awaitEndOfRun();
-    else this.advance();
+    } else this.advance();
   }
 
   pause(): void {
@@ -92,15 +90,15 @@ export class Conversation {
     this.liveness.hear(kind);
     this.cancelEndOfRun?.();
     if (kind === 'screenDump') return this.stopDumps();
-    if (BEFORE_A_SWEEP.includes(kind)) this.pace.sweepBeganAt = this.clock.now();
+    if (kind === 'configuration' || kind === 'malformed') this.pace.sweepBeganAt = this.clock.now();
     if (kind === 'sweep' || kind === 'earlyEnd' || (kind === 'malformed' && message.isSweep)) {
       return this.takeSweep(message);
     }
-    if (kind === 'malformed') this.noteBreak();
+    if (kind === 'malformed' || kind === 'restart') this.noteBreak();
     if (kind === 'unknown') this.unit.doubt();
     if (kind === 'restart') {
       this.outbox.clear();
-      this.unit.suspectRestart();
+      this.unit.doubtAll();
     }
     if (this.replies.add('facts' in message ? message.facts : undefined)) this.advance();
     else this.awaitEndOfRun();
@@ -113,7 +111,7 @@ export class Conversation {
     };
     if (this.mode === 'paused' || !this.replies.mayEnd) return;
     if (this.mode === 'onScreen') this.cancelEndOfRun = this.clock.after(END_OF_RUN_MS, end);
-    else if (this.outbox.awaitsReport) end();
+    else end();
   }
 
   private takeReply(reply: Reply): void {
@@ -121,10 +119,7 @@ export class Conversation {
     const { configuration } = this.unit.believed;
     if (configuration) this.pace.expect(configuration);
     if (reply.label !== 'unasked') this.exchangedAt = this.liveness.now;
-    if (reply.label !== 'echo') return;
-    const { command, facts } = reply;
-    if (command.isForeseen(facts)) this.tries.delete(command.setting);
-    if (command.setting === 'range') this.isRetuneEchoed = true;
+    if (reply.label === 'echo' && reply.command.setting === 'range') this.isRetuneEchoed = true;
   }
 
   /** Takes the end of a sweep, whole or not. */
@@ -132,16 +127,18 @@ export class Conversation {
     const { outbox, unit, pace } = this;
     const at = this.clock.now();
     this.replies.end();
-    // A request cuts a sweep short, and so does the keypad. Either way, lines are to follow.
+    // A request cuts a sweep short, and so does the menu, in which anything can be changed.
     const isCut = message.kind === 'earlyEnd';
+    if (isCut && outbox.isEmpty) unit.doubtAll();
     // One that took too long may be two halves from either side of an outage.
     const isWhole = message.kind === 'sweep' && at - pace.sweepBeganAt < pace.patienceMs;
-    if (message.kind === 'sweep' ? pace.time(at) : !isCut || outbox.isEmpty) this.noteBreak();
+    if (message.kind === 'sweep' ? pace.time(at) : !isCut) this.noteBreak();
     if (isWhole && !outbox.command && this.mode === 'onScreen') {
       const recent = this.held.filter((it) => at - it.at < pace.patienceMs);
       this.held = [...recent, { samples: message.samples, facts: unit.heard, at }];
     }
     if (outbox.countSweepEnd()) unit.doubt();
+    // Lines are to follow a cut, so nothing is sent before them.
     if (isCut) return;
     this.advance();
     // Altered samples look like any others, so a suspect line is tested with text.
@@ -154,7 +151,7 @@ export class Conversation {
     this.unit.doubt();
     this.tries.clear();
     // Later on, a restart would show in the point count.
-    if (this.outbox.command?.setting === 'points') this.unit.suspectRestart();
+    if (this.outbox.command?.setting === 'points') this.unit.doubtAll();
   }
 
   private advance(): void {
@@ -258,9 +255,8 @@ export class Conversation {
   }
 
   private askAgain(): void {
-    this.replies.end();
     this.noteBreak();
-    this.unit.suspectRestart();
+    this.unit.doubtAll();
     this.agenda.onStall();
     if (this.liveness.lastWriteFailed) this.outbox.clear();
     if (!this.liveness.isSilent) return this.ask();

@@ -22,10 +22,6 @@ export class Replies {
     private readonly onReply: (reply: Reply) => void,
   ) {}
 
-  get isInRun(): boolean {
-    return this.run !== undefined;
-  }
-
   /** False while lines of a report that was asked for are known to be still to come. */
   get mayEnd(): boolean {
     const { run = {} } = this;

@@ -59,8 +59,8 @@ export class UnitState {
     this.isInDoubt = true;
   }
 
-  /** A restart also resets the DSP mode, which few reports show. */
-  suspectRestart(): void {
+  /** A restart or the menu may also have changed the DSP mode, which few reports show. */
+  doubtAll(): void {
     this.dsp = undefined;
     this.doubt();
   }

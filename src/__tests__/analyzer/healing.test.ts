@@ -5,7 +5,7 @@ import { COMBO, PLUS } from '../../services/standIn/personalities';
 import { seededRandom } from '../../services/standIn/random';
 import { lineBytes } from '../../services/standIn/simulatedAnalyzer';
 import { SERIAL_NUMBER } from '../../services/standIn/unitSettings';
-import { damageNext, PERSONALITIES, plugged, text } from '../support/links';
+import { damageNext, expectHandedBack, PERSONALITIES, plugged, text } from '../support/links';
 
 const UHF = { span: mhz(470, 698) };
 const NARROW = { span: mhz(470, 480) };
@@ -62,11 +62,7 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
         /^(#C|RF Ex)/.test(text(bytes)) && replies++ === lost ? [] : bytes;
       rig.setOnScreen(false);
       await rig.clock.run(8000);
-      expect([unit.settings.configurationLine(), unit.isOnHold, standIn.isOpen]).toEqual([
-        found,
-        true,
-        false,
-      ]);
+      expectHandedBack(standIn, found);
     }
   });
 
@@ -80,11 +76,7 @@ describe.each(PERSONALITIES)('on %s', (_, personality) => {
     );
     rig.setOnScreen(false);
     await rig.clock.run(2000);
-    expect([unit.settings.configurationLine(), unit.isOnHold, standIn.isOpen]).toEqual([
-      found,
-      true,
-      false,
-    ]);
+    expectHandedBack(standIn, found);
   });
 });
 

@@ -2,7 +2,7 @@ import { COSTLY_MANNERS, MANNERS } from '../../../testkit/manners';
 import { mhz } from '../../../testkit/scenes';
 import { COMBO, PLUS } from '../../services/standIn/personalities';
 import { flatScene } from '../../services/standIn/scenes';
-import { PERSONALITIES, plugged } from '../support/links';
+import { expectHandedBack, PERSONALITIES, plugged } from '../support/links';
 
 const UHF = { span: mhz(470, 698) };
 
@@ -50,11 +50,7 @@ describe.each(PERSONALITIES)('%s', (_, personality) => {
     const sent = unit.commands.length;
     rig.setOnScreen(false);
     await rig.clock.run(8000);
-    expect([unit.settings.configurationLine(), unit.isOnHold, standIn.isOpen]).toEqual([
-      found,
-      true,
-      false,
-    ]);
+    expectHandedBack(standIn, found);
     expect(unit.commands.slice(sent).filter((it) => it === 'C0').length).toBeLessThanOrEqual(5);
   });
 

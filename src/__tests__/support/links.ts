@@ -23,3 +23,12 @@ export function damageNext(standIn, prefix, damage, times = 1) {
   standIn.tamper = (bytes) =>
     text(bytes).startsWith(prefix) && times-- > 0 ? damage(bytes) : bytes;
 }
+
+/** The unit is back on the configuration line that it was found on, and on hold, and the port closed. */
+export function expectHandedBack({ analyzer, isOpen }, found) {
+  expect([analyzer.settings.configurationLine(), analyzer.isOnHold, isOpen]).toEqual([
+    found,
+    true,
+    false,
+  ]);
+}

@@ -105,6 +105,9 @@ describe('the framer', () => {
   test.each([
     ['\r\n', 'DSP:1'],
     ['\n', '#QA:0'],
+    ['', '#QA:0'],
+    ['', '#a1'],
+    ['', 'DSP:1'],
   ])('does not let %j and %j make up for lost samples', (end, text) => {
     const rest = [...Buffer.from(end), ...lineBytes(text)];
     expect(kinds(sweep(filled(112)).slice(0, 117 - rest.length), rest)).not.toContain('sweep');

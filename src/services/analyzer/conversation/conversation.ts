@@ -127,9 +127,9 @@ export class Conversation {
     const { outbox, unit, pace } = this;
     const at = this.clock.now();
     this.replies.end();
-    // A request cuts a sweep short, and so does the menu, in which anything can be changed.
+    // The menu cuts a sweep short too, and in it anything can be changed.
     const isCut = message.kind === 'earlyEnd';
-    if (isCut && outbox.isEmpty) unit.doubtAll();
+    if (isCut && !outbox.explainsCut) unit.doubtAll();
     // One that took too long may be two halves from either side of an outage.
     const isWhole = message.kind === 'sweep' && at - pace.sweepBeganAt < pace.patienceMs;
     if (message.kind === 'sweep' ? pace.time(at) : !isCut) this.noteBreak();

@@ -33,6 +33,11 @@ export class Outbox {
     return this.requests.length === 0;
   }
 
+  /** A request cuts short the sweep that it arrives in, and no later one. */
+  get explainsCut(): boolean {
+    return this.requests.some(({ sweepEnds }) => sweepEnds === 0);
+  }
+
   get isFull(): boolean {
     const bytes = this.requests.flatMap(({ command }) => [...(command?.bytes ?? REQUEST_REPORT)]);
     return bytes.length + REQUEST_REPORT.length > BUFFER_BYTES;

@@ -19,8 +19,8 @@ const MAX_LOOSE_BYTES = 4096;
 /** Lines that begin too long and exact for samples to spell them by chance. */
 const UNMISTAKABLE =
   /(\(C\) Ariel Rocholl|RF Explorer \d\d|#C2-M:\d{3},|#C2-[Ff]:\d{7},)[ -~]*\r\n$/;
-/** A line end, or half of one, and then a line that has just made up for lost samples. */
-const FILLED_WITH_TEXT = /(\r\n|[\r\n]#)[ -~]*\r\n$/;
+/** A shorter line that has just made up for lost samples. */
+const FILLED_WITH_TEXT = /((\r\n|[\r\n]#|#[A-Z]+:)[ -~]*|#a\d|DSP:\d)\r\n$/;
 
 /**
  * Cuts the byte stream into lines: whole messages, or runs of bytes that fit none. A sweep is
@@ -93,7 +93,7 @@ export class Framer {
     if (last === LINE_FEED && endsWith(buffer, this.cursor, LINE_END)) {
       // A sound line of text counts, whatever came before it.
       const tail = this.tailOf(0, this.cursor);
-      const mark = Math.max(0, tail.search(UNMISTAKABLE), tail.lastIndexOf('#'));
+      const mark = Math.max(0, tail.search(UNMISTAKABLE), tail.search(/(#|DSP:)[^#]*$/));
       const start = this.cursor - tail.length + mark;
       const message = parseMessage(buffer.subarray(start, this.cursor));
       if ('facts' in message) this.points = message.facts.configuration?.points ?? this.points;

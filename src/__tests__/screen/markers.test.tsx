@@ -125,7 +125,7 @@ test("a marker on a ragged station's row reads that row, and its bin once the st
   const unit = await launchScanning(swinging);
   await wait(3000);
   await press('Peak table');
-  await press(screen.getAllByTestId('peak-row')[0]);
+  await press(screen.getByText(/ wide$/));
   const readOut = () => parseFloat(screen.getByText(/^M1 /).props.children.slice(2));
   for (let look = 0; look < 20; look++) {
     await wait(300);

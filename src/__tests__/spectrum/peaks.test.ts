@@ -13,6 +13,7 @@ import {
   sweepsOfAir,
 } from '../../../testkit/signalQuality';
 import { COMBO } from '../../services/standIn/personalities';
+import { seededRandom } from '../../services/standIn/random';
 import { noisyScene } from '../../services/standIn/scenes';
 import { mean, toDb, toPower } from '../../services/spectrum/maths/statistics';
 import { isWide } from '../../services/spectrum/peaks/signal';
@@ -371,4 +372,12 @@ test('the tightest and deepest ripple gives 8 TV channels under 0.3 false rows a
   const pathDb = (hz) => 5 * Math.sin((2 * Math.PI * binOf(hz)) / 13);
   const { frames } = await stage({ carriers, pathDb }, { bins: 1000, frames: 200 });
   expect(mean(settled(frames).map(({ peaks }) => peaks.length - 8))).toBeLessThan(0.3);
+});
+
+test('a ragged station with a thin fringe has no second row on top of its own', async () => {
+  const random = seededRandom(1);
+  const isHit = (bin) => random() < 0.6 * Math.exp(-(((bin - 56) / 9) ** 2));
+  const frames = await play(noise().map((it) => it.map((db, bin) => (isHit(bin) ? -80 : db))));
+  const onCentre = (frame) => binsOf(frame).filter((bin) => Math.abs(bin - 56) <= 1).length;
+  expect(Math.max(...frames.slice(30).map(onCentre))).toBe(1);
 });

@@ -30,17 +30,21 @@ export const widthOf = ({ first, last }: Signal): number => last - first + 1;
 export const reachOf = (signal: Signal): number => Math.max(1.5, widthOf(signal) / 3);
 export const isWide = (signal: Signal): boolean => widthOf(signal) > NARROW_BINS;
 
+/** A ragged station's core and its fringe reach the same level. */
+const outranks = (a: Signal, b: Signal): boolean =>
+  (a.levelDbm - b.levelDbm || widthOf(b) - widthOf(a)) > 0;
+
 /** The signals that are peaks: high enough over the floor, and clear of any higher peak. In order. */
 export function asPeaks(signals: Signal[], floorDbm: number): Signal[] {
   const byCentre = signals
     .filter(({ levelDbm }) => levelDbm - floorDbm >= MIN_SNR_DB)
     .sort((a, b) => a.centre - b.centre);
   const isPeak = (index: number): boolean => {
-    const { centre, levelDbm } = byCentre[index];
+    const { centre } = byCentre[index];
     for (let side = -1; side <= 1; side += 2) {
       let near = index + side;
       for (; side * (byCentre[near]?.centre - centre) < MIN_DISTANCE_BINS; near += side) {
-        if (byCentre[near].levelDbm > levelDbm && isPeak(near)) return false;
+        if (outranks(byCentre[near], byCentre[index]) && isPeak(near)) return false;
       }
     }
     return true;

@@ -67,7 +67,10 @@ test('off screen, only coming back starts anything', () => {
 });
 
 test('only a scan can be paused, and only Play, Apply, a lost device or an error ends that', () => {
-  expect(PHASES.filter((phase) => after(stateOf(phase), 'pause').isPaused)).toEqual(['scanning']);
+  expect(PHASES.filter((phase) => after(stateOf(phase), 'pause').isPaused)).toEqual([
+    'configuring',
+    'scanning',
+  ]);
   const paused = stateOf('scanning', { isPaused: true });
   const ends = Object.keys(TABLE).filter((event) => !after(paused, event).isPaused);
   expect(ends).toEqual(['detached', 'notFound', 'failed', 'restart', 'play']);

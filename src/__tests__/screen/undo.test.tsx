@@ -60,13 +60,18 @@ describe('the Undo of a new scan', () => {
     expect(savedConfig()).toMatchObject({ palette: 'viridis', ampTopDbm: 20, ampBottomDbm: -10 });
   });
 
-  test('brings a paused scan back paused, with its trace', async () => {
+  test.each([
+    ['while the new one runs', false],
+    ['while the analyzer is slow to answer', true],
+  ])('brings a paused scan back paused, with its trace, %s', async (_, isSilent) => {
     await longScan();
     await press('Pause');
     const trace = drawn('trace');
     await apply(range('500', '510'));
-    await wait(2000);
+    usb().isSilent = isSilent;
+    await wait(5000);
     await undo();
+    usb().isSilent = false;
     await wait(7000);
     expect([drawn('trace'), screen.queryByLabelText('Play') !== null]).toEqual([trace, true]);
     await press('Play');

@@ -87,7 +87,7 @@ export function transition(state: LinkState, event: LinkEvent, cause?: LinkError
 
   const endsPause = ['play', 'restart', 'detached', 'notFound'].includes(event) || stay.error;
   const isPaused =
-    !endsPause && (state.isPaused || (event === 'pause' && stay.phase === 'scanning'));
+    !endsPause && (state.isPaused || (event === 'pause' && SCANNING.includes(stay.phase)));
   const isSame =
     stay === state.stay && isOnScreen === state.isOnScreen && isPaused === state.isPaused;
   return isSame ? state : { stay, isOnScreen, isPaused };

@@ -4,7 +4,7 @@ import { parseRecording } from '../src/services/standIn/recording';
 import { biasDb } from '../src/services/spectrum/trace/bias';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { formatFrequency, formatLevel, formatRange, formatWidth } from '../src/services/units';
-import { readNumber, type NumberField } from '../src/store/numberSettings';
+import { readNumber, type NumberField } from '../src/store/saved/numberSettings';
 import { streamRecording, type Playback, type Played } from '../testkit/playRecording';
 import type { Capture } from './capture';
 import { loadPlayable } from './loadPlayable';

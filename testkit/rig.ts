@@ -8,7 +8,7 @@ import { FramedPort } from '../src/services/serial/serialPort';
 import { StandIn } from '../src/services/standIn/standIn';
 import { VirtualClock } from '../src/services/standIn/virtualClock';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
-import { DEFAULT_SAVED_STATE, scanSettingsOf } from '../src/store/savedState';
+import { DEFAULT_SAVED_STATE, scanSettingsOf } from '../src/store/saved/savedState';
 import { AppTimers } from './appTimers';
 
 export interface TimedFrame extends Frame {

@@ -1,4 +1,4 @@
-import type { Palette } from '../store/savedState';
+import type { Palette } from '../store/saved/savedState';
 
 export const PALETTE_SIZE = 32;
 

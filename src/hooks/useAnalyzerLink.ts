@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { liveScan } from '../store/scanOwner';
+import { liveScan } from '../store/scan/scanOwner';
 
 /** Keeps the link to the analyzer up while the app is on screen. */
 export function useAnalyzerLink(): void {

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { selectIsRunning, useScanStore } from '../store/scanStore';
+import { selectIsRunning, useScanStore } from '../store/scan/scanStore';
 
 export function useAwakeWhileScanning(): void {
   const isScanning = useScanStore(selectIsRunning);

@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { useScanStore, type ScanState } from '../store/scanStore';
+import { useScanStore, type ScanState } from '../store/scan/scanStore';
 
 /** Quick enough that a carrier is listed within half a second, and slow enough to be read. */
 const READ_OUT_MS = 250;

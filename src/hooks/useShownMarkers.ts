@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { oneToABin, type Markers } from '../services/scan/markers';
-import { useScanStore } from '../store/scanStore';
+import { useScanStore } from '../store/scan/scanStore';
 
 export function useShownMarkers(): Markers {
   const markers = useScanStore((state) => state.markers);

@@ -1,7 +1,7 @@
 import type { Span } from '../services/units';
-import { PLACEHOLDER_SPAN } from '../store/savedState';
-import { useSavedStore } from '../store/savedStore';
-import { useScanStore } from '../store/scanStore';
+import { PLACEHOLDER_SPAN } from '../store/saved/savedState';
+import { useSavedStore } from '../store/saved/savedStore';
+import { useScanStore } from '../store/scan/scanStore';
 
 /** The span of the scan on screen, or else of the one to come. */
 export function useShownSpan(): Span {

@@ -8,7 +8,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { PeakTable } from '../components/PeakTable';
 import { MainScreen, type DrawerRoutes } from '../screens/MainScreen';
-import { useViewStore } from '../store/viewStore';
+import { useViewStore } from '../store/views/viewStore';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 

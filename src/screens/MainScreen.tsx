@@ -10,7 +10,7 @@ import { Colors } from '../constants/Colors';
 import { useAnalyzerLink } from '../hooks/useAnalyzerLink';
 import { useAwakeWhileScanning } from '../hooks/useAwakeWhileScanning';
 import { useLandscapeLock } from '../hooks/useLandscapeLock';
-import { useViewStore } from '../store/viewStore';
+import { useViewStore } from '../store/views/viewStore';
 
 export type DrawerRoutes = { Main: undefined };
 type Props = DrawerScreenProps<DrawerRoutes, 'Main'>;

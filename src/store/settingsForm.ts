@@ -6,9 +6,9 @@ import { parseQuantity, type Quantity } from '../services/input/quantity';
 import { constantFor } from '../services/spectrum/trace/bias';
 import type { Smoothing } from '../services/spectrum/trace/smoothing';
 import { formatMhz, formatRange, KHZ, MHZ, type Span } from '../services/units';
-import { readNumber, type NumberField } from './numberSettings';
-import { MIN_AMPLITUDE_RANGE_DB, PLACEHOLDER_SPAN } from './savedState';
-import type { SavedState, ScanConfig } from './savedState';
+import { readNumber, type NumberField } from './saved/numberSettings';
+import { MIN_AMPLITUDE_RANGE_DB, PLACEHOLDER_SPAN } from './saved/savedState';
+import type { SavedState, ScanConfig } from './saved/savedState';
 
 export type TextField = NumberField | keyof Span;
 export type FieldErrors = Partial<Record<TextField, string>>;

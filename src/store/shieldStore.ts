@@ -1,8 +1,8 @@
 import { create } from 'zustand';
-import { useSavedStore } from './savedStore';
-import { useScanStore } from './scanStore';
-import { useToastStore } from './toastStore';
-import { useViewStore } from './viewStore';
+import { useSavedStore } from './saved/savedStore';
+import { useScanStore } from './scan/scanStore';
+import { useToastStore } from './views/toastStore';
+import { useViewStore } from './views/viewStore';
 
 interface Touch {
   x: number;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { flatScene } from '../../services/standIn/scenes';
-import { exportFolder } from '../../store/exportFolder';
+import { exportFolder } from '../../store/saved/exportFolder';
 import version1 from '../store/savedVersion1.json';
 import { launch, launchScanning, press, quit, toast, type, undo, wait } from '../support/app';
 import { disk } from '../support/disk';

@@ -1,6 +1,6 @@
 import { LEVEL_BUCKETS } from '../../services/spectrum/history/density';
 import { Measurement } from '../../services/scan/measurement';
-import { DEFAULT_SAVED_STATE } from '../../store/savedState';
+import { DEFAULT_SAVED_STATE } from '../../store/saved/savedState';
 import { noise, raise } from '../../../testkit/scenes';
 
 const binsHz = (bins) => Float64Array.from({ length: bins }, (_, bin) => bin);

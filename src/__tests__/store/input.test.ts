@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { exportName } from '../../services/files/fileNames';
-import { readNumber } from '../../store/numberSettings';
-import { DEFAULT_SAVED_STATE } from '../../store/savedState';
+import { readNumber } from '../../store/saved/numberSettings';
+import { DEFAULT_SAVED_STATE } from '../../store/saved/savedState';
 import { draftOf, reviewDraft } from '../../store/settingsForm';
 
 jest.mock('expo-file-system', () => jest.requireActual('../support/disk'));

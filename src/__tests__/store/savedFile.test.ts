@@ -1,7 +1,7 @@
 import { openFolder } from '../../services/files/folder';
 import { KeyValueFile } from '../../services/files/keyValueFile';
-import { readSavedFile } from '../../store/savedFile';
-import { DEFAULT_SAVED_STATE } from '../../store/savedState';
+import { readSavedFile } from '../../store/saved/savedFile';
+import { DEFAULT_SAVED_STATE } from '../../store/saved/savedState';
 import { disk } from '../support/disk';
 import version1 from './savedVersion1.json';
 

@@ -10,11 +10,11 @@ import { systemClock } from '../../services/clock';
 import { COMBO } from '../../services/standIn/personalities';
 import { noisyScene, TONE_SCENE } from '../../services/standIn/scenes';
 import { StandIn } from '../../services/standIn/standIn';
-import { useSavedStore } from '../../store/savedStore';
-import { useScanStore } from '../../store/scanStore';
-import { useViewStore } from '../../store/viewStore';
+import { useSavedStore } from '../../store/saved/savedStore';
+import { useScanStore } from '../../store/scan/scanStore';
+import { useViewStore } from '../../store/views/viewStore';
 import { useShieldStore } from '../../store/shieldStore';
-import { useToastStore } from '../../store/toastStore';
+import { useToastStore } from '../../store/views/toastStore';
 import { disk } from './disk';
 
 /** The width of the frequency axis in a window 915 wide. */

@@ -6,8 +6,8 @@ import { useCalmScan } from '../../hooks/useCalmScan';
 import { INPUT_STAGES } from '../../services/analyzer/wire/levels';
 import { binWidthOf } from '../../services/spectrum/maths/bins';
 import { formatLevel, formatWidth } from '../../services/units';
-import { useSavedStore } from '../../store/savedStore';
-import { useScanStore, type ScanState } from '../../store/scanStore';
+import { useSavedStore } from '../../store/saved/savedStore';
+import { useScanStore, type ScanState } from '../../store/scan/scanStore';
 
 /** By the calculator field of the configuration line. */
 const CALCULATORS = [undefined, 'max hold', 'average', undefined, 'max hold', 'max hold'];

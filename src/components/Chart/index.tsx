@@ -4,21 +4,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Layout, Shadows } from '../../constants/Layout';
 import { useShownSpan } from '../../hooks/useShownSpan';
-import { useSavedStore } from '../../store/savedStore';
+import { useSavedStore } from '../../store/saved/savedStore';
 import { useShieldStore } from '../../store/shieldStore';
-import { useViewStore } from '../../store/viewStore';
+import { useViewStore } from '../../store/views/viewStore';
 import { MarkerLabels } from '../Markers/MarkerLabels';
 import { MarkerLines } from '../Markers/MarkerLines';
 import { Axes } from '../TracePlot/Axes';
 import { DensityLayer } from '../TracePlot/DensityLayer';
-import { levelAxis } from '../TracePlot/levelAxis';
+import { levelAxis } from '../Drawing/levelAxis';
 import { PeakNames } from '../TracePlot/PeakNames';
 import { SweepCursor } from '../TracePlot/SweepCursor';
 import { Traces } from '../TracePlot/Traces';
 import { Waterfall } from '../Waterfall';
 import { Notices } from './Notices';
 import { StatusLine } from './StatusLine';
-import { TapArea } from './TapArea';
+import { TapArea } from '../Drawing/TapArea';
 
 const MARGIN = 6;
 /** With less, as behind a keyboard, there is no room for a plot. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { defaultExportName, MAX_NAME_LENGTH } from '../../services/files/fileNames';
-import type { ExportRequest } from '../../store/exportActions';
+import type { ExportRequest } from '../../store/exports/exportActions';
 import { Choice } from '../Sheet/Choice';
 import { Field } from '../Sheet/Field';
 import { Note } from '../Sheet/Note';

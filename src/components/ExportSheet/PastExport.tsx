@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
-import { deleteExport, shareExport } from '../../store/exportActions';
+import { deleteExport, shareExport } from '../../store/exports/exportActions';
 import { formatRange } from '../../services/units';
-import type { ExportRecord } from '../../store/savedState';
+import type { ExportRecord } from '../../store/saved/savedState';
 import { IconAction } from '../IconAction';
 import { Note } from '../Sheet/Note';
 

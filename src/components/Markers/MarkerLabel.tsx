@@ -9,11 +9,11 @@ import { peakUnder } from '../../services/scan/snapping';
 import { nearestBin } from '../../services/spectrum/maths/bins';
 import { highestOver } from '../../services/spectrum/maths/statistics';
 import { formatFrequency } from '../../services/units';
-import { moveMarker, removeMarker } from '../../store/markerActions';
-import { useSavedStore } from '../../store/savedStore';
-import { selectLiveBins, useScanStore } from '../../store/scanStore';
-import { aimAt, xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
-import { levelText } from '../Chart/shownLevel';
+import { moveMarker, removeMarker } from '../../store/scan/markerActions';
+import { useSavedStore } from '../../store/saved/savedStore';
+import { selectLiveBins, useScanStore } from '../../store/scan/scanStore';
+import { aimAt, xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
+import { levelText } from '../Drawing/shownLevel';
 
 interface Props {
   marker: Marker;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Layout, OWN_LAYER } from '../../constants/Layout';
 import { useShownMarkers } from '../../hooks/useShownMarkers';
-import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
+import { xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
 import { spreadLabels } from './labelLayout';
 import { MarkerLabel } from './MarkerLabel';
 

@@ -4,8 +4,8 @@ import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { Layout, OWN_LAYER } from '../../constants/Layout';
 import { useShownMarkers } from '../../hooks/useShownMarkers';
-import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
-import type { LevelAxis } from '../TracePlot/levelAxis';
+import { xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
+import type { LevelAxis } from '../Drawing/levelAxis';
 
 interface Props {
   axis: FrequencyAxis;

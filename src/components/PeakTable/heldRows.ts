@@ -2,7 +2,7 @@ import { snrDb as snrOf } from '../../services/spectrum/floor/noiseFloor';
 import { MAX_PEAKS, type Peak } from '../../services/spectrum/peaks/peakTracker';
 import { reachOf } from '../../services/spectrum/peaks/signal';
 import type { Frame } from '../../services/spectrum/scanProcessor';
-import type { PeakOrder } from '../../store/savedState';
+import type { PeakOrder } from '../../store/saved/savedState';
 
 export interface Row {
   peak: Peak;

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useCalmScan } from '../../hooks/useCalmScan';
 import type { Frame } from '../../services/spectrum/scanProcessor';
-import type { PeakOrder } from '../../store/savedState';
+import type { PeakOrder } from '../../store/saved/savedState';
 import { tidiedRows, updatedRows, type Row } from './heldRows';
 
 export interface HeldRows {

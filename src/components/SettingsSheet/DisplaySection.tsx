@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { PALETTES } from '../../store/savedState';
-import { resetDensity, resetMaxHold } from '../../store/scanActions';
+import { PALETTES } from '../../store/saved/savedState';
+import { resetDensity, resetMaxHold } from '../../store/scan/scanActions';
 import { Action } from '../Sheet/Action';
 import { Choice } from '../Sheet/Choice';
 import { Row, Section } from '../Sheet/Section';

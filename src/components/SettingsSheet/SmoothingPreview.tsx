@@ -5,9 +5,9 @@ import { Colors } from '../../constants/Colors';
 import { useCalmScan } from '../../hooks/useCalmScan';
 import type { Smoothing } from '../../services/spectrum/trace/smoothing';
 import { previewSmoothing } from '../../services/spectrum/survey/preview';
-import { evenColumns } from '../Chart/columns';
+import { evenColumns } from '../Drawing/columns';
 import { Note } from '../Sheet/Note';
-import { tracePath } from '../TracePlot/tracePath';
+import { tracePath } from '../Drawing/tracePath';
 
 /** Empty while the typed settings are not valid. */
 type Props = Partial<Smoothing>;

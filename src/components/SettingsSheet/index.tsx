@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { saveConfig, useSavedStore } from '../../store/savedStore';
-import { startNewScan } from '../../store/scanActions';
-import { useScanStore } from '../../store/scanStore';
+import { saveConfig, useSavedStore } from '../../store/saved/savedStore';
+import { startNewScan } from '../../store/scan/scanActions';
+import { useScanStore } from '../../store/scan/scanStore';
 import {
   draftOf,
   reviewDraft,
@@ -10,7 +10,7 @@ import {
   type Edits,
   type TextField,
 } from '../../store/settingsForm';
-import { ask, closeQuestion, closeSheet, useViewStore } from '../../store/viewStore';
+import { ask, closeQuestion, closeSheet, useViewStore } from '../../store/views/viewStore';
 import { Sheet } from '../Sheet';
 import { Action } from '../Sheet/Action';
 import { FormScroll } from '../Sheet/FormScroll';

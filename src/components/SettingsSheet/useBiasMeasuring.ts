@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { measureBias } from '../../services/spectrum/survey/noiseSurvey';
-import { selectIsRunning, useScanStore } from '../../store/scanStore';
+import { selectIsRunning, useScanStore } from '../../store/scan/scanStore';
 
 export interface BiasMeasuring {
   /** From 0 to 1 while it measures. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Dialog, Text } from 'react-native-paper';
 import { Layout } from '../../constants/Layout';
-import { closeQuestion } from '../../store/viewStore';
+import { closeQuestion } from '../../store/views/viewStore';
 import { Action } from './Action';
 
 export interface QuestionProps {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Snackbar, Text } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
-import { dismissToasts, useToastStore } from '../../store/toastStore';
+import { dismissToasts, useToastStore } from '../../store/views/toastStore';
 
 const DURATION_MS = 5000;
 /** Long enough to see a whole UHF frame before deciding. */

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { Menu } from 'react-native-paper';
 import { useBack } from '../../hooks/useBack';
-import { useViewStore } from '../../store/viewStore';
+import { useViewStore } from '../../store/views/viewStore';
 import { BarButton } from './BarButton';
 import type { Control } from './controls';
 

@@ -1,8 +1,8 @@
-import { playOrPause } from '../../store/scanActions';
-import type { Toggle } from '../../store/savedState';
-import { flipMode, flipToggle, useSavedStore } from '../../store/savedStore';
-import { selectHasWholeFrame, selectIsConnected, useScanStore } from '../../store/scanStore';
-import { openSheet } from '../../store/viewStore';
+import { playOrPause } from '../../store/scan/scanActions';
+import type { Toggle } from '../../store/saved/savedState';
+import { flipMode, flipToggle, useSavedStore } from '../../store/saved/savedStore';
+import { selectHasWholeFrame, selectIsConnected, useScanStore } from '../../store/scan/scanStore';
+import { openSheet } from '../../store/views/viewStore';
 
 export interface Control {
   label: string;

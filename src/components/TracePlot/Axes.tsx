@@ -3,10 +3,10 @@ import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
 import { formatMhz } from '../../services/units';
-import { UNITS } from '../Chart/shownLevel';
-import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
-import { Label, labelWidth } from '../Chart/Label';
-import { yOf, type LevelAxis } from './levelAxis';
+import { UNITS } from '../Drawing/shownLevel';
+import { xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
+import { Label, labelWidth } from '../Drawing/Label';
+import { yOf, type LevelAxis } from '../Drawing/levelAxis';
 import { roundTicks } from './ticks';
 
 interface Props {

@@ -5,13 +5,13 @@ import { Colors } from '../../constants/Colors';
 import { Layout, OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
 import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
-import { useSavedStore } from '../../store/savedStore';
-import { selectIsGreyed, useScanStore } from '../../store/scanStore';
-import { Cells } from '../Chart/Cells';
-import { columnsOf } from '../Chart/columns';
-import type { FrequencyAxis } from '../Chart/frequencyAxis';
+import { useSavedStore } from '../../store/saved/savedStore';
+import { selectIsGreyed, useScanStore } from '../../store/scan/scanStore';
+import { Cells } from '../Drawing/Cells';
+import { columnsOf } from '../Drawing/columns';
+import type { FrequencyAxis } from '../Drawing/frequencyAxis';
 import { densityPaths } from './densityPaths';
-import { yOf, type LevelAxis } from './levelAxis';
+import { yOf, type LevelAxis } from '../Drawing/levelAxis';
 
 interface Props {
   axis: FrequencyAxis;

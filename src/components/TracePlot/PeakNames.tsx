@@ -6,12 +6,12 @@ import { useCalmScan } from '../../hooks/useCalmScan';
 import { useShownMarkers } from '../../hooks/useShownMarkers';
 import { nearestBin } from '../../services/spectrum/maths/bins';
 import { formatDigits } from '../../services/units';
-import { useSavedStore } from '../../store/savedStore';
-import { useScanStore } from '../../store/scanStore';
-import { frequencyAt, type FrequencyAxis } from '../Chart/frequencyAxis';
-import { labelWidth } from '../Chart/Label';
+import { useSavedStore } from '../../store/saved/savedStore';
+import { useScanStore } from '../../store/scan/scanStore';
+import { frequencyAt, type FrequencyAxis } from '../Drawing/frequencyAxis';
+import { labelWidth } from '../Drawing/Label';
 import { placeFlags, placeName, type Box } from './annotations';
-import type { LevelAxis } from './levelAxis';
+import type { LevelAxis } from '../Drawing/levelAxis';
 import { plotOf } from './plotOf';
 
 interface Props {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Layout, OWN_LAYER } from '../../constants/Layout';
-import { useScanStore } from '../../store/scanStore';
-import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
-import type { LevelAxis } from './levelAxis';
+import { useScanStore } from '../../store/scan/scanStore';
+import { xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
+import type { LevelAxis } from '../Drawing/levelAxis';
 
 interface Props {
   axis: FrequencyAxis;

@@ -4,16 +4,16 @@ import Svg from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { OWN_LAYER } from '../../constants/Layout';
 import type { Confidence } from '../../services/spectrum/peaks/peakTracker';
-import { useSavedStore } from '../../store/savedStore';
-import { selectLiveBins, useScanStore } from '../../store/scanStore';
-import { MemoPath } from '../Chart/Cells';
-import { columnsOf } from '../Chart/columns';
-import type { FrequencyAxis } from '../Chart/frequencyAxis';
-import { Label } from '../Chart/Label';
+import { useSavedStore } from '../../store/saved/savedStore';
+import { selectLiveBins, useScanStore } from '../../store/scan/scanStore';
+import { MemoPath } from '../Drawing/Cells';
+import { columnsOf } from '../Drawing/columns';
+import type { FrequencyAxis } from '../Drawing/frequencyAxis';
+import { Label } from '../Drawing/Label';
 import { FLAG, placeFlags, type Flag } from './annotations';
-import type { LevelAxis } from './levelAxis';
+import type { LevelAxis } from '../Drawing/levelAxis';
 import { plotOf } from './plotOf';
-import { tracePath } from './tracePath';
+import { tracePath } from '../Drawing/tracePath';
 
 interface Props {
   axis: FrequencyAxis;

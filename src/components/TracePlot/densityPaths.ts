@@ -1,8 +1,8 @@
 import { LEVEL_BUCKETS, type Density } from '../../services/spectrum/history/density';
 import { LOWEST_DBM, type AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import { clamp } from '../../services/units';
-import { CellPaths, type CellPath } from '../Chart/cellPaths';
-import type { Columns } from '../Chart/columns';
+import { CellPaths, type CellPath } from '../Drawing/cellPaths';
+import type { Columns } from '../Drawing/columns';
 
 /** The share of frames at which each colour begins. Any hit at all shows. */
 const SHARES = [0, 0.03, 0.08, 0.16, 0.3, 0.55];

@@ -1,8 +1,8 @@
 import type { Frame } from '../../services/spectrum/scanProcessor';
-import { xOf, type FrequencyAxis } from '../Chart/frequencyAxis';
-import { shownLevel } from '../Chart/shownLevel';
+import { xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
+import { shownLevel } from '../Drawing/shownLevel';
 import type { Plot } from './annotations';
-import { yOf, type LevelAxis } from './levelAxis';
+import { yOf, type LevelAxis } from '../Drawing/levelAxis';
 
 /** Where a frame's frequencies and levels lie on the two axes. */
 export function plotOf({ noiseFloorDbm }: Frame, axis: FrequencyAxis, levels: LevelAxis): Plot {

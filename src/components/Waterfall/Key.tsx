@@ -5,7 +5,7 @@ import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
 import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
-import { Label } from '../Chart/Label';
+import { Label } from '../Drawing/Label';
 
 interface Props {
   palette: string[];

@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { OWN_LAYER } from '../../constants/Layout';
 import type { WaterfallHistory } from '../../services/spectrum/history/waterfall';
-import { Cells } from '../Chart/Cells';
+import { Cells } from '../Drawing/Cells';
 import {
   breakLines,
   LINES_PER_STRIP,

@@ -2,8 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
 import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
-import { selectIsGreyed, useScanStore } from '../../store/scanStore';
-import type { FrequencyAxis } from '../Chart/frequencyAxis';
+import { selectIsGreyed, useScanStore } from '../../store/scan/scanStore';
+import type { FrequencyAxis } from '../Drawing/frequencyAxis';
 import { coloursOfSteps, geometryOf, LINES_PER_STRIP, pixelsOf, shownDepth } from './geometry';
 import { Strip } from './Strip';
 

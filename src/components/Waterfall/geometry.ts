@@ -6,9 +6,9 @@ import {
   LEVEL_STEPS,
   type WaterfallHistory,
 } from '../../services/spectrum/history/waterfall';
-import { CellPaths, type CellPath } from '../Chart/cellPaths';
-import { columnsOf, type Columns } from '../Chart/columns';
-import type { FrequencyAxis } from '../Chart/frequencyAxis';
+import { CellPaths, type CellPath } from '../Drawing/cellPaths';
+import { columnsOf, type Columns } from '../Drawing/columns';
+import type { FrequencyAxis } from '../Drawing/frequencyAxis';
 
 export const LINES_PER_STRIP = 8;
 /** The narrowest column, so that a one-bin carrier can be seen at arm's length. */

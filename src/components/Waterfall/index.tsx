@@ -4,9 +4,9 @@ import { Colors } from '../../constants/Colors';
 import { Palettes } from '../../constants/Palettes';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
 import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
-import { useSavedStore } from '../../store/savedStore';
-import type { FrequencyAxis } from '../Chart/frequencyAxis';
-import { TapArea } from '../Chart/TapArea';
+import { useSavedStore } from '../../store/saved/savedStore';
+import type { FrequencyAxis } from '../Drawing/frequencyAxis';
+import { TapArea } from '../Drawing/TapArea';
 import { Key } from './Key';
 import { Strips } from './Strips';
 

@@ -1,6 +1,6 @@
 import { snrDb } from '../../services/spectrum/floor/noiseFloor';
 import { formatLevel } from '../../services/units';
-import type { DisplayMode } from '../../store/savedState';
+import type { DisplayMode } from '../../store/saved/savedState';
 
 export const UNITS: Record<DisplayMode, string> = { dBm: 'dBm', SNR: 'dB' };
 

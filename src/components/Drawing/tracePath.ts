@@ -1,5 +1,5 @@
 import { UNSWEPT } from '../../services/spectrum/history/maxHold';
-import type { Columns } from '../Chart/columns';
+import type { Columns } from './columns';
 
 const toTenths = (value: number): number => Math.round(10 * value) / 10;
 

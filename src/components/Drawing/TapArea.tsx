@@ -2,7 +2,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Layout } from '../../constants/Layout';
-import { placeMarker } from '../../store/markerActions';
+import { placeMarker } from '../../store/scan/markerActions';
 import { aimAt, type FrequencyAxis } from './frequencyAxis';
 
 interface Props {

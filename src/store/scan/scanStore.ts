@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { isRunning } from '../services/analyzer/link/linkStates';
-import { NO_SCAN, type LiveScan, type ScanSnapshot } from '../services/scan/liveScan';
+import { isRunning } from '../../services/analyzer/link/linkStates';
+import { NO_SCAN, type LiveScan, type ScanSnapshot } from '../../services/scan/liveScan';
 
 export interface ScanState extends ScanSnapshot {
   /** It lives as long as the process, and publishes the rest of this state. */

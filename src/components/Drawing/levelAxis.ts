@@ -1,5 +1,5 @@
 import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
-import type { ScanConfig } from '../../store/savedState';
+import type { ScanConfig } from '../../store/saved/savedState';
 
 export interface LevelAxis {
   mode: ScanConfig['mode'];

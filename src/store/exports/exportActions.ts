@@ -1,12 +1,12 @@
-import { inWorkbenchSteps, toWorkbenchCsv } from '../services/files/csv';
-import { exportName } from '../services/files/fileNames';
-import { UNSWEPT } from '../services/spectrum/history/maxHold';
-import { exportFolder as folder, newestFirst, recordOf } from './exportFolder';
-import type { ExportRecord } from './savedState';
-import { useSavedStore } from './savedStore';
-import { selectHasWholeFrame, useScanStore } from './scanStore';
+import { inWorkbenchSteps, toWorkbenchCsv } from '../../services/files/csv';
+import { exportName } from '../../services/files/fileNames';
+import { UNSWEPT } from '../../services/spectrum/history/maxHold';
+import { exportFolder as folder, newestFirst, recordOf } from '../saved/exportFolder';
+import type { ExportRecord } from '../saved/savedState';
+import { useSavedStore } from '../saved/savedStore';
+import { selectHasWholeFrame, useScanStore } from '../scan/scanStore';
 import { shareFrom } from './sharing';
-import { offerUndo, showToast } from './toastStore';
+import { offerUndo, showToast } from '../views/toastStore';
 
 export interface ExportRequest {
   /** As typed. Without one, the file is named after the time of the export. */

@@ -1,5 +1,5 @@
 import { clamp, type Span } from '../../services/units';
-import type { Aim } from '../../store/markerActions';
+import type { Aim } from '../../store/scan/markerActions';
 
 /** The x axis that the plot, the waterfall and the markers share. */
 export interface FrequencyAxis extends Span {

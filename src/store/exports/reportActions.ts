@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { timestampOf } from '../services/files/fileNames';
-import { openFolder } from '../services/files/folder';
-import { liveScan } from './scanOwner';
+import { timestampOf } from '../../services/files/fileNames';
+import { openFolder } from '../../services/files/folder';
+import { liveScan } from '../scan/scanOwner';
 import { shareFrom } from './sharing';
-import { showToast } from './toastStore';
+import { showToast } from '../views/toastStore';
 
 const folder = openFolder('reports');
 

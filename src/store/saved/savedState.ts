@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { ScanSettings } from '../services/scan/measurement';
-import { WINDOWS } from '../services/spectrum/trace/bias';
-import { DEFAULT_SMOOTHING } from '../services/spectrum/trace/smoothing';
-import { MHZ, type Span } from '../services/units';
+import type { ScanSettings } from '../../services/scan/measurement';
+import { WINDOWS } from '../../services/spectrum/trace/bias';
+import { DEFAULT_SMOOTHING } from '../../services/spectrum/trace/smoothing';
+import { MHZ, type Span } from '../../services/units';
 import { NUMBER_RULES } from './numberSettings';
 
 /** Raise this with any change that older files would fail, and migrate them in `readSavedFile`. */

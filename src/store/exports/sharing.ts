@@ -1,6 +1,6 @@
-import type { Folder } from '../services/files/folder.types';
-import { shareFile } from '../services/files/share';
-import { showToast } from './toastStore';
+import type { Folder } from '../../services/files/folder.types';
+import { shareFile } from '../../services/files/share';
+import { showToast } from '../views/toastStore';
 
 export async function shareFrom(folder: Folder, name: string, mimeType: string): Promise<void> {
   try {

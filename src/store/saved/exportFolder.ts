@@ -1,5 +1,5 @@
-import { describeCsv } from '../services/files/csv';
-import { openFolder } from '../services/files/folder';
+import { describeCsv } from '../../services/files/csv';
+import { openFolder } from '../../services/files/folder';
 import type { ExportRecord } from './savedState';
 
 export const exportFolder = openFolder('exports');

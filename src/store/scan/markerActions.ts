@@ -1,7 +1,7 @@
-import { withMarker, withMarkerMoved, type Markers, type Place } from '../services/scan/markers';
-import { placeOf, snapped } from '../services/scan/snapping';
-import type { Peak } from '../services/spectrum/peaks/peakTracker';
-import { useSavedStore } from './savedStore';
+import { withMarker, withMarkerMoved, type Markers, type Place } from '../../services/scan/markers';
+import { placeOf, snapped } from '../../services/scan/snapping';
+import type { Peak } from '../../services/spectrum/peaks/peakTracker';
+import { useSavedStore } from '../saved/savedStore';
 import { liveScan } from './scanOwner';
 import { useScanStore } from './scanStore';
 

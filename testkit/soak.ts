@@ -43,7 +43,8 @@ export async function soak(hours: number, replugs: number, seed: number): Promis
 
   rig.onFrame = ({ smoothDbm }): void => {
     result.frames++;
-    result.listeners = Math.max(result.listeners, standIn.listenerCount);
+    const listeners = Object.values(standIn['listeners']).reduce((sum, it) => sum + it.size, 0);
+    result.listeners = Math.max(result.listeners, listeners);
     result.timers = Math.max(result.timers, clock.pendingTimers);
     smoothDbm.forEach((level, bin) => {
       highest[bin] = Math.max(highest[bin], level);

@@ -1,4 +1,5 @@
 import { Platform, type ViewStyle } from 'react-native';
+import { Colors } from './Colors';
 
 export const Layout = {
   touchTarget: 44,
@@ -17,6 +18,9 @@ export const Layout = {
   markerLeaderHeight: 18,
   plotShare: 0.6,
 };
+
+/** Paper's icon button, as large as a touch target. */
+export const ICON_BUTTON = { size: 28, iconColor: Colors.action, style: { margin: 0 } };
 
 export const FontSizes = { axis: 11, caption: 12, small: 13, body: 15, title: 18 };
 

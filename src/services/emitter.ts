@@ -3,13 +3,6 @@ import type { Unsubscribe } from './transport.types';
 export class Emitter<Events> {
   private readonly listeners: { [Name in keyof Events]?: Set<(event: Events[Name]) => void> } = {};
 
-  get listenerCount(): number {
-    return Object.values<Set<unknown> | undefined>(this.listeners).reduce(
-      (sum, it) => sum + (it?.size ?? 0),
-      0,
-    );
-  }
-
   on<Name extends keyof Events>(name: Name, listener: (event: Events[Name]) => void): Unsubscribe {
     const listeners = (this.listeners[name] ??= new Set());
     listeners.add(listener);

@@ -187,5 +187,6 @@ test("other scripts' digits, typographic dashes and direction marks are read, an
   await type({ 'Start (MHz)': '\u202a۴۷۰\u202c' });
   await press('Apply');
   expect(screen.getByTestId('span-readout')).toHaveTextContent('470–480.5 MHz');
-  expect(svgTexts('waterfall-key')).toEqual(['dBm', '-30', '-120']);
+  const key = screen.getAllByTestId('waterfall-key').map((it) => it.props.children);
+  expect(key).toEqual(['dBm\n-30', '-120']);
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { COMPACT_FONT_SCALE, FontSizes, Layout, OWN_LAYER } from '../../constants/Layout';
@@ -36,39 +36,27 @@ function Item({ text, style }: { text: string; style: TextStyle }): ReactElement
   );
 }
 
-function Conditions(): ReactElement {
-  return <Item text={useCalmScan(selectConditions)} style={styles.conditions} />;
-}
-
-function FloorLabel(): ReactElement {
+/** The strip over the plot. Nothing else is drawn there, and its parts share it in a row. */
+export function StatusLine(): ReactElement {
+  const conditions = useCalmScan(selectConditions);
   const showsLine = useSavedStore((state) => state.toggles.noiseLine);
   const isOnSignals = useCalmScan(({ frame }) => frame?.floorOnSignals);
-  const text = useCalmScan(({ frame }) => {
+  const floor = useCalmScan(({ frame }) => {
     if (!frame || !(showsLine || frame.floorOnSignals)) return '';
-    const floor = `Floor ${formatLevel(frame.noiseFloorDbm)} dBm`;
-    return frame.floorOnSignals ? `${floor}: signals fill the span, and it lies on them` : floor;
+    const text = `Floor ${formatLevel(frame.noiseFloorDbm)} dBm`;
+    return frame.floorOnSignals ? `${text}: signals fill the span, and it lies on them` : text;
   });
-  return <Item text={text} style={isOnSignals ? styles.warning : styles.floor} />;
-}
-
-/** Says when the picture is not live measurement. */
-function Badge(): ReactElement {
   const isSimulated = useScanStore((state) => state.isSimulated);
   const isPaused = useScanStore((state) => state.connection === 'paused');
-  const text = [isPaused && 'Paused', isSimulated && 'Simulated data'].filter(Boolean).join(' · ');
-  return <Item text={text} style={styles.warning} />;
-}
-
-/** The strip over the plot. Nothing else is drawn there, and its parts share it in a row. */
-export const StatusLine = memo(function StatusLine(): ReactElement {
+  const notLive = [isPaused && 'Paused', isSimulated && 'Simulated data'].filter(Boolean);
   return (
     <View style={styles.line} testID="status-line">
-      <Conditions />
-      <FloorLabel />
-      <Badge />
+      <Item text={conditions} style={styles.conditions} />
+      <Item text={floor} style={isOnSignals ? styles.warning : styles.floor} />
+      <Item text={notLive.join(' · ')} style={styles.warning} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: {

@@ -1,5 +1,5 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Layout, Shadows } from '../../constants/Layout';
@@ -20,6 +20,8 @@ import { Notices } from './Notices';
 import { StatusLine } from './StatusLine';
 import { TapArea } from '../Drawing/TapArea';
 
+type Size = Record<'width' | 'height', number>;
+
 const MARGIN = 6;
 /** With less, as behind a keyboard, there is no room for a plot. */
 const MIN_HEIGHT = 100;
@@ -29,10 +31,7 @@ export function Chart(): ReactElement {
   const { left, right, bottom } = useSafeAreaInsets();
   // On Android, gesture handlers reach through the menu's overlay, which has no background.
   const isUnderMenu = useViewStore((state) => state.isMenuOpen);
-  const [size, setSize] = useState<Pick<LayoutRectangle, 'width' | 'height'>>({
-    width: 0,
-    height: 0,
-  });
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const width = Math.floor(size.width - Layout.chartGutter - Layout.chartRightMargin);
   const height = Math.floor(size.height - MARGIN);
   const clearance = {
@@ -58,10 +57,7 @@ export function Chart(): ReactElement {
 }
 
 /** From the back to the front. Android redraws a whole Svg on any change in it, so each has its own. */
-const Layers = memo(function Layers({
-  width,
-  height,
-}: Pick<LayoutRectangle, 'width' | 'height'>): ReactElement {
+const Layers = memo(function Layers({ width, height }: Size): ReactElement {
   const { startHz, stopHz } = useShownSpan();
   const mode = useSavedStore((state) => state.lastConfig.mode);
   const ampTopDbm = useSavedStore((state) => state.lastConfig.ampTopDbm);

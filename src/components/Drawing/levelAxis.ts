@@ -1,5 +1,6 @@
 import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import type { ScanConfig } from '../../store/saved/savedState';
+import type { FrequencyAxis } from './frequencyAxis';
 
 export interface LevelAxis {
   mode: ScanConfig['mode'];
@@ -8,6 +9,12 @@ export interface LevelAxis {
   bottom: number;
   topY: number;
   bottomY: number;
+}
+
+/** What every layer of the plot is drawn on. */
+export interface PlotAxes {
+  axis: FrequencyAxis;
+  levels: LevelAxis;
 }
 
 const ROOM_ABOVE = 16;

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { IconButton } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
-import { FontSizes, Layout } from '../../constants/Layout';
+import { FontSizes, ICON_BUTTON, Layout } from '../../constants/Layout';
 import { deleteExport, shareExport } from '../../store/exports/exportActions';
 import { formatRange } from '../../services/units';
 import type { ExportRecord } from '../../store/saved/savedState';
-import { IconAction } from '../IconAction';
 import { Note } from '../Sheet/Note';
 
 interface Props {
@@ -36,14 +36,16 @@ export const PastExport = memo(function PastExport({ record }: Props): ReactElem
         </Text>
         <Note>{facts.filter(Boolean).join(' · ')}</Note>
       </View>
-      <IconAction
+      <IconButton
+        {...ICON_BUTTON}
         icon="share-variant"
-        label={`Share ${fileName}`}
+        accessibilityLabel={`Share ${fileName}`}
         onPress={() => shareExport(record)}
       />
-      <IconAction
+      <IconButton
+        {...ICON_BUTTON}
         icon="delete-outline"
-        label={`Delete ${fileName}`}
+        accessibilityLabel={`Delete ${fileName}`}
         onPress={() => deleteExport(record)}
       />
     </View>

@@ -4,12 +4,10 @@ import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { Layout, OWN_LAYER } from '../../constants/Layout';
 import { useShownMarkers } from '../../hooks/useShownMarkers';
-import { xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
-import type { LevelAxis } from '../Drawing/levelAxis';
+import { xOf } from '../Drawing/frequencyAxis';
+import type { PlotAxes } from '../Drawing/levelAxis';
 
-interface Props {
-  axis: FrequencyAxis;
-  levels: LevelAxis;
+interface Props extends PlotAxes {
   waterfallTop: number;
   bottom: number;
 }

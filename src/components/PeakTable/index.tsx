@@ -1,10 +1,10 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { IconButton } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
-import { FontSizes, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
+import { FontSizes, ICON_BUTTON, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
 import { useIsPainted } from '../../hooks/useAfterPaint';
-import { IconAction } from '../IconAction';
 import { Rows } from './Rows';
 
 interface Props {
@@ -25,7 +25,13 @@ export function PeakTable({ onClose }: Props): ReactElement {
         <Text role="heading" maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.title}>
           Peaks
         </Text>
-        <IconAction icon="close" label="Close" color={Colors.onHeader} onPress={onClose} />
+        <IconButton
+          {...ICON_BUTTON}
+          icon="close"
+          accessibilityLabel="Close"
+          iconColor={Colors.onHeader}
+          onPress={onClose}
+        />
       </View>
       {isFilled && <Rows onMarked={onClose} />}
     </View>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PALETTES } from '../../store/saved/savedState';
 import { resetDensity, resetMaxHold } from '../../store/scan/scanActions';
 import { Action } from '../Sheet/Action';
@@ -7,16 +7,12 @@ import { Row, Section } from '../Sheet/Section';
 import type { Form } from './form';
 import { NumberField } from './NumberField';
 
-interface Props {
-  form: Form;
-}
-
 const PALETTE_OPTIONS = PALETTES.map((value) => ({
   value,
   label: value[0].toUpperCase() + value.slice(1),
 }));
 
-export const DisplaySection = memo(function DisplaySection({ form }: Props): ReactElement {
+export function DisplaySection({ form }: { form: Form }): ReactElement {
   return (
     <Section title="Display">
       <Row>
@@ -36,4 +32,4 @@ export const DisplaySection = memo(function DisplaySection({ form }: Props): Rea
       </Row>
     </Section>
   );
-});
+}

@@ -9,16 +9,10 @@ import { formatLevel } from '../../services/units';
 import { Action } from '../Sheet/Action';
 import { Note } from '../Sheet/Note';
 import type { Form } from './form';
-import type { BiasMeasuring } from './useBiasMeasuring';
-
-interface Props {
-  form: Form;
-  measuring: BiasMeasuring;
-}
 
 const SURVEY_MS = 1000;
 
-function describe({ draft, edits, review }: Form, { progress, refusal }: BiasMeasuring): string {
+function describe({ draft, edits, review, measuring: { progress, refusal } }: Form): string {
   if (progress !== undefined) return `Measuring the noise: ${Math.round(100 * progress)}%`;
   if (refusal) return refusal;
   if (edits.measuredConstants && review.smoothing?.smoothWindow === 1)
@@ -47,15 +41,15 @@ function NoisePower({ smoothWindow, biasConstant }: Partial<Smoothing>): ReactEl
   return <Note>{`${power}. The trace lies ${place} it.`}</Note>;
 }
 
-export function MeasureBias({ form, measuring }: Props): ReactElement {
-  const { edits, edit, review } = form;
+export function MeasureBias({ form }: { form: Form }): ReactElement {
+  const { edits, edit, review, measuring } = form;
   const isMeasuring = measuring.progress !== undefined;
   return (
     <View style={styles.row}>
       <Action label="Measure" mode="outlined" disabled={isMeasuring} onPress={measuring.start} />
       <View style={styles.words}>
         <NoisePower {...review.smoothing} />
-        <Note isError={measuring.refusal !== undefined}>{describe(form, measuring)}</Note>
+        <Note isError={measuring.refusal !== undefined}>{describe(form)}</Note>
       </View>
       {edits.measuredConstants && !isMeasuring && (
         <Action label="Undo" onPress={() => edit({ measuredConstants: undefined })} />

@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { tunersOf, type DeviceInfo } from '../../services/analyzer/plan/device';
+import type { ReactElement } from 'react';
+import { tunersOf } from '../../services/analyzer/plan/device';
 import type { ScanPlan } from '../../services/analyzer/plan/scanPlan';
 import { formatRange, KHZ } from '../../services/units';
 import { chosenTuner, presetsFor } from '../../store/settingsForm';
@@ -11,18 +11,13 @@ import { SwitchRow } from '../Sheet/SwitchRow';
 import type { Form } from './form';
 import { NumberField } from './NumberField';
 
-interface Props {
-  form: Form;
-  device?: DeviceInfo;
-}
-
 function describePlan({ binWidthHz, subBands }: ScanPlan): string {
   const count = subBands.length;
   return `${(binWidthHz / KHZ).toFixed(1)} kHz bins in ${count} sub-band${count === 1 ? '' : 's'}`;
 }
 
-export const RangeSection = memo(function RangeSection({ form, device }: Props): ReactElement {
-  const { draft, review, edit } = form;
+export function RangeSection({ form }: { form: Form }): ReactElement {
+  const { draft, review, edit, device } = form;
   const tuner = chosenTuner(draft, device);
   const modules = (device?.otherModule ? tunersOf(device) : [])
     .sort((a, b) => b.module.localeCompare(a.module))
@@ -63,4 +58,4 @@ export const RangeSection = memo(function RangeSection({ form, device }: Props):
       </Row>
     </Section>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
@@ -9,22 +9,12 @@ import { evenColumns } from '../Drawing/columns';
 import { Note } from '../Sheet/Note';
 import { tracePath } from '../Drawing/tracePath';
 
-/** Empty while the typed settings are not valid. */
-type Props = Partial<Smoothing>;
-
-const isValid = (props: Props): props is Smoothing => 'smoothWindow' in props;
-
 const WIDTH = 600;
 const HEIGHT = 72;
 
-export const SmoothingPreview = memo(function SmoothingPreview(props: Props): ReactElement {
+export function SmoothingPreview({ smoothing }: { smoothing?: Smoothing }): ReactElement {
   const detections = useCalmScan((state) => state.detections);
-  const preview = useMemo(
-    () =>
-      isValid(props) && detections.length > 0 ? previewSmoothing(detections, props) : undefined,
-    [detections, props],
-  );
-  if (!preview) {
+  if (!smoothing || detections.length === 0) {
     return (
       <View style={[styles.box, styles.empty]}>
         <Note>The preview needs a first frame, and a valid window and bias constant.</Note>
@@ -32,7 +22,7 @@ export const SmoothingPreview = memo(function SmoothingPreview(props: Props): Re
     );
   }
 
-  const { rawDbm, smoothDbm, ripple } = preview;
+  const { rawDbm, smoothDbm, ripple } = previewSmoothing(detections, smoothing);
   const top = rawDbm.reduce((a, b) => Math.max(a, b)) + 3;
   const bottom = rawDbm.reduce((a, b) => Math.min(a, b)) - 1;
   const toY = (level: number): number => (HEIGHT * (top - level)) / (top - bottom);
@@ -63,7 +53,7 @@ export const SmoothingPreview = memo(function SmoothingPreview(props: Props): Re
       </Note>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   box: { height: HEIGHT + 2, borderWidth: 1, borderColor: Colors.rule, borderRadius: 4 },

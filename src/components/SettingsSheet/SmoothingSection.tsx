@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { biasDb, MAX_BIAS_DB } from '../../services/spectrum/trace/bias';
 import { Row, Section } from '../Sheet/Section';
 import { SwitchRow } from '../Sheet/SwitchRow';
@@ -6,17 +6,8 @@ import type { Form } from './form';
 import { NumberField } from './NumberField';
 import { MeasureBias } from './MeasureBias';
 import { SmoothingPreview } from './SmoothingPreview';
-import type { BiasMeasuring } from './useBiasMeasuring';
 
-interface Props {
-  form: Form;
-  measuring: BiasMeasuring;
-}
-
-export const SmoothingSection = memo(function SmoothingSection({
-  form,
-  measuring,
-}: Props): ReactElement {
+export function SmoothingSection({ form }: { form: Form }): ReactElement {
   const { draft, review, edit } = form;
   const { smoothing } = review;
   const addedDb = smoothing && biasDb(smoothing.smoothWindow, smoothing.biasConstant);
@@ -27,7 +18,7 @@ export const SmoothingSection = memo(function SmoothingSection({
         <NumberField form={form} name="smoothWindow" help="Bins in each median: odd, 1 to 15." />
         <NumberField form={form} name="biasConstant" help={biasHelp} />
       </Row>
-      <SmoothingPreview {...smoothing} />
+      <SmoothingPreview smoothing={smoothing} />
       <Row>
         <SwitchRow
           label="Keep narrow signals"
@@ -42,7 +33,7 @@ export const SmoothingSection = memo(function SmoothingSection({
           onChange={(steadyFloor) => edit({ steadyFloor })}
         />
       </Row>
-      <MeasureBias form={form} measuring={measuring} />
+      <MeasureBias form={form} />
     </Section>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { saveConfig, useSavedStore } from '../../store/saved/savedStore';
 import { startNewScan } from '../../store/scan/scanActions';
 import { useScanStore } from '../../store/scan/scanStore';
@@ -52,10 +52,9 @@ export function SettingsSheet(): ReactElement {
       [edit],
     ),
   );
-  const form = useMemo(() => {
-    const draft = draftOf(saved, edits, scanned);
-    return { draft, edits, edit, review: reviewDraft(draft, edits, saved.lastDevice) };
-  }, [saved, scanned, edits, edit]);
+  const device = saved.lastDevice;
+  const draft = draftOf(saved, edits, scanned);
+  const form = { draft, edits, edit, device, measuring, review: reviewDraft(draft, edits, device) };
 
   const { change, errors } = form.review;
   const [firstFault] = Object.keys(errors) as TextField[];
@@ -96,8 +95,8 @@ export function SettingsSheet(): ReactElement {
       question={question}
     >
       <FormScroll>
-        <RangeSection form={form} device={saved.lastDevice} />
-        <SmoothingSection form={form} measuring={measuring} />
+        <RangeSection form={form} />
+        <SmoothingSection form={form} />
         <DisplaySection form={form} />
       </FormScroll>
     </Sheet>

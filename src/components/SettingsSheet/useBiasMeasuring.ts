@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { measureBias } from '../../services/spectrum/survey/noiseSurvey';
 import { selectIsRunning, useScanStore } from '../../store/scan/scanStore';
 
@@ -29,9 +29,7 @@ export function useBiasMeasuring(onMeasured: (constants: number[]) => void): Bia
     });
     return unsubscribe;
   }, [isMeasuring, onMeasured]);
-  const start = useCallback(
-    () => setStatus(selectIsRunning(useScanStore.getState()) ? { progress: 0 } : NOT_SCANNING),
-    [],
-  );
-  return useMemo(() => ({ ...status, start }), [status, start]);
+  const start = (): void =>
+    setStatus(selectIsRunning(useScanStore.getState()) ? { progress: 0 } : NOT_SCANNING);
+  return { ...status, start };
 }

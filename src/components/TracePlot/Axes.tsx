@@ -4,14 +4,12 @@ import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
 import { formatMhz } from '../../services/units';
 import { UNITS } from '../Drawing/shownLevel';
-import { xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
+import { xOf } from '../Drawing/frequencyAxis';
 import { Label, labelWidth } from '../Drawing/Label';
-import { yOf, type LevelAxis } from '../Drawing/levelAxis';
+import { yOf, type PlotAxes } from '../Drawing/levelAxis';
 import { roundTicks } from './ticks';
 
-interface Props {
-  axis: FrequencyAxis;
-  levels: LevelAxis;
+interface Props extends PlotAxes {
   height: number;
 }
 

@@ -9,13 +9,10 @@ import { useSavedStore } from '../../store/saved/savedStore';
 import { selectIsGreyed, useScanStore } from '../../store/scan/scanStore';
 import { Cells } from '../Drawing/Cells';
 import { columnsOf } from '../Drawing/columns';
-import type { FrequencyAxis } from '../Drawing/frequencyAxis';
 import { densityPaths } from './densityPaths';
-import { yOf, type LevelAxis } from '../Drawing/levelAxis';
+import { yOf, type PlotAxes } from '../Drawing/levelAxis';
 
-interface Props {
-  axis: FrequencyAxis;
-  levels: LevelAxis;
+interface Props extends PlotAxes {
   window: AmplitudeWindow;
 }
 

@@ -8,22 +8,17 @@ import { nearestBin } from '../../services/spectrum/maths/bins';
 import { formatDigits } from '../../services/units';
 import { useSavedStore } from '../../store/saved/savedStore';
 import { useScanStore } from '../../store/scan/scanStore';
-import { frequencyAt, type FrequencyAxis } from '../Drawing/frequencyAxis';
+import { frequencyAt } from '../Drawing/frequencyAxis';
 import { labelWidth } from '../Drawing/Label';
 import { placeFlags, placeName, type Box } from './annotations';
-import type { LevelAxis } from '../Drawing/levelAxis';
+import type { PlotAxes } from '../Drawing/levelAxis';
 import { plotOf } from './plotOf';
-
-interface Props {
-  axis: FrequencyAxis;
-  levels: LevelAxis;
-}
 
 const HEIGHT = 13;
 const MARKER_LINE_WIDTH = 4;
 
 /** The frequencies of as many peaks as have room. Plain text, which is laid out far faster than SVG text. */
-export const PeakNames = memo(function PeakNames({ axis, levels }: Props): ReactElement | null {
+export const PeakNames = memo(function PeakNames({ axis, levels }: PlotAxes): ReactElement | null {
   const frame = useCalmScan((state) => state.frame);
   const markers = useShownMarkers();
   const showsPeaks = useSavedStore((state) => state.toggles.peaks);

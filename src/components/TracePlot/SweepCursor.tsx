@@ -3,16 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/Colors';
 import { Layout, OWN_LAYER } from '../../constants/Layout';
 import { useScanStore } from '../../store/scan/scanStore';
-import { xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
-import type { LevelAxis } from '../Drawing/levelAxis';
-
-interface Props {
-  axis: FrequencyAxis;
-  levels: LevelAxis;
-}
+import { xOf } from '../Drawing/frequencyAxis';
+import type { PlotAxes } from '../Drawing/levelAxis';
 
 /** Where the sweep is, on a scan of several sub-bands. */
-export function SweepCursor({ axis, levels: { topY, bottomY } }: Props): ReactElement | null {
+export function SweepCursor({ axis, levels: { topY, bottomY } }: PlotAxes): ReactElement | null {
   const freqHz = useScanStore(({ connection, freqsHz, sweptBins }) =>
     connection === 'scanning' && sweptBins !== undefined
       ? freqsHz?.[Math.max(0, sweptBins - 1)]

@@ -8,17 +8,11 @@ import { useSavedStore } from '../../store/saved/savedStore';
 import { selectLiveBins, useScanStore } from '../../store/scan/scanStore';
 import { MemoPath } from '../Drawing/Cells';
 import { columnsOf } from '../Drawing/columns';
-import type { FrequencyAxis } from '../Drawing/frequencyAxis';
 import { Label } from '../Drawing/Label';
 import { FLAG, placeFlags, type Flag } from './annotations';
-import type { LevelAxis } from '../Drawing/levelAxis';
+import type { PlotAxes } from '../Drawing/levelAxis';
 import { plotOf } from './plotOf';
 import { tracePath } from '../Drawing/tracePath';
-
-interface Props {
-  axis: FrequencyAxis;
-  levels: LevelAxis;
-}
 
 const CONFIDENCES: Confidence[] = ['low', 'medium', 'high'];
 
@@ -37,7 +31,7 @@ const flagPath = ({ left, top, width, height }: Flag): string =>
   `M${(left + width / 2).toFixed(1)} ${top + height}l${-FLAG.width / 2} ${-FLAG.height}h${FLAG.width}z`;
 
 /** All that each sweep changes, in one Svg. What has not been measured since a break is grey. */
-export const Traces = memo(function Traces({ axis, levels }: Props): ReactElement | null {
+export const Traces = memo(function Traces({ axis, levels }: PlotAxes): ReactElement | null {
   const frame = useScanStore((state) => state.frame);
   const showsMaxHold = useSavedStore((state) => state.toggles.maxHold);
   const maxHoldDbm = useScanStore((state) => (showsMaxHold ? state.maxHoldDbm : undefined));

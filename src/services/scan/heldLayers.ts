@@ -42,7 +42,7 @@ export class HeldLayers {
     if (layer === 'density') {
       const { density } = this;
       this.density = undefined;
-      return () => density && (this.density = this.density?.plus(density) ?? density);
+      return () => density && (this.density ??= new Density(this.bins)).absorb(density);
     }
     const { maxHoldDbm } = this;
     this.maxHoldDbm = undefined;

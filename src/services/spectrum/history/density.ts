@@ -30,19 +30,13 @@ export class Density {
     this.frames++;
   }
 
-  /** The counts of both, as a new density. */
-  plus(other: Density): Density {
-    const sum = new Density(this.bins);
-    for (const { counts, lowestBucket, highestBucket, frames } of [this, other]) {
-      sum.frames += frames;
-      for (let bin = 0; bin < sum.bins; bin++) {
-        sum.lowestBucket[bin] = Math.min(sum.lowestBucket[bin], lowestBucket[bin]);
-        sum.highestBucket[bin] = Math.max(sum.highestBucket[bin], highestBucket[bin]);
-        for (let bucket = lowestBucket[bin]; bucket <= highestBucket[bin]; bucket++) {
-          sum.counts[bin * LEVEL_BUCKETS + bucket] += counts[bin * LEVEL_BUCKETS + bucket];
-        }
-      }
+  absorb(other: Density): void {
+    const { counts, lowestBucket, highestBucket } = this;
+    for (let bin = 0; bin < this.bins; bin++) {
+      lowestBucket[bin] = Math.min(lowestBucket[bin], other.lowestBucket[bin]);
+      highestBucket[bin] = Math.max(highestBucket[bin], other.highestBucket[bin]);
     }
-    return sum;
+    for (let cell = 0; cell < counts.length; cell++) counts[cell] += other.counts[cell];
+    this.frames += other.frames;
   }
 }

@@ -1,12 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Colors } from '../constants/Colors';
 import { Layout } from '../constants/Layout';
 import { lowerShield, noteTouch, useShieldStore } from '../store/shieldStore';
-
-interface Props {
-  children: ReactNode;
-}
 
 /** Android takes two taps within 300 ms for a double tap. */
 const SHIELD_MS = 350;
@@ -31,7 +27,7 @@ function Shield(): ReactElement | null {
 }
 
 /** The root of a window. It swallows a second tap where the first has opened or closed a view. */
-export function TapShield({ children }: Props): ReactElement {
+export function TapShield({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.window} onStartShouldSetResponderCapture={onTouch}>
       {children}

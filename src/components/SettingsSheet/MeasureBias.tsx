@@ -24,18 +24,14 @@ function describe({ draft, edits, review, measuring: { progress, refusal } }: Fo
 }
 
 /** The mean noise power, and where the typed settings put the trace. */
-function NoisePower({ smoothWindow, biasConstant }: Partial<Smoothing>): ReactElement {
+function NoisePower({ smoothing }: { smoothing?: Smoothing }): ReactElement {
   const detections = useCalmScan((state) => state.detections, SURVEY_MS);
   const survey = useMemo(() => detections.length > 0 && new NoiseSurvey(detections), [detections]);
-  const shortfallDb = useMemo(
-    () =>
-      survey && !survey.refusal && smoothWindow ? survey.shortfallDb(smoothWindow) : undefined,
-    [survey, smoothWindow],
-  );
   if (!survey || survey.refusal) return <Note>Mean noise power: unknown</Note>;
   const power = `Mean noise power: ${formatLevel(survey.meanPowerDbm)} dBm`;
-  if (shortfallDb === undefined || !smoothWindow) return <Note>{power}</Note>;
-  const offDb = biasDb(smoothWindow, biasConstant ?? 0) - shortfallDb;
+  if (!smoothing) return <Note>{power}</Note>;
+  const { smoothWindow, biasConstant } = smoothing;
+  const offDb = biasDb(smoothWindow, biasConstant) - survey.shortfallDb(smoothWindow);
   const size = formatLevel(Math.abs(offDb));
   const place = size === '0.0' ? 'on' : `${size} dB ${offDb < 0 ? 'under' : 'over'}`;
   return <Note>{`${power}. The trace lies ${place} it.`}</Note>;
@@ -48,7 +44,7 @@ export function MeasureBias({ form }: { form: Form }): ReactElement {
     <View style={styles.row}>
       <Action label="Measure" mode="outlined" disabled={isMeasuring} onPress={measuring.start} />
       <View style={styles.words}>
-        <NoisePower {...review.smoothing} />
+        <NoisePower smoothing={review.smoothing} />
         <Note isError={measuring.refusal !== undefined}>{describe(form)}</Note>
       </View>
       {edits.measuredConstants && !isMeasuring && (

@@ -9,9 +9,8 @@ import { selectLiveBins, useScanStore } from '../../store/scan/scanStore';
 import { MemoPath } from '../Drawing/Cells';
 import { columnsOf } from '../Drawing/columns';
 import { Label } from '../Drawing/Label';
-import { FLAG, placeFlags, type Flag } from './annotations';
+import { FLAG, placeFlags, plotOf, type Flag } from './annotations';
 import type { PlotAxes } from '../Drawing/levelAxis';
-import { plotOf } from './plotOf';
 import { tracePath } from '../Drawing/tracePath';
 
 const CONFIDENCES: Confidence[] = ['low', 'medium', 'high'];

@@ -1,5 +1,9 @@
 import type { Peak } from '../../services/spectrum/peaks/peakTracker';
 import { clamp } from '../../services/units';
+import type { Frame } from '../../services/spectrum/scanProcessor';
+import { xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
+import { shownLevel } from '../Drawing/shownLevel';
+import { yOf, type LevelAxis } from '../Drawing/levelAxis';
 
 export interface Box {
   left: number;
@@ -15,11 +19,21 @@ export interface Flag extends Box {
   count: number;
 }
 
-export interface Plot {
+interface Plot {
   width: number;
   topY: number;
   xOf(freqHz: number): number;
   yOf(levelDbm: number): number;
+}
+
+/** Where a frame's frequencies and levels lie on the two axes. */
+export function plotOf({ noiseFloorDbm }: Frame, axis: FrequencyAxis, levels: LevelAxis): Plot {
+  return {
+    width: axis.width,
+    topY: levels.topY,
+    xOf: (freqHz) => xOf(axis, freqHz),
+    yOf: (levelDbm) => yOf(levels, shownLevel(levelDbm, noiseFloorDbm, levels.mode)),
+  };
 }
 
 export const FLAG = { width: 9, height: 7, rise: 3 };

@@ -5,7 +5,7 @@ import { FontSizes, Layout } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
 import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 
-interface Props {
+export interface Look {
   palette: string[];
   window: AmplitudeWindow;
   depth: number;
@@ -27,7 +27,7 @@ const label = (text: string, testID = 'waterfall-key'): ReactElement => (
 );
 
 /** How far back the rows on screen go. */
-function Reach({ depth }: Pick<Props, 'depth'>): ReactElement {
+function Reach({ depth }: Pick<Look, 'depth'>): ReactElement {
   const text = useCalmScan(({ waterfall }) => {
     const ms = waterfall?.reachMs(depth);
     return ms ? `Last\n${formatDuration(ms)}` : undefined;
@@ -36,7 +36,7 @@ function Reach({ depth }: Pick<Props, 'depth'>): ReactElement {
 }
 
 /** Beside the waterfall: the level of each colour, and the time that it covers. */
-export function Key({ palette, window, depth, height }: Props): ReactElement {
+export function Key({ palette, window, depth, height }: Look): ReactElement {
   return (
     <View style={[styles.key, { height }]}>
       {label(`dBm\n${Math.round(window.ampTopDbm)}`)}

@@ -1,18 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { OWN_LAYER, STALE_OPACITY } from '../../constants/Layout';
-import type { AmplitudeWindow } from '../../services/spectrum/history/levelRange';
 import { selectIsGreyed, useScanStore } from '../../store/scan/scanStore';
 import type { FrequencyAxis } from '../Drawing/frequencyAxis';
 import { coloursOfSteps, geometryOf, LINES_PER_STRIP, pixelsOf, shownDepth } from './geometry';
+import type { Look } from './Key';
 import { Strip } from './Strip';
 
-interface Props {
+interface Props extends Look {
   axis: FrequencyAxis;
-  height: number;
-  palette: string[];
-  window: AmplitudeWindow;
-  depth: number;
 }
 
 /** Offsets start again this often, so that a day's scrolling never outgrows a float. */

@@ -1,4 +1,4 @@
-import { percentile } from '../spectrum/maths/statistics';
+import { median } from '../spectrum/maths/statistics';
 
 const REMEMBERED_SWEEPS = 15;
 /** No unit sweeps this quickly: sweeps so close together piled up while the app stood still. */
@@ -18,7 +18,7 @@ export class FrameTimer {
     const gained = last && share - (last.share % 1);
     if (!gained || gained < 0 || at - last.at < PILED_UP_MS) return;
     this.timesMs = [...this.timesMs.slice(1 - REMEMBERED_SWEEPS), (at - last.at) / gained];
-    this.usualMs = percentile(this.timesMs, 0.5);
+    this.usualMs = median(this.timesMs);
   }
 
   interrupt(): void {

@@ -211,12 +211,10 @@ export class AnalyzerLink {
   }
 
   private publish(): void {
-    const { state, quality } = this;
-    const { isUnstable } = quality;
     this.listener.onStatus({
-      connection: connectionOf(state),
-      error: state.stay.error,
-      isUnstable,
+      connection: connectionOf(this.state),
+      error: this.state.stay.error,
+      isUnstable: this.quality.isUnstable,
     });
   }
 }

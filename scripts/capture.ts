@@ -3,7 +3,7 @@ import { toLevels } from '../src/services/analyzer/wire/levels';
 import { parseMessage, type Facts } from '../src/services/analyzer/wire/messages';
 import { Stitcher } from '../src/services/analyzer/plan/stitcher';
 import type { Bins } from '../src/services/analyzer/wire/subBand';
-import type { Recording } from '../src/services/standIn/recording';
+import type { Recording } from '../testkit/recordedUnit';
 
 export interface Capture {
   /** Absent when the bytes hold no sweep whose frequencies are known. */

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import { z } from 'zod';
-import { parseRecording } from '../src/services/standIn/recording';
+import { parseRecording } from '../testkit/recordedUnit';
 import { readCapture, type Capture } from './capture';
 
 const MAX_FILE_MB = 32;

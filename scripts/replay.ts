@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { parseRecording } from '../src/services/standIn/recording';
+import { parseRecording } from '../testkit/recordedUnit';
 import { biasDb } from '../src/services/spectrum/trace/bias';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { formatFrequency, formatLevel, formatRange, formatWidth } from '../src/services/units';

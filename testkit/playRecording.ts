@@ -1,8 +1,4 @@
-import {
-  recordingPersonality,
-  recordingScene,
-  type Recording,
-} from '../src/services/standIn/recording';
+import { recordingPersonality, recordingScene, type Recording } from './recordedUnit';
 import { constantFor } from '../src/services/spectrum/trace/bias';
 import { measureBias, type BiasMeasurement } from '../src/services/spectrum/survey/noiseSurvey';
 import type { Frame } from '../src/services/spectrum/scanProcessor';

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseRecording, type Recording } from '../src/services/standIn/recording';
+import { parseRecording, type Recording } from './recordedUnit';
 import type { Fading } from '../src/services/standIn/scenes';
 import { mean, median, toPower } from '../src/services/spectrum/maths/statistics';
 

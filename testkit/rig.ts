@@ -6,7 +6,7 @@ import { LiveScan, NO_SCAN, type ScanSnapshot } from '../src/services/scan/liveS
 import type { ScanSettings } from '../src/services/scan/measurement';
 import { FramedPort } from '../src/services/serial/serialPort';
 import { StandIn } from '../src/services/standIn/standIn';
-import { VirtualClock } from '../src/services/standIn/virtualClock';
+import { VirtualClock } from './virtualClock';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { DEFAULT_SAVED_STATE, scanSettingsOf } from '../src/store/saved/savedState';
 import { AppTimers } from './appTimers';

@@ -10,6 +10,7 @@ export function movingMedian(
   biasDb: number,
   skipped: Uint8Array = new Uint8Array(levels.length),
 ): Float32Array {
+  if (window === 1 && biasDb === 0) return levels.slice();
   const bins = levels.length;
   const reach = window >> 1;
   const result = new Float32Array(bins);

@@ -7,15 +7,21 @@ import { MIN_DISTANCE_BINS, MIN_SNR_DB, PARTING_SHARE, type Signal, type Trace }
 /** Multipath ripple has round tops: 10 dB of it, 13 bins apart, falls under 2 dB a bin from them. */
 const STEEP_DB_PER_BIN = 2.5;
 
+const isSteep = (fallDb: number, bins: number, leastDb: number): boolean =>
+  fallDb >= leastDb && fallDb >= STEEP_DB_PER_BIN * bins;
+
 /** The sharp tops among the signal bins. Their bins, skirts included, are flagged in `isCarrier`. */
 export function findCarriers(trace: Trace): { carriers: Signal[]; isCarrier: Uint8Array } {
   const { calmDbm, calmError, smoothDbm, isSignal, sigmaDb, floorDbm } = trace;
   const isCarrier = new Uint8Array(calmDbm.length);
   const carriers: Signal[] = [];
+  const sureSigmas = THRESHOLD * averageError(trace.frame, SHORT_FRAMES);
   for (let bin = isSignal.indexOf(1); bin >= 0; bin = isSignal.indexOf(1, bin + 1)) {
-    const isHigh = calmDbm[bin] + calmError * sigmaDb[bin] - floorDbm >= MIN_SNR_DB;
-    const first = isHigh ? endOfTop(trace, bin, -1) : undefined;
-    const last = first === undefined ? undefined : endOfTop(trace, bin, 1);
+    if (calmDbm[bin - 1] > calmDbm[bin] || calmDbm[bin + 1] > calmDbm[bin]) continue;
+    if (calmDbm[bin] + calmError * sigmaDb[bin] - floorDbm < MIN_SNR_DB) continue;
+    const leastDb = Math.max(MIN_SNR_DB, sureSigmas * sigmaDb[bin]);
+    const first = endOfTop(trace, bin, -1, leastDb);
+    const last = endOfTop(trace, bin, 1, leastDb);
     if (first === undefined || last === undefined) continue;
     // This frame follows a retune at once, but a wider, noise-like top would jitter in it.
     const centre = centreOfPower(last - first < 2 ? smoothDbm : calmDbm, first - 1, last + 1);
@@ -30,14 +36,9 @@ export function findCarriers(trace: Trace): { carriers: Signal[]; isCarrier: Uin
  * Where a top ends on one side: before a valley that parts it from all else, or before a steep
  * fall, unless a wide signal then comes back to its level. That makes it the signal's ripple.
  */
-function endOfTop(trace: Trace, summit: number, side: number): number | undefined {
-  const { calmDbm, smoothDbm, shortDbm, isSignal, sigmaDb, floorDbm, frame } = trace;
+function endOfTop(trace: Trace, summit: number, side: number, leastDb: number): number | undefined {
+  const { calmDbm, smoothDbm, shortDbm, isSignal, floorDbm } = trace;
   const partingDb = PARTING_SHARE * (calmDbm[summit] - floorDbm);
-  const leastDb = Math.max(
-    MIN_SNR_DB,
-    THRESHOLD * averageError(frame, SHORT_FRAMES) * sigmaDb[summit],
-  );
-  const steepOver = (bins: number): number => Math.max(leastDb, STEEP_DB_PER_BIN * bins);
   let end: number | undefined;
   let wideBins = 0;
   for (let distance = 1; distance <= NARROW_BINS; distance++) {
@@ -52,11 +53,11 @@ function endOfTop(trace: Trace, summit: number, side: number): number | undefine
       // One frame's fade makes a dip among signal bins, and a past burst a top over other bins.
       const isAmongSignals = isSignal[bin] === 1 || isSignal[bin + side] === 1;
       const sureDb = isAmongSignals ? shortFallDb : smoothDbm[summit] - calmDbm[bin];
-      if (Math.min(fallDb, sureDb) >= steepOver(distance)) end = bin - side;
+      if (isSteep(Math.min(fallDb, sureDb), distance, leastDb)) end = bin - side;
     } else {
       if (shortFallDb >= partingDb) return end;
       // The broader a top, the further it must stand over what lies beyond its fall.
-      const isBack = isSignal[bin] === 0 && fallDb < steepOver(Math.abs(end - summit) + 2);
+      const isBack = isSignal[bin] === 0 && !isSteep(fallDb, Math.abs(end - summit) + 2, leastDb);
       wideBins = isBack ? wideBins + 1 : 0;
       if (wideBins > MIN_DISTANCE_BINS) return undefined;
     }

@@ -42,9 +42,8 @@ function bitsSet(bits: number): number {
 
 /** The peaks that the table has room for: narrow before wide, and then the strongest. */
 export function listedPeaks(all: readonly Peak[]): readonly Peak[] {
-  if (all.length <= MAX_PEAKS) return all;
-  const ranked = [...all].sort(
-    (a, b) => +isWide(a.signal) - +isWide(b.signal) || b.snrDb - a.snrDb,
+  const ranked = [false, true].flatMap((wide) =>
+    all.filter(({ signal }) => isWide(signal) === wide).sort((a, b) => b.snrDb - a.snrDb),
   );
   return ranked.slice(0, MAX_PEAKS).sort((a, b) => a.freqHz - b.freqHz);
 }

@@ -2,7 +2,9 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useScanStore, type ScanState } from '../store/scan/scanStore';
 
 /** Quick enough that a carrier is listed within half a second, and slow enough to be read. */
-const READ_OUT_MS = 350;
+const READ_OUT_MS = 250;
+/** An update that is held back usually goes with the next one, and otherwise after this share more. */
+const GRACE = 0.6;
 
 /** Follows the scan a few times a second, for what is read and not watched. */
 export function useCalmScan<Value>(
@@ -26,7 +28,7 @@ export function useCalmScan<Value>(
           before.frame && state.frame !== before.frame && state.scanId === before.scanId;
         if (state.frame === before.frame && state.markers !== before.markers) return;
         if (!isNextFrame || sinceMs >= periodMs) return show();
-        timer ??= setTimeout(show, periodMs - sinceMs);
+        timer ??= setTimeout(show, periodMs * (1 + GRACE) - sinceMs);
       });
       return () => {
         unsubscribe();

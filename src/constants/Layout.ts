@@ -1,5 +1,4 @@
 import { Platform, type ViewStyle } from 'react-native';
-import { Colors } from './Colors';
 
 export const Layout = {
   touchTarget: 44,
@@ -18,9 +17,6 @@ export const Layout = {
   markerLeaderHeight: 18,
   plotShare: 0.6,
 };
-
-/** Paper's icon button, as large as a touch target. */
-export const ICON_BUTTON = { size: 28, iconColor: Colors.action, style: { margin: 0 } };
 
 export const FontSizes = { axis: 11, caption: 12, small: 13, body: 15, title: 18 };
 

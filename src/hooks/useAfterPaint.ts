@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 /**
  * Follows a value one paint behind, so that a tap is answered before what is costly is drawn. A
@@ -19,6 +19,6 @@ export function useAfterPaint<Value>(value: Value, first = value): Value {
   return painted;
 }
 
-export function useIsPainted(): boolean {
-  return useAfterPaint(true, false);
+export function AfterPaint({ children }: PropsWithChildren): ReactNode {
+  return useAfterPaint(true, false) && children;
 }

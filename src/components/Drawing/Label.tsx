@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { FontSizes } from '../../constants/Layout';
@@ -16,7 +16,7 @@ export function labelWidth(text: string): number {
   return text.length * FontSizes.axis * 0.6;
 }
 
-export function Label({
+export const Label = memo(function Label({
   x,
   y,
   anchor,
@@ -35,4 +35,4 @@ export function Label({
       {children}
     </Text>
   );
-}
+});

@@ -1,15 +1,13 @@
 import { UNSWEPT } from '../../services/spectrum/history/maxHold';
 import type { Columns } from './columns';
 
-const toTenths = (value: number): number => Math.round(10 * value) / 10;
-
 /** A line through each column's highest and lowest bin, so that no carrier and no gap is lost. */
 export function tracePath(
   levels: Float32Array,
   { firstBins, centres }: Columns,
   toY: (level: number) => number,
 ): string {
-  const y = (bin: number): number => toTenths(toY(levels[bin]));
+  const y = (bin: number): number => Math.round(10 * toY(levels[bin])) / 10;
   let [path, pen] = ['', 'M'];
   for (let column = 0; firstBins[column] < levels.length; column++) {
     let highest = firstBins[column];
@@ -23,7 +21,7 @@ export function tracePath(
       pen = 'M';
       continue;
     }
-    path += `${pen}${toTenths(centres[column])} ${y(Math.min(highest, lowest))}`;
+    path += `${pen}${centres[column]} ${y(Math.min(highest, lowest))}`;
     if (highest !== lowest) path += `V${y(Math.max(highest, lowest))}`;
     pen = 'L';
   }

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { IconButton } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
-import { FontSizes, ICON_BUTTON, Layout } from '../../constants/Layout';
+import { FontSizes, Layout } from '../../constants/Layout';
 import { deleteExport, shareExport } from '../../store/exports/exportActions';
 import { formatRange } from '../../services/units';
 import type { ExportRecord } from '../../store/saved/savedState';
+import { IconAction } from '../IconAction';
 import { Note } from '../Sheet/Note';
 
 interface Props {
@@ -36,16 +36,14 @@ export const PastExport = memo(function PastExport({ record }: Props): ReactElem
         </Text>
         <Note>{facts.filter(Boolean).join(' · ')}</Note>
       </View>
-      <IconButton
-        {...ICON_BUTTON}
+      <IconAction
         icon="share-variant"
-        accessibilityLabel={`Share ${fileName}`}
+        label={`Share ${fileName}`}
         onPress={() => shareExport(record)}
       />
-      <IconButton
-        {...ICON_BUTTON}
+      <IconAction
         icon="delete-outline"
-        accessibilityLabel={`Delete ${fileName}`}
+        label={`Delete ${fileName}`}
         onPress={() => deleteExport(record)}
       />
     </View>

@@ -14,8 +14,11 @@ import { Section } from '../Sheet/Section';
 import { NewExport } from './NewExport';
 import { PastExport } from './PastExport';
 
+/** The least that the title and the form take. */
+const ABOVE_ROWS = 160;
+
 /** Rows are mounted ahead of the scroll, since hundreds at once would hold the sheet up. */
-const rowsFor = (height: number): number => Math.ceil(height / Layout.rowHeight);
+const rowsFor = (height: number): number => Math.ceil((height - ABOVE_ROWS) / Layout.rowHeight);
 
 export function ExportSheet(): ReactElement {
   const [request, setRequest] = useState<ExportRequest>(() => ({

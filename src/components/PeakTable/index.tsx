@@ -1,10 +1,10 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { IconButton } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
-import { FontSizes, ICON_BUTTON, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
-import { useIsPainted } from '../../hooks/useAfterPaint';
+import { FontSizes, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
+import { AfterPaint } from '../../hooks/useAfterPaint';
+import { IconAction } from '../IconAction';
 import { Rows } from './Rows';
 
 interface Props {
@@ -13,7 +13,6 @@ interface Props {
 
 export function PeakTable({ onClose }: Props): ReactElement {
   const { top, right } = useSafeAreaInsets();
-  const isFilled = useIsPainted();
   return (
     <View style={styles.panel}>
       <View
@@ -25,15 +24,11 @@ export function PeakTable({ onClose }: Props): ReactElement {
         <Text role="heading" maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.title}>
           Peaks
         </Text>
-        <IconButton
-          {...ICON_BUTTON}
-          icon="close"
-          accessibilityLabel="Close"
-          iconColor={Colors.onHeader}
-          onPress={onClose}
-        />
+        <IconAction icon="close" label="Close" color={Colors.onHeader} onPress={onClose} />
       </View>
-      {isFilled && <Rows onMarked={onClose} />}
+      <AfterPaint>
+        <Rows onMarked={onClose} />
+      </AfterPaint>
     </View>
   );
 }

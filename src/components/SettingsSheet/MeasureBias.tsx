@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Layout } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
@@ -24,18 +24,18 @@ function describe({ draft, edits, review, measuring: { progress, refusal } }: Fo
 }
 
 /** The mean noise power, and where the typed settings put the trace. */
-function NoisePower({ smoothing }: { smoothing?: Smoothing }): ReactElement {
+const NoisePower = memo(function NoisePower(smoothing: Partial<Smoothing>): ReactElement {
   const detections = useCalmScan((state) => state.detections, SURVEY_MS);
   const survey = useMemo(() => detections.length > 0 && new NoiseSurvey(detections), [detections]);
   if (!survey || survey.refusal) return <Note>Mean noise power: unknown</Note>;
   const power = `Mean noise power: ${formatLevel(survey.meanPowerDbm)} dBm`;
-  if (!smoothing) return <Note>{power}</Note>;
-  const { smoothWindow, biasConstant } = smoothing;
+  const { smoothWindow, biasConstant = 0 } = smoothing;
+  if (!smoothWindow) return <Note>{power}</Note>;
   const offDb = biasDb(smoothWindow, biasConstant) - survey.shortfallDb(smoothWindow);
   const size = formatLevel(Math.abs(offDb));
   const place = size === '0.0' ? 'on' : `${size} dB ${offDb < 0 ? 'under' : 'over'}`;
   return <Note>{`${power}. The trace lies ${place} it.`}</Note>;
-}
+});
 
 export function MeasureBias({ form }: { form: Form }): ReactElement {
   const { edits, edit, review, measuring } = form;
@@ -44,7 +44,7 @@ export function MeasureBias({ form }: { form: Form }): ReactElement {
     <View style={styles.row}>
       <Action label="Measure" mode="outlined" disabled={isMeasuring} onPress={measuring.start} />
       <View style={styles.words}>
-        <NoisePower smoothing={review.smoothing} />
+        <NoisePower {...review.smoothing} />
         <Note isError={measuring.refusal !== undefined}>{describe(form)}</Note>
       </View>
       {edits.measuredConstants && !isMeasuring && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
@@ -12,9 +12,11 @@ import { tracePath } from '../Drawing/tracePath';
 const WIDTH = 600;
 const HEIGHT = 72;
 
-export function SmoothingPreview({ smoothing }: { smoothing?: Smoothing }): ReactElement {
+export const SmoothingPreview = memo(function SmoothingPreview(
+  smoothing: Smoothing | object,
+): ReactElement {
   const detections = useCalmScan((state) => state.detections);
-  if (!smoothing || detections.length === 0) {
+  if (!('smoothWindow' in smoothing) || detections.length === 0) {
     return (
       <View style={[styles.box, styles.empty]}>
         <Note>The preview needs a first frame, and a valid window and bias constant.</Note>
@@ -53,7 +55,7 @@ export function SmoothingPreview({ smoothing }: { smoothing?: Smoothing }): Reac
       </Note>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { height: HEIGHT + 2, borderWidth: 1, borderColor: Colors.rule, borderRadius: 4 },

@@ -18,7 +18,7 @@ export function SmoothingSection({ form }: { form: Form }): ReactElement {
         <NumberField form={form} name="smoothWindow" help="Bins in each median: odd, 1 to 15." />
         <NumberField form={form} name="biasConstant" help={biasHelp} />
       </Row>
-      <SmoothingPreview smoothing={smoothing} />
+      <SmoothingPreview {...smoothing} />
       <Row>
         <SwitchRow
           label="Keep narrow signals"

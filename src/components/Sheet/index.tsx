@@ -12,7 +12,7 @@ import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
-import { useIsPainted } from '../../hooks/useAfterPaint';
+import { AfterPaint } from '../../hooks/useAfterPaint';
 import { useToastStore } from '../../store/views/toastStore';
 import { closeQuestion } from '../../store/views/viewStore';
 import { TapShield } from '../TapShield';
@@ -47,7 +47,6 @@ export function Sheet({
   children,
 }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const isFilled = useIsPainted();
   const hasToast = useToastStore((state) => state.toasts.length > 0);
   const [isCramped, setIsCramped] = useState(false);
   const clearance = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
@@ -97,7 +96,9 @@ export function Sheet({
                 </View>
                 {actions}
               </View>
-              <CrampedContext value={isCramped}>{isFilled && children}</CrampedContext>
+              <CrampedContext value={isCramped}>
+                <AfterPaint>{children}</AfterPaint>
+              </CrampedContext>
               {hasToast && note && <View style={styles.footer}>{note}</View>}
             </View>
           </View>

@@ -1,7 +1,7 @@
+import { Stitcher } from '../src/services/analyzer/plan/stitcher';
 import { Framer } from '../src/services/analyzer/wire/framer';
 import { toLevels } from '../src/services/analyzer/wire/levels';
 import { parseMessage, type Facts } from '../src/services/analyzer/wire/messages';
-import { Stitcher } from '../src/services/analyzer/plan/stitcher';
 import type { Bins } from '../src/services/analyzer/wire/subBand';
 import type { Recording } from '../testkit/recordedUnit';
 

@@ -1,11 +1,11 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { parseRecording } from '../testkit/recordedUnit';
-import { biasDb } from '../src/services/spectrum/trace/bias';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
+import { biasDb } from '../src/services/spectrum/trace/bias';
 import { formatFrequency, formatLevel, formatRange, formatWidth } from '../src/services/units';
 import { readNumber, type NumberField } from '../src/store/saved/numberSettings';
 import { streamRecording, type Playback, type Played } from '../testkit/playRecording';
+import { parseRecording } from '../testkit/recordedUnit';
 import type { Capture } from './capture';
 import { loadPlayable } from './loadPlayable';
 

@@ -1,8 +1,8 @@
 // The targets on scenes that move, and how each is measured.
+import { mean } from '../src/services/spectrum/maths/statistics';
+import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { seededRandom } from '../src/services/standIn/random';
 import { NOISE_DBM, type Carrier, type Fading } from '../src/services/standIn/scenes';
-import type { Frame } from '../src/services/spectrum/scanProcessor';
-import { mean } from '../src/services/spectrum/maths/statistics';
 import * as scenes from './movingScenes';
 import { play, settled } from './quality';
 import { binOf, hasFormulasFloor, rowsOn, signalAt, sweepsOfAir } from './signalQuality';

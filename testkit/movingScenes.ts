@@ -1,7 +1,7 @@
 // Scenes in which the user walks: each gives the air of any frame, from a seed.
+import { toDb, toPower } from '../src/services/spectrum/maths/statistics';
 import { seededRandom, type Random } from '../src/services/standIn/random';
 import { NOISE_DBM, type Air, type Carrier } from '../src/services/standIn/scenes';
-import { toDb, toPower } from '../src/services/spectrum/maths/statistics';
 import { binOf, occupiedBand, signalAt } from './signalQuality';
 
 export type MovingAir = (frame: number) => Air & { carriers: Carrier[] };

@@ -1,9 +1,9 @@
-import { recordingPersonality, recordingScene, type Recording } from './recordedUnit';
-import { constantFor } from '../src/services/spectrum/trace/bias';
-import { measureBias, type BiasMeasurement } from '../src/services/spectrum/survey/noiseSurvey';
-import type { Frame } from '../src/services/spectrum/scanProcessor';
 import type { Detection } from '../src/services/spectrum/detect/detector';
+import type { Frame } from '../src/services/spectrum/scanProcessor';
+import { measureBias, type BiasMeasurement } from '../src/services/spectrum/survey/noiseSurvey';
+import { constantFor } from '../src/services/spectrum/trace/bias';
 import type { Smoothing } from '../src/services/spectrum/trace/smoothing';
+import { recordingPersonality, recordingScene, type Recording } from './recordedUnit';
 import { Rig } from './rig';
 
 export interface Playback extends Partial<Smoothing> {

@@ -1,6 +1,6 @@
 // How the trace's quality is measured, for the tests and the bench alike.
-import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { mean, standardDeviation, toDb, toPower } from '../src/services/spectrum/maths/statistics';
+import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { playRecording, type Playback } from './playRecording';
 import { binRange } from './recordings';
 import { referenceFloor } from './reference';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { clamp, KHZ } from '../src/services/units';
 import { COMBO, type Personality } from '../src/services/standIn/personalities';
 import type { Scene } from '../src/services/standIn/scenes';
+import { clamp, KHZ } from '../src/services/units';
 
 const SAMPLE_RANGE_DB = 127.5;
 /** A configuration line has seven digits of kHz. */

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseRecording, type Recording } from './recordedUnit';
-import type { Fading } from '../src/services/standIn/scenes';
 import { mean, median, toPower } from '../src/services/spectrum/maths/statistics';
+import type { Fading } from '../src/services/standIn/scenes';
+import { parseRecording, type Recording } from './recordedUnit';
 
 /** The real recordings are other people's data, and are not part of the project. */
 export const RECORDINGS_DIR: string | undefined = process.env.RECORDINGS_DIR || undefined;

@@ -1,15 +1,15 @@
-import type { DeviceInfo } from '../src/services/analyzer/plan/device';
 import type { AnalyzerLink } from '../src/services/analyzer/link/link';
 import type { ConnectionState } from '../src/services/analyzer/link/linkStates';
 import type { LinkError } from '../src/services/analyzer/linkErrors';
+import type { DeviceInfo } from '../src/services/analyzer/plan/device';
 import { LiveScan, NO_SCAN, type ScanSnapshot } from '../src/services/scan/liveScan';
 import type { ScanSettings } from '../src/services/scan/measurement';
 import { FramedPort } from '../src/services/serial/serialPort';
-import { StandIn } from '../src/services/standIn/standIn';
-import { VirtualClock } from './virtualClock';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
+import { StandIn } from '../src/services/standIn/standIn';
 import { DEFAULT_SAVED_STATE, scanSettingsOf } from '../src/store/saved/savedState';
 import { AppTimers } from './appTimers';
+import { VirtualClock } from './virtualClock';
 
 export interface TimedFrame extends Frame {
   completedAt: number;

@@ -1,7 +1,7 @@
 import type { Bins } from '../src/services/analyzer/wire/subBand';
+import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { seededRandom } from '../src/services/standIn/random';
 import type { Air, Scene } from '../src/services/standIn/scenes';
-import type { Frame } from '../src/services/spectrum/scanProcessor';
 import type { Span } from '../src/services/units';
 
 export type Sweeps = number[][];

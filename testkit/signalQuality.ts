@@ -1,4 +1,7 @@
 // How the floor and the peaks are measured on scenes whose truth is known.
+import { mean } from '../src/services/spectrum/maths/statistics';
+import type { Frame } from '../src/services/spectrum/scanProcessor';
+import { NoiseSurvey } from '../src/services/spectrum/survey/noiseSurvey';
 import { seededRandom } from '../src/services/standIn/random';
 import {
   NOISE_DBM,
@@ -7,9 +10,6 @@ import {
   type Carrier,
   type Fading,
 } from '../src/services/standIn/scenes';
-import { NoiseSurvey } from '../src/services/spectrum/survey/noiseSurvey';
-import type { Frame } from '../src/services/spectrum/scanProcessor';
-import { mean } from '../src/services/spectrum/maths/statistics';
 import { playRecording, type Playback } from './playRecording';
 import { settled } from './quality';
 import { referenceFloor } from './reference';

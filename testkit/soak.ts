@@ -1,10 +1,10 @@
+import { LEVEL_BUCKETS } from '../src/services/spectrum/history/density';
+import { LOWEST_DBM } from '../src/services/spectrum/history/levelRange';
 import { COMBO } from '../src/services/standIn/personalities';
 import { seededRandom } from '../src/services/standIn/random';
 import { DEMO_SCENE, noisyScene } from '../src/services/standIn/scenes';
-import { LEVEL_BUCKETS } from '../src/services/spectrum/history/density';
-import { LOWEST_DBM } from '../src/services/spectrum/history/levelRange';
-import { Rig } from './rig';
 import { FAULTS } from './faults';
+import { Rig } from './rig';
 
 export interface Soak {
   frames: number;

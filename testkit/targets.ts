@@ -1,7 +1,7 @@
 // Each quality target once: the tests hold them, and the bench prints them.
-import type { Fading } from '../src/services/standIn/scenes';
-import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { mean } from '../src/services/spectrum/maths/statistics';
+import type { Frame } from '../src/services/spectrum/scanProcessor';
+import type { Fading } from '../src/services/standIn/scenes';
 import type { Playback } from './playRecording';
 import * as quality from './quality';
 import { NOISE_BINS, recordingNames, sweepsOf } from './recordings';

@@ -1,6 +1,6 @@
+import { TOO_MANY_BINS_ADVICE } from '../services/analyzer/linkErrors';
 import { FAMILY_LIMITS, reaches, tunerFor, tunersOf } from '../services/analyzer/plan/device';
 import type { DeviceInfo, Tuner } from '../services/analyzer/plan/device';
-import { TOO_MANY_BINS_ADVICE } from '../services/analyzer/linkErrors';
 import { planRefusal, planScan, type ScanPlan } from '../services/analyzer/plan/scanPlan';
 import { parseQuantity, type Quantity } from '../services/input/quantity';
 import { constantFor } from '../services/spectrum/trace/bias';

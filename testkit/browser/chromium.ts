@@ -1,6 +1,6 @@
+import type { LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import type { LaunchOptions } from '@playwright/test';
 
 const searchPath: string = process.env.PATH ?? '';
 const onPath = searchPath

@@ -2,10 +2,10 @@
 import type { Bins } from '../../src/services/analyzer/wire/subBand';
 import { systemClock } from '../../src/services/clock';
 import { COMBO, OLD_STANDARD, PLUS } from '../../src/services/standIn/personalities';
-import { recordingPersonality, recordingScene, type Recording } from '../recordedUnit';
 import { flatScene, noisyScene, type Air, type Scene } from '../../src/services/standIn/scenes';
 import { lineBytes } from '../../src/services/standIn/simulatedAnalyzer';
 import { StandIn } from '../../src/services/standIn/standIn';
+import { recordingPersonality, recordingScene, type Recording } from '../recordedUnit';
 
 const PERSONALITIES = { old: OLD_STANDARD, combo: COMBO, plus: { ...PLUS, inputStage: 0 } };
 

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
+import { FAULTS } from '../../../testkit/faults';
+import { mhz, signatureScene } from '../../../testkit/scenes';
 import { LINK_ERRORS } from '../../services/analyzer/linkErrors';
 import { COMBO, PLUS } from '../../services/standIn/personalities';
 import { seededRandom } from '../../services/standIn/random';
 import { flatScene } from '../../services/standIn/scenes';
 import { lineBytes } from '../../services/standIn/simulatedAnalyzer';
-import { FAULTS } from '../../../testkit/faults';
-import { mhz, signatureScene } from '../../../testkit/scenes';
 import { damageNext, PERSONALITIES, plugged, text } from '../support/links';
 
 const SPANS = [mhz(470, 480), mhz(470, 600)];

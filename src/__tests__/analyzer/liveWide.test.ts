@@ -1,7 +1,7 @@
 import { Rig } from '../../../testkit/rig';
 import { mhz } from '../../../testkit/scenes';
-import { DEMO_SCENE, noisyScene } from '../../services/standIn/scenes';
 import { ScanProcessor } from '../../services/spectrum/scanProcessor';
+import { DEMO_SCENE, noisyScene } from '../../services/standIn/scenes';
 import { PERSONALITIES } from '../support/links';
 
 const peakAt = ({ peaks }, hz) => peaks.find(({ freqHz }) => Math.abs(freqHz - hz) < 30e3);

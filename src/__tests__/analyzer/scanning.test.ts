@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
+import { mhz } from '../../../testkit/scenes';
 import { planScan } from '../../services/analyzer/plan/scanPlan';
 import { Stitcher } from '../../services/analyzer/plan/stitcher';
 import { COMBO, OLD_STANDARD, PLUS } from '../../services/standIn/personalities';
 import { flatScene } from '../../services/standIn/scenes';
-import { mhz } from '../../../testkit/scenes';
 import { PERSONALITIES, plugged } from '../support/links';
 
 const retunes = (unit) =>

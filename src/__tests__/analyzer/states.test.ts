@@ -1,5 +1,5 @@
-import { LINK_ERRORS } from '../../services/analyzer/linkErrors';
 import { connectionOf, transition } from '../../services/analyzer/link/linkStates';
+import { LINK_ERRORS } from '../../services/analyzer/linkErrors';
 
 const error = LINK_ERRORS.noResponse;
 const PHASES = [

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { flatScene, NOISE_DBM, noisyScene } from '../../services/standIn/scenes';
 import { mean } from '../../services/spectrum/maths/statistics';
+import { flatScene, NOISE_DBM, noisyScene } from '../../services/standIn/scenes';
 import {
   drawn,
   launch,

@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 import { play } from '../../../testkit/quality';
 import { loadRecording, recordingNames } from '../../../testkit/recordings';
 import { referenceFloor, referenceTrace } from '../../../testkit/reference';
-import { biasDb } from '../../services/spectrum/trace/bias';
-import { lowerEnvelope } from '../../services/spectrum/maths/filters';
 import { snrDb } from '../../services/spectrum/floor/noiseFloor';
+import { lowerEnvelope } from '../../services/spectrum/maths/filters';
 import { ScanProcessor } from '../../services/spectrum/scanProcessor';
+import { biasDb } from '../../services/spectrum/trace/bias';
 import { DEFAULT_SMOOTHING } from '../../services/spectrum/trace/smoothing';
 import { largestGap, withRecordings } from '../support/sweeps';
 

@@ -1,7 +1,7 @@
-import { LEVEL_BUCKETS } from '../../services/spectrum/history/density';
-import { Measurement } from '../../services/scan/measurement';
-import { DEFAULT_SAVED_STATE } from '../../store/saved/savedState';
 import { noise, raise } from '../../../testkit/scenes';
+import { Measurement } from '../../services/scan/measurement';
+import { LEVEL_BUCKETS } from '../../services/spectrum/history/density';
+import { DEFAULT_SAVED_STATE } from '../../store/saved/savedState';
 
 const binsHz = (bins) => Float64Array.from({ length: bins }, (_, bin) => bin);
 

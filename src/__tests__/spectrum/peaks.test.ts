@@ -12,11 +12,11 @@ import {
   stage,
   sweepsOfAir,
 } from '../../../testkit/signalQuality';
+import { mean, toDb, toPower } from '../../services/spectrum/maths/statistics';
+import { isWide } from '../../services/spectrum/peaks/signal';
 import { COMBO } from '../../services/standIn/personalities';
 import { seededRandom } from '../../services/standIn/random';
 import { noisyScene } from '../../services/standIn/scenes';
-import { mean, toDb, toPower } from '../../services/spectrum/maths/statistics';
-import { isWide } from '../../services/spectrum/peaks/signal';
 import { formatFrequency } from '../../services/units';
 
 const rowCounts = (frames) => new Set(settled(frames).map(({ peaks }) => peaks.length));

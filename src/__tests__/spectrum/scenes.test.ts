@@ -1,11 +1,11 @@
+import { playRecording } from '../../../testkit/playRecording';
 import * as quality from '../../../testkit/quality';
 import { binRange } from '../../../testkit/recordings';
 import { referenceTrace } from '../../../testkit/reference';
-import { playRecording } from '../../../testkit/playRecording';
-import { noiseBins } from '../../services/spectrum/survey/noiseBins';
-import { BIAS_REFUSALS, NoiseSurvey } from '../../services/spectrum/survey/noiseSurvey';
 import { noise, raise } from '../../../testkit/scenes';
 import { shareOfFrames, signalAt, stage } from '../../../testkit/signalQuality';
+import { noiseBins } from '../../services/spectrum/survey/noiseBins';
+import { BIAS_REFUSALS, NoiseSurvey } from '../../services/spectrum/survey/noiseSurvey';
 import { NOISE_DBM } from '../../services/standIn/scenes';
 import { largestGap } from '../support/sweeps';
 

@@ -1,6 +1,6 @@
-import { meets, RECORDING_TARGETS, sceneTargets } from '../../../testkit/targets';
 import { motionTargets } from '../../../testkit/motionTargets';
 import { realFading } from '../../../testkit/recordings';
+import { meets, RECORDING_TARGETS, sceneTargets } from '../../../testkit/targets';
 import { withRecordings } from '../support/sweeps';
 
 async function hold({ measure, bound }) {

@@ -12,9 +12,9 @@ import { noisyScene, TONE_SCENE } from '../../services/standIn/scenes';
 import { StandIn } from '../../services/standIn/standIn';
 import { useSavedStore } from '../../store/saved/savedStore';
 import { useScanStore } from '../../store/scan/scanStore';
-import { useViewStore } from '../../store/views/viewStore';
 import { useShieldStore } from '../../store/shieldStore';
 import { useToastStore } from '../../store/views/toastStore';
+import { useViewStore } from '../../store/views/viewStore';
 import { disk } from './disk';
 
 /** The width of the frequency axis in a window 915 wide. */

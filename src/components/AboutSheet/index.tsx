@@ -6,8 +6,8 @@ import { Text } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout } from '../../constants/Layout';
 import { shareConnectionReport } from '../../store/exports/reportActions';
-import { ask, closeQuestion, closeSheet, useViewStore } from '../../store/views/viewStore';
 import { showToast } from '../../store/views/toastStore';
+import { ask, closeQuestion, closeSheet } from '../../store/views/viewStore';
 import { Sheet } from '../Sheet';
 import { Action } from '../Sheet/Action';
 import { Row, Section } from '../Sheet/Section';
@@ -17,28 +17,25 @@ const LINKS = [
   { label: 'USB serial library', url: 'https://github.com/mik3y/usb-serial-for-android' },
 ];
 
+function askToOpen(url: string): void {
+  ask({
+    title: 'Leave the app?',
+    text: `This opens ${url} in your browser.`,
+    noLabel: 'Cancel',
+    yesLabel: 'Open',
+    onYes() {
+      closeQuestion();
+      openURL(url).catch(() => showToast('No browser could open the link'));
+    },
+  });
+}
+
 export function AboutSheet(): ReactElement {
-  const askedUrl = useViewStore((state) => state.question);
-  const follow = (url: string): void => {
-    closeQuestion();
-    openURL(url).catch(() => showToast('No browser could open the link'));
-  };
-  const question =
-    askedUrl === undefined
-      ? undefined
-      : {
-          title: 'Leave the app?',
-          text: `This opens ${askedUrl} in your browser.`,
-          noLabel: 'Cancel',
-          yesLabel: 'Open',
-          onYes: () => follow(askedUrl),
-        };
   return (
     <Sheet
       title={`About ${Constants.expoConfig?.name}`}
       actions={<Action label="Close" onPress={closeSheet} />}
       onDismiss={closeSheet}
-      question={question}
     >
       <ScrollView contentContainerStyle={styles.content}>
         <Section title="Privacy">
@@ -62,7 +59,7 @@ export function AboutSheet(): ReactElement {
           </Text>
           <Row>
             {LINKS.map(({ label, url }) => (
-              <Action key={url} label={label} onPress={() => ask(url)} />
+              <Action key={url} label={label} onPress={() => askToOpen(url)} />
             ))}
           </Row>
         </Section>

@@ -7,18 +7,18 @@ import { useShownSpan } from '../../hooks/useShownSpan';
 import { useSavedStore } from '../../store/saved/savedStore';
 import { useShieldStore } from '../../store/shieldStore';
 import { useViewStore } from '../../store/views/viewStore';
+import { levelAxis } from '../Drawing/levelAxis';
+import { TapArea } from '../Drawing/TapArea';
 import { MarkerLabels } from '../Markers/MarkerLabels';
 import { MarkerLines } from '../Markers/MarkerLines';
 import { Axes } from '../TracePlot/Axes';
 import { DensityLayer } from '../TracePlot/DensityLayer';
-import { levelAxis } from '../Drawing/levelAxis';
 import { PeakNames } from '../TracePlot/PeakNames';
 import { SweepCursor } from '../TracePlot/SweepCursor';
 import { Traces } from '../TracePlot/Traces';
 import { Waterfall } from '../Waterfall';
 import { Notices } from './Notices';
 import { StatusLine } from './StatusLine';
-import { TapArea } from '../Drawing/TapArea';
 
 type Size = Record<'width' | 'height', number>;
 

@@ -1,38 +1,20 @@
 import { memo, type ReactElement } from 'react';
-import { Text } from 'react-native-svg';
+import { Text, type TextProps } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { FontSizes } from '../../constants/Layout';
-
-interface Props {
-  x: number;
-  y: number;
-  anchor: 'start' | 'middle' | 'end';
-  color?: string;
-  children: string;
-}
 
 /** A generous guess, for keeping labels apart. */
 export function labelWidth(text: string): number {
   return text.length * FontSizes.axis * 0.6;
 }
 
-export const Label = memo(function Label({
-  x,
-  y,
-  anchor,
-  color = Colors.secondaryText,
-  children,
-}: Props): ReactElement {
+export const Label = memo(function Label(props: TextProps): ReactElement {
   return (
     <Text
-      x={x}
-      y={y}
-      textAnchor={anchor}
-      fill={color}
+      fill={Colors.secondaryText}
       fontSize={FontSizes.axis}
       fontFamily="sans-serif"
-    >
-      {children}
-    </Text>
+      {...props}
+    />
   );
 });

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { useCalmScan } from '../../hooks/useCalmScan';
-import type { Smoothing } from '../../services/spectrum/trace/smoothing';
 import { previewSmoothing } from '../../services/spectrum/survey/preview';
+import type { Smoothing } from '../../services/spectrum/trace/smoothing';
 import { evenColumns } from '../Drawing/columns';
-import { Note } from '../Sheet/Note';
 import { tracePath } from '../Drawing/tracePath';
+import { Note } from '../Sheet/Note';
 
 const WIDTH = 600;
 const HEIGHT = 72;

@@ -3,8 +3,8 @@ import { biasDb, MAX_BIAS_DB } from '../../services/spectrum/trace/bias';
 import { Row, Section } from '../Sheet/Section';
 import { SwitchRow } from '../Sheet/SwitchRow';
 import type { Form } from './form';
-import { NumberField } from './NumberField';
 import { MeasureBias } from './MeasureBias';
+import { NumberField } from './NumberField';
 import { SmoothingPreview } from './SmoothingPreview';
 
 export function SmoothingSection({ form }: { form: Form }): ReactElement {

@@ -27,6 +27,7 @@ const QUESTIONS = {
     text: 'They have not been applied.',
     noLabel: 'Keep editing',
     yesLabel: 'Discard',
+    onYes: closeSheet,
   },
   apply: {
     title: 'Apply without the measurement?',
@@ -41,13 +42,12 @@ export function SettingsSheet(): ReactElement {
   const scanned = useScanStore((state) => state.span);
   // Only the edits are held, so that untouched fields follow an analyzer that connects meanwhile.
   const [edits, setEdits] = useState<Edits>({});
-  const asked = useViewStore((state) => state.question) as keyof typeof QUESTIONS | undefined;
   const edit = useCallback((change: Edits) => setEdits((it) => withEdit(it, change)), []);
   const measuring = useBiasMeasuring(
     useCallback(
       (measuredConstants) => {
         edit({ measuredConstants });
-        if (useViewStore.getState().question === 'apply') closeQuestion();
+        if (useViewStore.getState().question?.title === QUESTIONS.apply.title) closeQuestion();
       },
       [edit],
     ),
@@ -65,7 +65,7 @@ export function SettingsSheet(): ReactElement {
     if (change) (isNewScan ? startNewScan : saveConfig)(change);
   };
   const dismiss = (): void =>
-    isMeasuring || Object.keys(edits).length > 0 ? ask('discard') : closeSheet();
+    isMeasuring || Object.keys(edits).length > 0 ? ask(QUESTIONS.discard) : closeSheet();
   const note = firstFault ? (
     <Note isError isCompact>{`Check ${LABELS[firstFault].split(' (')[0]}`}</Note>
   ) : (
@@ -78,22 +78,12 @@ export function SettingsSheet(): ReactElement {
         label="Apply"
         mode="contained"
         disabled={!change}
-        onPress={isMeasuring ? () => ask('apply') : apply}
+        onPress={isMeasuring ? () => ask({ ...QUESTIONS.apply, onYes: apply }) : apply}
       />
     </>
   );
-  const question = asked && {
-    ...QUESTIONS[asked],
-    onYes: asked === 'apply' ? apply : closeSheet,
-  };
   return (
-    <Sheet
-      title="Scan settings"
-      note={note}
-      actions={actions}
-      onDismiss={dismiss}
-      question={question}
-    >
+    <Sheet title="Scan settings" note={note} actions={actions} onDismiss={dismiss}>
       <FormScroll>
         <RangeSection form={form} />
         <SmoothingSection form={form} />

@@ -11,12 +11,10 @@ interface Props {
   disabled?: boolean;
 }
 
-export function Action({ label, onPress, mode, disabled }: Props): ReactElement {
+export function Action({ label, ...button }: Props): ReactElement {
   return (
     <Button
-      mode={mode}
-      disabled={disabled}
-      onPress={onPress}
+      {...button}
       maxFontSizeMultiplier={CONTROL_FONT_SCALE}
       accessibilityLabel={label}
       style={styles.pill}

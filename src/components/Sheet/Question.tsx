@@ -2,18 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Dialog, Text } from 'react-native-paper';
 import { Layout } from '../../constants/Layout';
-import { closeQuestion } from '../../store/views/viewStore';
+import { closeQuestion, type Asked } from '../../store/views/viewStore';
 import { Action } from './Action';
 
-export interface QuestionProps {
-  title: string;
-  text: string;
-  noLabel: string;
-  yesLabel: string;
-  onYes: () => void;
-}
-
-export function Question({ title, text, noLabel, yesLabel, onYes }: QuestionProps): ReactElement {
+export function Question({ title, text, noLabel, yesLabel, onYes }: Asked): ReactElement {
   return (
     <Dialog visible onDismiss={closeQuestion} style={styles.dialog}>
       <Dialog.Title>{title}</Dialog.Title>

@@ -14,11 +14,11 @@ import { Colors } from '../../constants/Colors';
 import { FontSizes, Layout, CONTROL_FONT_SCALE } from '../../constants/Layout';
 import { AfterPaint } from '../../hooks/useAfterPaint';
 import { useToastStore } from '../../store/views/toastStore';
-import { closeQuestion } from '../../store/views/viewStore';
+import { closeQuestion, useViewStore } from '../../store/views/viewStore';
 import { TapShield } from '../TapShield';
 import { Toast } from '../Toast';
 import { CrampedContext } from './FormScroll';
-import { Question, type QuestionProps } from './Question';
+import { Question } from './Question';
 
 interface Props {
   title: string;
@@ -28,7 +28,6 @@ interface Props {
   actions: ReactNode;
   /** A tap on the scrim, or the Back button. */
   onDismiss: () => void;
-  question?: QuestionProps;
   children: ReactNode;
 }
 
@@ -38,15 +37,9 @@ const CRAMPED_HEIGHT = 220;
 // The Back button is listened for on every platform, which react-native-web answers with an error.
 if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () => undefined });
 
-export function Sheet({
-  title,
-  note,
-  actions,
-  onDismiss,
-  question,
-  children,
-}: Props): ReactElement {
+export function Sheet({ title, note, actions, onDismiss, children }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const question = useViewStore((state) => state.question);
   const hasToast = useToastStore((state) => state.toasts.length > 0);
   const [isCramped, setIsCramped] = useState(false);
   const clearance = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };

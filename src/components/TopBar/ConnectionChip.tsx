@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { Colors } from '../../constants/Colors';
 import { COMPACT_FONT_SCALE, FontSizes, Layout } from '../../constants/Layout';
-import { retryConnection } from '../../store/scan/scanOwner';
 import { useSavedStore } from '../../store/saved/savedStore';
+import { retryConnection } from '../../store/scan/scanOwner';
 import { selectIsConnected, useScanStore } from '../../store/scan/scanStore';
 
 export function ConnectionChip(): ReactElement {

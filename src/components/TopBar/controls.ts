@@ -1,6 +1,6 @@
-import { playOrPause } from '../../store/scan/scanActions';
 import type { Toggle } from '../../store/saved/savedState';
 import { flipMode, flipToggle, useSavedStore } from '../../store/saved/savedStore';
+import { playOrPause } from '../../store/scan/scanActions';
 import { selectHasWholeFrame, selectIsConnected, useScanStore } from '../../store/scan/scanStore';
 import { openSheet } from '../../store/views/viewStore';
 

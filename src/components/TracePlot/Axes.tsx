@@ -3,10 +3,10 @@ import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
 import { formatMhz } from '../../services/units';
-import { UNITS } from '../Drawing/shownLevel';
 import { xOf } from '../Drawing/frequencyAxis';
 import { Label, labelWidth } from '../Drawing/Label';
 import { yOf, type PlotAxes } from '../Drawing/levelAxis';
+import { UNITS } from '../Drawing/shownLevel';
 import { roundTicks } from './ticks';
 
 interface Props extends PlotAxes {
@@ -37,7 +37,7 @@ export const Axes = memo(function Axes({ axis, levels, height }: Props): ReactEl
     <Svg width={LEFT + width + 1} height={height} testID="axes">
       <Path d={grid.join('')} stroke={Colors.grid} />
       <Path d={`M${LEFT} ${topY}h${width}V${bottomY}H${LEFT}z`} stroke={Colors.rule} fill="none" />
-      <Label x={LEVEL_LABEL_X} y={topY - 6} anchor="end" color={Colors.text}>
+      <Label x={LEVEL_LABEL_X} y={topY - 6} textAnchor="end" fill={Colors.text}>
         {UNITS[mode]}
       </Label>
       {steps.map((level) => (
@@ -45,20 +45,20 @@ export const Axes = memo(function Axes({ axis, levels, height }: Props): ReactEl
           key={level}
           x={LEVEL_LABEL_X}
           y={Math.max(topY + 7, yOf(levels, level) + 4)}
-          anchor="end"
+          textAnchor="end"
         >
           {String(level)}
         </Label>
       ))}
-      <Label x={LEFT} y={baseline} anchor="start" color={Colors.text}>
+      <Label x={LEFT} y={baseline} textAnchor="start" fill={Colors.text}>
         {start}
       </Label>
       {frequencies.filter(isClearOfEnds).map((hz) => (
-        <Label key={hz} x={LEFT + xOf(axis, hz)} y={baseline} anchor="middle">
+        <Label key={hz} x={LEFT + xOf(axis, hz)} y={baseline} textAnchor="middle">
           {formatMhz(hz)}
         </Label>
       ))}
-      <Label x={LEFT + width} y={baseline} anchor="end" color={Colors.text}>
+      <Label x={LEFT + width} y={baseline} textAnchor="end" fill={Colors.text}>
         {stop}
       </Label>
     </Svg>

@@ -9,8 +9,8 @@ import { useSavedStore } from '../../store/saved/savedStore';
 import { selectIsGreyed, useScanStore } from '../../store/scan/scanStore';
 import { Cells } from '../Drawing/Cells';
 import { columnsOf } from '../Drawing/columns';
-import { densityPaths } from './densityPaths';
 import { yOf, type PlotAxes } from '../Drawing/levelAxis';
+import { densityPaths } from './densityPaths';
 
 interface Props extends PlotAxes {
   window: AmplitudeWindow;

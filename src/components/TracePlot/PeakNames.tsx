@@ -10,8 +10,8 @@ import { useSavedStore } from '../../store/saved/savedStore';
 import { useScanStore } from '../../store/scan/scanStore';
 import { frequencyAt } from '../Drawing/frequencyAxis';
 import { labelWidth } from '../Drawing/Label';
-import { placeFlags, placeName, plotOf, type Box } from './annotations';
 import type { PlotAxes } from '../Drawing/levelAxis';
+import { placeFlags, placeName, plotOf, type Box } from './annotations';
 
 const HEIGHT = 13;
 const MARKER_LINE_WIDTH = 4;

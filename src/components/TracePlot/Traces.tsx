@@ -9,9 +9,9 @@ import { selectLiveBins, useScanStore } from '../../store/scan/scanStore';
 import { MemoPath } from '../Drawing/Cells';
 import { columnsOf } from '../Drawing/columns';
 import { Label } from '../Drawing/Label';
-import { FLAG, placeFlags, plotOf, type Flag } from './annotations';
 import type { PlotAxes } from '../Drawing/levelAxis';
 import { tracePath } from '../Drawing/tracePath';
+import { FLAG, placeFlags, plotOf, type Flag } from './annotations';
 
 const CONFIDENCES: Confidence[] = ['low', 'medium', 'high'];
 
@@ -87,8 +87,8 @@ export const Traces = memo(function Traces({ axis, levels }: PlotAxes): ReactEle
               key={peak.id}
               x={left + width / 2}
               y={top + 9}
-              anchor="middle"
-              color={Colors.text}
+              textAnchor="middle"
+              fill={Colors.text}
             >
               {String(count)}
             </Label>

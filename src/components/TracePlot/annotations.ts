@@ -1,9 +1,9 @@
 import type { Peak } from '../../services/spectrum/peaks/peakTracker';
-import { clamp } from '../../services/units';
 import type { Frame } from '../../services/spectrum/scanProcessor';
+import { clamp } from '../../services/units';
 import { xOf, type FrequencyAxis } from '../Drawing/frequencyAxis';
-import { shownLevel } from '../Drawing/shownLevel';
 import { yOf, type LevelAxis } from '../Drawing/levelAxis';
+import { shownLevel } from '../Drawing/shownLevel';
 
 export interface Box {
   left: number;

@@ -1,11 +1,11 @@
 import { PALETTE_SIZE } from '../../constants/Palettes';
 import { LOWEST_DBM, type AmplitudeWindow } from '../../services/spectrum/history/levelRange';
-import { clamp } from '../../services/units';
 import {
   DB_PER_STEP,
   LEVEL_STEPS,
   type WaterfallHistory,
 } from '../../services/spectrum/history/waterfall';
+import { clamp } from '../../services/units';
 import { CellPaths, type CellPath } from '../Drawing/cellPaths';
 import { columnsOf, type Columns } from '../Drawing/columns';
 import type { FrequencyAxis } from '../Drawing/frequencyAxis';

@@ -1,12 +1,12 @@
-import type { DeviceInfo } from '../analyzer/plan/device';
 import { AnalyzerLink, type LinkStatus } from '../analyzer/link/link';
 import { isRunning } from '../analyzer/link/linkStates';
+import type { SerialPort } from '../analyzer/link/serialPort';
+import type { DeviceInfo } from '../analyzer/plan/device';
 import type { ScanUpdate } from '../analyzer/plan/scan';
 import type { Clock } from '../clock';
-import type { SerialPort } from '../analyzer/link/serialPort';
 import { isSameSpan, type Span } from '../units';
-import { markersWithin, type Markers } from './markers';
 import type { Layer } from './heldLayers';
+import { markersWithin, type Markers } from './markers';
 import { areSameSettings, Measurement, type Results, type ScanSettings } from './measurement';
 
 export interface ScanSnapshot extends Results, LinkStatus {}

@@ -5,8 +5,8 @@ import { exportFolder as folder, newestFirst, recordOf } from '../saved/exportFo
 import type { ExportRecord } from '../saved/savedState';
 import { useSavedStore } from '../saved/savedStore';
 import { selectHasWholeFrame, useScanStore } from '../scan/scanStore';
-import { shareFrom } from './sharing';
 import { offerUndo, showToast } from '../views/toastStore';
+import { shareFrom } from './sharing';
 
 export interface ExportRequest {
   /** As typed. Without one, the file is named after the time of the export. */

@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import { timestampOf } from '../../services/files/fileNames';
 import { openFolder } from '../../services/files/folder';
 import { liveScan } from '../scan/scanOwner';
-import { shareFrom } from './sharing';
 import { showToast } from '../views/toastStore';
+import { shareFrom } from './sharing';
 
 const folder = openFolder('reports');
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { parseQuantity, type Parsed, type Quantity } from '../../services/input/quantity';
-import { MAX_BIAS_CONSTANT, MAX_WINDOW } from '../../services/spectrum/trace/bias';
 import { HIGHEST_DBM, LOWEST_DBM } from '../../services/spectrum/history/levelRange';
 import { MAX_WATERFALL_ROWS } from '../../services/spectrum/history/waterfall';
+import { MAX_BIAS_CONSTANT, MAX_WINDOW } from '../../services/spectrum/trace/bias';
 
 const within = (lowest: number, highest: number, rule: string): z.ZodNumber =>
   z.number().min(lowest, rule).max(highest, rule);

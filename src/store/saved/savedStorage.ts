@@ -1,10 +1,10 @@
 import type { PersistStorage, StorageValue } from 'zustand/middleware';
 import { openFolder } from '../../services/files/folder';
 import { KeyValueFile, type Stored } from '../../services/files/keyValueFile';
+import { showToast } from '../views/toastStore';
 import { recordsOfFolder } from './exportFolder';
 import { isFromNewerVersion, readSavedFile } from './savedFile';
 import { DEFAULT_SAVED_STATE, SAVED_VERSION, type SavedState } from './savedState';
-import { showToast } from '../views/toastStore';
 
 /** The saved store's file. One that may hold more than could be read is never written over. */
 export class SavedStorage implements PersistStorage<SavedState> {

@@ -2,9 +2,9 @@ import type { Layer } from '../../services/scan/heldLayers';
 import { formatRange } from '../../services/units';
 import { scanSettingsOf, type ScanConfig } from '../saved/savedState';
 import { saveConfig, useSavedStore } from '../saved/savedStore';
+import { offerUndo, showToast } from '../views/toastStore';
 import { liveScan, offerScanBack } from './scanOwner';
 import { useScanStore } from './scanStore';
-import { offerUndo, showToast } from '../views/toastStore';
 
 export function playOrPause(): void {
   const { link } = liveScan();

@@ -1,5 +1,5 @@
-import type { DeviceInfo } from '../../services/analyzer/plan/device';
 import { LINK_ERRORS } from '../../services/analyzer/linkErrors';
+import type { DeviceInfo } from '../../services/analyzer/plan/device';
 import { systemClock } from '../../services/clock';
 import { LiveScan, type ScanSnapshot, type ScanUndo } from '../../services/scan/liveScan';
 import { FramedPort } from '../../services/serial/serialPort';
@@ -7,8 +7,8 @@ import { createTransport } from '../../services/serial/transport';
 import { formatRange, isSameSpan, type Span } from '../../services/units';
 import { scanSettingsOf } from '../saved/savedState';
 import { saveConfig, useSavedStore } from '../saved/savedStore';
-import { useScanStore } from './scanStore';
 import { dismissToasts, offerUndo, showToast } from '../views/toastStore';
+import { useScanStore } from './scanStore';
 
 /** The app's one live scan, made on first use. */
 export function liveScan(): LiveScan {

@@ -3,11 +3,18 @@ import { create } from 'zustand';
 
 export type SheetName = 'settings' | 'export' | 'about';
 
+export interface Asked {
+  title: string;
+  text: string;
+  noLabel: string;
+  yesLabel: string;
+  onYes: () => void;
+}
+
 /** What lies over the main screen. */
 interface Views {
   sheet?: SheetName;
-  /** The open sheet's name for what it is asking. */
-  question?: string;
+  question?: Asked;
   isMenuOpen?: boolean;
   isTableOpen?: boolean;
 }
@@ -20,7 +27,7 @@ export function openSheet(sheet?: SheetName): void {
 
 export const closeSheet = (): void => openSheet();
 
-export function ask(question: string): void {
+export function ask(question: Asked): void {
   // In landscape the keyboard would cover the question.
   Keyboard.dismiss();
   useViewStore.setState({ question });

@@ -1,5 +1,5 @@
-import { MODE, type Configuration, type ModuleSlot } from '../wire/messages';
 import type { KnownUnit } from '../conversation/agenda';
+import { MODE, type Configuration, type ModuleSlot } from '../wire/messages';
 
 /** How an analyzer was set before the app changed anything, and how each module was left since. */
 export class FoundSettings {

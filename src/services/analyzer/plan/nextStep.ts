@@ -1,5 +1,7 @@
 // What to tell the unit next. Nothing here follows a script: each step compares the unit with what
 // is wanted of it, so that a reboot, a keypad change and Apply all take the same path.
+import type { KnownUnit, Step } from '../conversation/agenda';
+import { LINK_ERRORS, TOO_MANY_BINS_ADVICE } from '../linkErrors';
 import {
   setCalculator,
   setDsp,
@@ -10,9 +12,6 @@ import {
   type Command,
   type Setting,
 } from '../wire/commands';
-import { sweptSpan } from './device';
-import type { FoundSettings } from './foundSettings';
-import { LINK_ERRORS, TOO_MANY_BINS_ADVICE } from '../linkErrors';
 import {
   CALCULATOR_NORMAL,
   DSP_FILTER,
@@ -20,10 +19,11 @@ import {
   STANDARD_POINTS,
   type ModuleSlot,
 } from '../wire/messages';
+import { areSameBins, stepsPerSweep } from '../wire/subBand';
+import { sweptSpan } from './device';
+import type { FoundSettings } from './foundSettings';
 import type { Scan } from './scan';
 import { planRefusal } from './scanPlan';
-import { areSameBins, stepsPerSweep } from '../wire/subBand';
-import type { KnownUnit, Step } from '../conversation/agenda';
 
 /** Towards the sweep of the scan's next sub-band. There is a scan once the unit is on `module`. */
 export function stepToScan(

@@ -1,9 +1,7 @@
 import { KHZ, MHZ, type Span } from '../../units';
+import type { KnownUnit } from '../conversation/agenda';
 import type { Setting } from '../wire/commands';
-import type { DeviceInfo } from './device';
 import { STANDARD_POINTS, type Configuration } from '../wire/messages';
-import { planScan, type ScanPlan } from './scanPlan';
-import { Stitcher } from './stitcher';
 import {
   areSameBins,
   binsOf,
@@ -12,7 +10,9 @@ import {
   type Bins,
   type SubBand,
 } from '../wire/subBand';
-import type { KnownUnit } from '../conversation/agenda';
+import type { DeviceInfo } from './device';
+import { planScan, type ScanPlan } from './scanPlan';
+import { Stitcher } from './stitcher';
 
 /** What the levels were measured with. */
 export interface Conditions {

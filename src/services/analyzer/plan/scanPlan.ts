@@ -1,7 +1,7 @@
 import { KHZ, MHZ, type Span } from '../../units';
-import type { Tuner } from './device';
 import { STANDARD_POINTS } from '../wire/messages';
 import { stepsPerSweep, type SubBand } from '../wire/subBand';
+import type { Tuner } from './device';
 
 export interface ScanPlan {
   subBandSpanHz: number;

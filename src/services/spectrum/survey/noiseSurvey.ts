@@ -1,9 +1,9 @@
-import { biasShare, MAX_BIAS_DB, WINDOWS } from '../trace/bias';
-import { movingMedian } from '../maths/filters';
-import { liesOnSignals, noiseLevel } from '../floor/noiseLevel';
-import { noiseBins } from './noiseBins';
 import type { Detection } from '../detect/detector';
+import { liesOnSignals, noiseLevel } from '../floor/noiseLevel';
+import { movingMedian } from '../maths/filters';
 import { mean, median, toDb, toPower } from '../maths/statistics';
+import { biasShare, MAX_BIAS_DB, WINDOWS } from '../trace/bias';
+import { noiseBins } from './noiseBins';
 
 export const BIAS_REFUSALS = {
   clamped: 'The analyzer clamps its noise floor here, so the noise cannot be measured.',

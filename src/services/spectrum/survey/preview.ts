@@ -1,8 +1,8 @@
-import { noiseBins } from './noiseBins';
 import type { Detection } from '../detect/detector';
 import { standardDeviation } from '../maths/statistics';
-import { STEADY_FRAMES } from '../trace/steadyFloor';
 import { smoothTrace, type Smoothed, type Smoothing } from '../trace/smoothing';
+import { STEADY_FRAMES } from '../trace/steadyFloor';
+import { noiseBins } from './noiseBins';
 
 export interface Preview {
   rawDbm: Float32Array;

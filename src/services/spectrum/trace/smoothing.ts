@@ -1,6 +1,6 @@
-import { biasDb } from './bias';
-import { movingMedian } from '../maths/filters';
 import type { Detection } from '../detect/detector';
+import { movingMedian } from '../maths/filters';
+import { biasDb } from './bias';
 import { steadied, STEADY_FRAMES } from './steadyFloor';
 
 export interface Smoothing {

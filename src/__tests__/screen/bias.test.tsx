@@ -4,6 +4,7 @@ import { flatScene, NOISE_DBM, noisyScene } from '../../services/standIn/scenes'
 import {
   drawn,
   launch,
+  launchOnUhf,
   launchScanning,
   outside,
   press,
@@ -120,4 +121,12 @@ test('Measure at window 1 says that this window takes no bias', async () => {
   await measure();
   expect(screen.getByText(/^This window takes no bias/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Measured/)).toBeNull();
+});
+
+test('gaps between TV channels that a wide window fills in do not count as ripple', async () => {
+  await launchOnUhf();
+  await press('Settings');
+  await type({ 'Smoothing window': '9' });
+  const [raw, smoothed] = screen.getByText(/^Ripple/).props.children.match(/\d\.\d/g);
+  expect(raw / smoothed).toBeGreaterThan(2);
 });

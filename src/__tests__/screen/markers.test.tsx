@@ -171,3 +171,9 @@ test('close markers each have a colour of their own, and a leader to the middle 
   });
   expect(styles('marker-label')[1].left + 56).toBeCloseTo(shareOfUhf(521.3) * AXIS_WIDTH, -1);
 });
+
+test('two microphones whose flags only just fit have one each', async () => {
+  await launchOnUhf({ carriers: [518.3e6, 521.1e6].map((freqHz) => ({ freqHz, levelDbm: -60 })) });
+  const flags = screen.getByTestId('flags-medium').props.d.match(/M/g);
+  expect([flags.length, svgTexts('traces')]).toEqual([2, []]);
+});

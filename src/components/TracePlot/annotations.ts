@@ -54,7 +54,7 @@ export function placeFlags(peaks: readonly Peak[], plot: Plot): Flag[] {
   const groups: { peak: Peak; x: number; count: number }[] = [];
   for (const peak of [...peaks].sort((a, b) => b.levelDbm - a.levelDbm)) {
     const x = plot.xOf(peak.freqHz);
-    const group = groups.find((it) => Math.abs(it.x - x) < COUNT.width);
+    const group = groups.find((it) => Math.abs(it.x - x) < FLAG.width);
     if (group) group.count++;
     else groups.push({ peak, x, count: 1 });
   }

@@ -1,5 +1,6 @@
 import type { Detection } from '../detect/detector';
 import { standardDeviation } from '../maths/statistics';
+import { MAX_BIAS_DB } from '../trace/bias';
 import { smoothTrace, type Smoothed, type Smoothing } from '../trace/smoothing';
 import { STEADY_FRAMES } from '../trace/steadyFloor';
 import { noiseBins } from './noiseBins';
@@ -24,7 +25,10 @@ export function previewSmoothing(detections: readonly Detection[], smoothing: Sm
       medians: [],
     });
 
-  const noise = noiseBins(latest);
+  const quiet = noiseBins(latest);
+  const highestDbm = quiet.reduce((highest, bin) => Math.max(highest, rawDbm[bin]), -Infinity);
+  // A narrow gap that the median has filled in is no ripple.
+  const noise = quiet.filter((bin) => smoothDbm[bin] <= highestDbm + MAX_BIAS_DB);
   if (noise.length < MIN_NOISE_BINS) return { rawDbm, smoothDbm };
   const rippleOf = (levels: Float32Array): number =>
     standardDeviation(noise.map((bin) => levels[bin]));

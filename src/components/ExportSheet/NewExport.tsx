@@ -5,7 +5,7 @@ import { Choice } from '../Sheet/Choice';
 import { Field } from '../Sheet/Field';
 import { Note } from '../Sheet/Note';
 import { Row, Section } from '../Sheet/Section';
-import { SOURCE_NAMES } from './PastExport';
+import { SOURCE_NAMES } from './PastExports';
 
 interface Props {
   request: ExportRequest;

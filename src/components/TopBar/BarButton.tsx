@@ -1,20 +1,14 @@
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, TouchableRipple } from 'react-native-paper';
+import { shallow } from 'zustand/shallow';
 import { Colors } from '../../constants/Colors';
 import { COMPACT_FONT_SCALE, FontSizes, Layout } from '../../constants/Layout';
 import type { Control } from './controls';
 
 type Props = Omit<Control, 'priority'>;
 
-export function BarButton({
-  label,
-  caption,
-  icon,
-  onPress,
-  isOn,
-  isDisabled,
-}: Props): ReactElement {
+function Button({ label, caption, icon, onPress, isOn, isDisabled }: Props): ReactElement {
   return (
     <TouchableRipple
       role={isOn === undefined ? 'button' : 'switch'}
@@ -36,6 +30,9 @@ export function BarButton({
     </TouchableRipple>
   );
 }
+
+/** A label always has the same action, so only what shows is compared. */
+export const BarButton = memo(Button, (a, b) => shallow(a, { ...b, onPress: a.onPress }));
 
 const styles = StyleSheet.create({
   button: {

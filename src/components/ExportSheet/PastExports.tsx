@@ -5,12 +5,10 @@ import { FontSizes, Layout } from '../../constants/Layout';
 import { formatRange } from '../../services/units';
 import { deleteExport, shareExport } from '../../store/exports/exportActions';
 import type { ExportRecord } from '../../store/saved/savedState';
+import { useSavedStore } from '../../store/saved/savedStore';
 import { IconAction } from '../IconAction';
 import { Note } from '../Sheet/Note';
-
-interface Props {
-  record: ExportRecord;
-}
+import { Section } from '../Sheet/Section';
 
 export const SOURCE_NAMES = { trace: 'Current trace', maxhold: 'Max hold' };
 const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
@@ -21,7 +19,7 @@ const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
   minute: '2-digit',
 });
 
-export const PastExport = memo(function PastExport({ record }: Props): ReactElement {
+const PastExport = memo(function PastExport(record: ExportRecord): ReactElement {
   const { fileName, source, startHz, stopHz, points, createdAt } = record;
   const facts = [
     source && SOURCE_NAMES[source],
@@ -50,12 +48,18 @@ export const PastExport = memo(function PastExport({ record }: Props): ReactElem
   );
 });
 
+export function PastExports({ rows }: { rows: number }): ReactElement {
+  const records = useSavedStore((state) => state.exports);
+  const shown = records.slice(0, rows).map((it) => <PastExport key={it.id} {...it} />);
+  const none = <Note>None yet. Exported files are listed here.</Note>;
+  return <Section title="Past exports">{shown.length > 0 ? <View>{shown}</View> : none}</Section>;
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: Layout.rowHeight,
-    marginHorizontal: Layout.padding,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: Colors.rule,
   },

@@ -109,5 +109,5 @@ export class NoiseSurvey {
 }
 
 function meanPowerOf(levelsDbm: ArrayLike<number>): number {
-  return toDb(mean(Array.from(levelsDbm, toPower)));
+  return toDb(mean(new Float64Array(levelsDbm).map(toPower)));
 }

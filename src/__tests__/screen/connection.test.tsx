@@ -246,7 +246,7 @@ test('the error card and About share the connection report, and only the newest 
     'application/json',
   ]);
   expect(JSON.parse(disk.files.get(uri))).toMatchObject({
-    app: 'RF Spectrum Companion 1.1.0',
+    app: 'RF Spectrum Companion 1.2.0',
     log: expect.arrayContaining([expect.stringContaining('now failed (No response')]),
   });
 });

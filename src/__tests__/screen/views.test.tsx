@@ -155,7 +155,7 @@ test('About states privacy and version, and a link opens only once confirmed', a
   await launch();
   await press('About');
   expect(screen.getByText(/collects no personal data/)).toBeOnTheScreen();
-  expect(screen.getByText('Version 1.1.0')).toBeOnTheScreen();
+  expect(screen.getByText('Version 1.2.0')).toBeOnTheScreen();
   for (const label of ['RF Explorer website', 'Cancel', 'RF Explorer website']) await press(label);
   expect(openURL).not.toHaveBeenCalled();
   await press('Open');

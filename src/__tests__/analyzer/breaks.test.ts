@@ -135,7 +135,8 @@ test('sweeps that pile up in a stall do not make the next ones late', async () =
   const sent = unit.commands.length;
   await rig.stall(6000);
   await rig.clock.run(10_000);
-  expect(unit.commands.slice(sent).filter((it) => it === 'C0')).toHaveLength(1);
+  // The stall could have hidden a visit to the menu, so the DSP mode is set once more.
+  expect(unit.commands.slice(sent)).toEqual(['C0', 'Cp1']);
 });
 
 test('a unit that falls silent before its first sweep stops passing for connected', async () => {

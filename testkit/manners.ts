@@ -1,4 +1,5 @@
 import type { Personality } from '../src/services/standIn/personalities';
+import { UnitSettings } from '../src/services/standIn/unitSettings';
 
 export type Manner = (personality: Personality) => Personality;
 
@@ -39,10 +40,8 @@ export const slowerBy =
   (factor: number): Manner =>
   (personality) => ({ ...personality, sweepMs: (bins) => factor * personality.sweepMs(bins) });
 
-const identityOf = ({ modules, firmware }: Personality): string => {
-  const codes = [modules[0].code, modules[1]?.code ?? 255];
-  return `#C2-M:${codes.map((it) => String(it).padStart(3, '0')).join(',')},${firmware}`;
-};
+const identityOf = (personality: Personality): string[] =>
+  new UnitSettings(personality).report().filter(isIdentity);
 
 /** Harmless ways in which a real unit may differ from the stand-in. None may cost any speed. */
 export const MANNERS = {
@@ -51,7 +50,7 @@ export const MANNERS = {
   'ends its report in #C+': inReports((lines) => [...lines, '#C+\x04']),
   'sends each report twice': inReports((lines) => [...lines, ...lines]),
   'sends its identity before each echo': (personality) =>
-    rewording(isEcho, (lines) => [identityOf(personality), ...lines])(personality),
+    rewording(isEcho, (lines) => [...identityOf(personality), ...lines])(personality),
   'sends an unknown line after each echo': rewording(isEcho, (lines) => [...lines, '#TMP:31']),
   'ends a cut sweep in FE 00': (personality) => ({ ...personality, earlyEnd: [0xfe, 0x00] }),
   'never answers Cp or C+': rewording(

@@ -4,7 +4,7 @@ import type { Frame } from '../src/services/spectrum/scanProcessor';
 import { seededRandom } from '../src/services/standIn/random';
 import { NOISE_DBM, type Carrier, type Fading } from '../src/services/standIn/scenes';
 import * as scenes from './movingScenes';
-import { play, settled } from './quality';
+import { play, settled, shareOf } from './quality';
 import { binOf, hasFormulasFloor, rowsOn, signalAt, sweepsOfAir } from './signalQuality';
 import { target, type Target } from './targets';
 
@@ -32,9 +32,6 @@ export function falseRows(seen: Seen): number {
   const all = { ...seen, peaks: seen.allPeaks };
   return all.peaks.length - seen.carriers.filter((it) => rowsOn(all, it) > 0).length;
 }
-
-const shareOf = <Item>(items: Item[], test: (item: Item) => boolean): number =>
-  mean(items.map((item) => Number(test(item))));
 
 function listedShare(frames: Seen[], counts: (signal: Carrier, seen: Seen) => boolean): number {
   const signals = frames.flatMap((seen) =>

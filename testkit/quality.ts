@@ -8,6 +8,9 @@ import type { Sweeps } from './scenes';
 
 const SETTLING_FRAMES = 10;
 export const settled = <Item>(frames: Item[]): Item[] => frames.slice(SETTLING_FRAMES);
+export const shareOf = <Item>(items: Item[], test: (item: Item) => boolean): number =>
+  mean(items.map((item) => Number(test(item))));
+
 const isKept = (frame: Frame, bin: number): boolean =>
   frame.smoothDbm[bin] >= frame.rawDbm[bin] - 1;
 

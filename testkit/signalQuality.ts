@@ -11,7 +11,7 @@ import {
   type Fading,
 } from '../src/services/standIn/scenes';
 import { playRecording, type Playback } from './playRecording';
-import { settled } from './quality';
+import { settled, shareOf } from './quality';
 import { referenceFloor } from './reference';
 
 export interface Staging extends Playback {
@@ -51,7 +51,7 @@ export function stage(
 }
 
 export function shareOfFrames(frames: Frame[], test: (frame: Frame) => boolean): number {
-  return mean(settled(frames).map((frame) => Number(test(frame))));
+  return shareOf(settled(frames), test);
 }
 
 /** The listed peaks that lie on a signal, give or take a bin and a half. */

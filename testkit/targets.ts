@@ -1,5 +1,4 @@
 // Each quality target once: the tests hold them, and the bench prints them.
-import { mean } from '../src/services/spectrum/maths/statistics';
 import type { Frame } from '../src/services/spectrum/scanProcessor';
 import type { Fading } from '../src/services/standIn/scenes';
 import type { Playback } from './playRecording';
@@ -97,7 +96,7 @@ export const RECORDING_TARGETS: Target[] = [
   ),
   target("Frames of the others with the formula's floor", '%', { atLeast: 99.5 }, async () => {
     const frames = await allFrames(recordingNames().filter((name) => !CROWDED.includes(name)));
-    return mean(frames.map((it) => Number(signals.hasFormulasFloor(it))));
+    return quality.shareOf(frames, signals.hasFormulasFloor);
   }),
   target('Frames of fm-93m9 with exactly one row', '%', { atLeast: 95 }, async () =>
     signals.shareOfFrames(await played('fm-93m9'), ({ peaks }) => peaks.length === 1),

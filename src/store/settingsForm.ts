@@ -7,7 +7,7 @@ import { constantFor } from '../services/spectrum/trace/bias';
 import type { Smoothing } from '../services/spectrum/trace/smoothing';
 import { formatMhz, formatRange, KHZ, MHZ, type Span } from '../services/units';
 import { readNumber, type NumberField } from './saved/numberSettings';
-import { MIN_AMPLITUDE_RANGE_DB, PLACEHOLDER_SPAN } from './saved/savedState';
+import { DISPLAY_SETTINGS, MIN_AMPLITUDE_RANGE_DB, PLACEHOLDER_SPAN } from './saved/savedState';
 import type { SavedState, ScanConfig } from './saved/savedState';
 
 export type TextField = NumberField | keyof Span;
@@ -28,7 +28,7 @@ export interface Review {
   change?: Partial<ScanConfig>;
 }
 
-const DISPLAY_FIELDS = ['ampTopDbm', 'ampBottomDbm', 'waterfallRows', 'palette'];
+const DISPLAY_FIELDS: string[] = DISPLAY_SETTINGS.flat();
 const RANGE_FIELDS = ['startHz', 'stopHz', 'module'];
 /** A measured constant follows the window, and a typed one replaces it. */
 const BIAS_FIELDS = ['smoothWindow', 'biasConstant', 'measuredConstants'];

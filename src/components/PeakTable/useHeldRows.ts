@@ -55,7 +55,10 @@ export function useHeldRows(order: PeakOrder): HeldRows {
   }, [hold, release]);
 
   return {
-    ...{ frame, rows, hold, release },
+    frame,
+    rows,
+    hold,
+    release,
     aimedAt: (index) => beforeTidy?.[index] ?? rows[index],
     sort: (by) => setShown({ frame, rows: tidiedRows(rows, frame, by) }),
   };

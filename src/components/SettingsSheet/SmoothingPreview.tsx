@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Colors } from '../../constants/Colors';
 import { useCalmScan } from '../../hooks/useCalmScan';
+import { highestOver, lowestOver } from '../../services/spectrum/maths/statistics';
 import { previewSmoothing } from '../../services/spectrum/survey/preview';
 import type { Smoothing } from '../../services/spectrum/trace/smoothing';
 import { evenColumns } from '../Drawing/columns';
@@ -25,8 +26,8 @@ export const SmoothingPreview = memo(function SmoothingPreview(
   }
 
   const { rawDbm, smoothDbm, ripple } = previewSmoothing(detections, smoothing);
-  const top = rawDbm.reduce((a, b) => Math.max(a, b)) + 3;
-  const bottom = rawDbm.reduce((a, b) => Math.min(a, b)) - 1;
+  const top = highestOver(rawDbm) + 3;
+  const bottom = lowestOver(rawDbm) - 1;
   const toY = (level: number): number => (HEIGHT * (top - level)) / (top - bottom);
   const columns = evenColumns(rawDbm.length, WIDTH);
   return (

@@ -5,6 +5,7 @@ import { FontSizes, OWN_LAYER } from '../../constants/Layout';
 import { useCalmScan } from '../../hooks/useCalmScan';
 import { useShownMarkers } from '../../hooks/useShownMarkers';
 import { nearestBin } from '../../services/spectrum/maths/bins';
+import { highestOver } from '../../services/spectrum/maths/statistics';
 import { formatDigits } from '../../services/units';
 import { useSavedStore } from '../../store/saved/savedStore';
 import { useScanStore } from '../../store/scan/scanStore';
@@ -30,7 +31,7 @@ export const PeakNames = memo(function PeakNames({ axis, levels }: PlotAxes): Re
     const [first, last] = [left, left + width].map((x) =>
       nearestBin(frame.freqsHz, frequencyAt(axis, x)),
     );
-    return plot.yOf(Math.max(...highestDbm.subarray(first, last + 1))) >= top + height;
+    return plot.yOf(highestOver(highestDbm, first, last)) >= top + height;
   };
   const flags = placeFlags(frame.peaks, plot);
   const obstacles: Box[] = [

@@ -167,12 +167,13 @@ export class LiveScan {
         this.link.restartScan({ ...scan.settings, module: scan.device?.module });
         if (scan.wasPaused) this.link.pause();
         this.publish();
-        this.offer(this.undoTo(current));
+        this.offerUndoTo(current);
       },
     };
   }
 
-  private offer(undo?: ScanUndo): void {
+  private offerUndoTo(left?: Measurement): void {
+    const undo = this.undoTo(left);
     if (undo) this.listener.onSetAside(undo);
   }
 
@@ -194,7 +195,7 @@ export class LiveScan {
     const left = [own, current].find(
       (it) => it?.isLong && !areSameSettings(it.settings, this.settings),
     );
-    if (!fits) this.offer(this.undoTo(left));
+    if (!fits) this.offerUndoTo(left);
   }
 
   private take(update: ScanUpdate): void {

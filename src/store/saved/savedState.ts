@@ -9,6 +9,12 @@ import { NUMBER_RULES } from './numberSettings';
 export const SAVED_VERSION = 1;
 export const PALETTES = ['viridis', 'inferno', 'grey'] as const;
 export const MIN_AMPLITUDE_RANGE_DB = 10;
+/** What only redraws a scan. A group is undone whole, since a top may not fit a later bottom. */
+export const DISPLAY_SETTINGS = [
+  ['ampTopDbm', 'ampBottomDbm'],
+  ['waterfallRows'],
+  ['palette'],
+] as const;
 /** What the axis and the form show until a span has been chosen or an analyzer seen. */
 export const PLACEHOLDER_SPAN: Span = { startHz: 470 * MHZ, stopHz: 698 * MHZ };
 

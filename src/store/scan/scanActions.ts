@@ -1,6 +1,6 @@
 import type { Layer } from '../../services/scan/heldLayers';
 import { formatRange } from '../../services/units';
-import { scanSettingsOf, type ScanConfig } from '../saved/savedState';
+import { DISPLAY_SETTINGS, scanSettingsOf, type ScanConfig } from '../saved/savedState';
 import { saveConfig, useSavedStore } from '../saved/savedStore';
 import { offerUndo, showToast } from '../views/toastStore';
 import { liveScan, offerScanBack } from './scanOwner';
@@ -11,9 +11,6 @@ export function playOrPause(): void {
   if (useScanStore.getState().connection === 'paused') link.play();
   else link.pause();
 }
-
-/** Each is taken back whole or not at all: a top may not fit a bottom that came later. */
-const DISPLAY_SETTINGS = [['ampTopDbm', 'ampBottomDbm'], ['waterfallRows'], ['palette']] as const;
 
 /** Saves the changed settings and starts a new scan with them. */
 export function startNewScan(change: Partial<ScanConfig>): void {

@@ -10,14 +10,18 @@ export const median = (values: ArrayLike<number>): number => percentile(values, 
 
 // These three run from `first` to `last`, both included.
 
-export function lowestOver(values: ArrayLike<number>, first: number, last: number): number {
+export function lowestOver(values: ArrayLike<number>, first = 0, last = values.length - 1): number {
   let lowest = Infinity;
   for (let index = first; index <= last; index++)
     if (values[index] < lowest) lowest = values[index];
   return lowest;
 }
 
-export function highestOver(values: ArrayLike<number>, first: number, last: number): number {
+export function highestOver(
+  values: ArrayLike<number>,
+  first = 0,
+  last = values.length - 1,
+): number {
   let highest = -Infinity;
   for (let index = first; index <= last; index++)
     if (values[index] > highest) highest = values[index];

@@ -1,7 +1,7 @@
 import type { Detection } from '../detect/detector';
 import { liesOnSignals, noiseLevel } from '../floor/noiseLevel';
 import { movingMedian } from '../maths/filters';
-import { mean, median, toDb, toPower } from '../maths/statistics';
+import { lowestOver, mean, median, toDb, toPower } from '../maths/statistics';
 import { biasShare, MAX_BIAS_DB, WINDOWS } from '../trace/bias';
 import { noiseBins } from './noiseBins';
 
@@ -101,7 +101,7 @@ export class NoiseSurvey {
 
   private isClamped(): boolean {
     const { samplesDbm } = this;
-    const lowest = samplesDbm.reduce((a, b) => Math.min(a, b));
+    const lowest = lowestOver(samplesDbm);
     return (
       samplesDbm.filter((level) => level === lowest).length > CLAMPED_SHARE * samplesDbm.length
     );
